@@ -23,3 +23,18 @@ export function roundTo(value: number, decimals: number): number {
 export function weigh({ quantity, unit }: Amount, pieceGrams = UNKNOWN_PIECE_GRAMS): number {
   return roundTo(quantity * (unit === 'pcs' ? pieceGrams : GRAMS_IN[unit]), 3);
 }
+
+const LARGER_UNIT = { g: 'kg', ml: 'l' } as const;
+
+/** Grams, millilitres or pieces, so that amounts of one kind can be added up. */
+export function inSmallestUnit(amount: Amount): Amount<'g' | 'ml' | 'pcs'> {
+  if (amount.unit === 'pcs') return { quantity: amount.quantity, unit: 'pcs' };
+  return { quantity: weigh(amount), unit: ['g', 'kg', 'pinch'].includes(amount.unit) ? 'g' : 'ml' };
+}
+
+/** 1,500 g becomes 1.5 kg, and 20 cl becomes 200 ml. */
+export function inHandiestUnit(amount: Amount): Amount<Unit> {
+  const { quantity, unit } = inSmallestUnit(amount);
+  if (unit === 'pcs' || quantity < 1000) return { quantity, unit };
+  return { quantity: roundTo(quantity / 1000, 3), unit: LARGER_UNIT[unit] };
+}

@@ -1,0 +1,3 @@
+export * from './cook-meal';
+export * from './linking';
+export * from './screening';

@@ -1,0 +1,56 @@
+import type { FridgeItem, ItemChange, NewItem } from '../contract/fridge-item';
+import { LIMITS } from '../contract/limits';
+import type { Recipe } from '../contract/recipe';
+import { findFood, findFoodsInProse } from '../food/matching';
+import { addDays, type Day } from './days';
+import { isPastDate } from './expiry';
+import { weighNamed } from './items';
+
+const OPENED_DAYS = 3;
+const FROZEN_DAYS = 90;
+const THAWED_DAYS = 1;
+const LEFTOVER_DAYS = 3;
+
+export interface Handling {
+  action: 'opened' | 'frozen' | 'thawed';
+  change: ItemChange & { expiresOn: Day };
+}
+
+/** What can be done to an item today, each with the date that it proposes. */
+export function handlingsFor(item: FridgeItem, today: Day): Handling[] {
+  if (item.freezer === 'frozen') {
+    return [{ action: 'thawed', change: { freezer: 'thawed', expiresOn: addDays(today, THAWED_DAYS) } }];
+  }
+  const handlings: Handling[] = [];
+  if (!item.opened && !item.leftoverOf) {
+    const openedUntil = addDays(today, findFood(item.name)?.openedDays ?? OPENED_DAYS);
+    const expiresOn = openedUntil < item.expiresOn ? openedUntil : item.expiresOn;
+    handlings.push({ action: 'opened', change: { opened: true, expiresOn } });
+  }
+  if (item.freezer !== 'thawed' && !isPastDate(item, today)) {
+    handlings.push({
+      action: 'frozen',
+      change: { freezer: 'frozen', expiresOn: addDays(today, FROZEN_DAYS) },
+    });
+  }
+  return handlings;
+}
+
+/** Leftovers remember every food of the dish, garnishes too, so that they keep its allergens. */
+export function leftoversOf(recipe: Recipe, servings: number, today: Day): NewItem {
+  const ingredients = [...recipe.haveIngredients, ...recipe.addIngredients];
+  const mentioned = [recipe.title, ...recipe.steps].flatMap((text) => findFoodsInProse(text));
+  const dishGrams = ingredients.reduce((grams, ingredient) => grams + weighNamed(ingredient), 0);
+  return {
+    name: recipe.title,
+    category: 'other',
+    quantity: servings,
+    unit: 'pcs',
+    weightGrams: Math.round((dishGrams * servings) / recipe.servings),
+    expiresOn: addDays(today, LEFTOVER_DAYS),
+    leftoverOf: [...new Set([...ingredients, ...mentioned].map(({ name }) => name))].slice(
+      0,
+      3 * LIMITS.ingredientsPerRequest,
+    ),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './billing';
+export * from './quota';
+export * from './settings';
+export * from './tiers';

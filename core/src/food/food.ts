@@ -54,7 +54,9 @@ export type FoodTrait =
   | 'condiment'
   /** Counts towards the Nutri-Score's share of fruit, vegetables and legumes. */
   | 'fruit-veg-legume'
-  | 'red-meat';
+  | 'red-meat'
+  /** A sauce or dish whose contents depend on its maker, so that its allergens are only the usual ones. */
+  | 'varies';
 
 export interface Food {
   /** The English name in kebab case, without accents: `spring-onion`, `creme-fraiche`. */
@@ -67,6 +69,8 @@ export interface Food {
   synonyms: readonly string[];
   /** The id of the wider food that this one can stand in for: spaghetti is a kind of pasta. */
   kindOf?: string;
+  /** The ids of the foods that it is usually made from: ketchup is made with tomato. */
+  madeWith?: readonly string[];
   category: Category;
   aisle: Aisle;
   picture: Picture;

@@ -20,6 +20,18 @@ export interface RecipeBrief {
   count: number;
 }
 
+export interface WeekBrief {
+  /**
+   * A food may be used on day `d` only if `d <= usableDays`. That is Infinity for food that is never held
+   * back, though it still counts as expired after `daysLeft`.
+   */
+  stock: readonly (FoodAtHome & { usableDays: number })[];
+  preferences: Preferences;
+  /** The days that need a dinner, counted from today, ascending. */
+  days: readonly number[];
+  avoid: readonly string[];
+}
+
 /** A writer only proposes. The caller checks the draft, scales it and links it to the fridge. */
 export interface RecipeDraft {
   /** The same for every version of one dish. */
@@ -34,4 +46,6 @@ export interface RecipeDraft {
 
 export interface RecipeWriter {
   write(brief: RecipeBrief, signal: AbortSignal): Promise<RecipeDraft[]>;
+  /** One dinner for each of the brief's days, in order, from a writer that can weigh a whole week at once. */
+  writeWeek?(brief: WeekBrief): RecipeDraft[];
 }

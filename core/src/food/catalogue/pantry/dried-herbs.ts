@@ -1,0 +1,113 @@
+import { foodGroup } from '../food-group';
+
+export const DRIED_HERBS = foodGroup(
+  {
+    category: 'dry-goods',
+    aisle: 'spices',
+    picture: 'leaf-fluttering-in-wind',
+    pieceGrams: 15,
+    pack: [15, 'g'],
+    traits: ['condiment'],
+  },
+  [
+    {
+      name: 'mixed herbs',
+      french: 'herbes de Provence',
+      synonyms: `dried herbs, dried mixed herbs, Italian seasoning, Italian herbs,
+        herbs de Provence, poultry seasoning, herbes séchées`,
+      traits: ['basic', 'condiment'],
+      per100g: [283, 11.5, 23.1, 1.7, 7.2, 1.9, 40.1, 0.09],
+    },
+    {
+      name: 'oregano',
+      french: 'origan',
+      synonyms: 'dried oregano, dried oregano leaves',
+      traits: ['basic', 'condiment'],
+      per100g: [265, 9, 26.4, 4.1, 4.3, 1.6, 42.5, 0.06],
+    },
+    {
+      name: 'dried thyme',
+      french: 'thym séché',
+      synonyms: 'ground thyme',
+      kindOf: 'thyme',
+      traits: ['basic', 'condiment'],
+      per100g: [285, 9.1, 26.9, 1.7, 7.4, 2.7, 37, 0.14],
+    },
+    {
+      name: 'bay leaf',
+      plural: 'bay leaves',
+      french: 'feuille de laurier',
+      synonyms: 'bay, laurel, laurier',
+      pieceGrams: 0.2,
+      pack: [5, 'g'],
+      traits: ['basic', 'condiment'],
+      per100g: [353, 7.6, 48.6, 48.6, 8.4, 2.3, 26.3, 0.06],
+    },
+    {
+      name: 'dried rosemary',
+      french: 'romarin séché',
+      kindOf: 'rosemary',
+      per100g: [328, 4.9, 21.5, 1.7, 15.2, 7.4, 42.6, 0.13],
+    },
+    {
+      name: 'dried sage',
+      french: 'sauge séchée',
+      synonyms: 'rubbed sage, ground sage',
+      kindOf: 'sage',
+      per100g: [320, 10.6, 20.4, 1.7, 12.8, 7, 40.3, 0.03],
+    },
+    {
+      name: 'dried basil',
+      french: 'basilic séché',
+      per100g: [244, 23, 10.1, 1.7, 4.1, 2.2, 37.7, 0.19],
+    },
+    {
+      name: 'dried parsley',
+      french: 'persil séché',
+      synonyms: 'parsley flakes',
+      per100g: [291, 29, 16.8, 7.3, 5.3, 1.4, 29.7, 1.05],
+    },
+    {
+      name: 'dried mint',
+      french: 'menthe séchée',
+      per100g: [283, 19.9, 22.2, 1.7, 6, 1.6, 29.8, 0.86],
+    },
+    {
+      name: 'dried dill',
+      french: 'aneth séché',
+      synonyms: 'dried dill weed',
+      per100g: [315, 20, 42.2, 7.3, 4.4, 0.2, 13.6, 0.52],
+    },
+    {
+      name: 'dried tarragon',
+      french: 'estragon séché',
+      per100g: [342, 22.8, 42.8, 1.7, 7.2, 1.9, 7.4, 0.16],
+    },
+    {
+      name: 'dried marjoram',
+      french: 'marjolaine séchée',
+      per100g: [276, 12.7, 20.3, 4.1, 7, 0.5, 40.3, 0.19],
+    },
+    {
+      name: 'summer savory',
+      french: 'sarriette',
+      synonyms: 'winter savory, dried savory, fresh savory',
+      per100g: [264, 6.7, 23, 1.7, 5.9, 3.3, 45.7, 0.06],
+    },
+    {
+      name: 'bouquet garni',
+      plural: 'bouquets garnis',
+      french: 'bouquet garni',
+      pieceGrams: 3,
+      allergens: ['celery'],
+      per100g: [283, 11.5, 23.1, 1.7, 7.2, 1.9, 40.1, 0.09],
+    },
+    {
+      name: 'lavender',
+      french: 'lavande',
+      synonyms: 'lavender buds, lavender flowers',
+      picture: 'blossom',
+      per100g: [283, 11.5, 23.1, 1.7, 7.2, 1.9, 40.1, 0.09],
+    },
+  ],
+);

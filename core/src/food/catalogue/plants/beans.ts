@@ -1,0 +1,106 @@
+import { foodGroup } from '../food-group';
+
+/** A bean named without "dried" is the cooked one from a tin. */
+export const TINNED_BEANS = foodGroup(
+  {
+    category: 'dry-goods',
+    aisle: 'tins',
+    picture: 'beans',
+    pieceGrams: 400,
+    pack: [400, 'g'],
+    traits: ['fruit-veg-legume'],
+    openedDays: 3,
+  },
+  [
+    {
+      name: 'beans',
+      french: 'haricots',
+      synonyms: 'mixed beans, tinned beans, canned beans, pulses, légumineuses, légumes secs',
+      per100g: [113, 8.2, 13.8, 0.2, 0.8, 0.1, 9.5, 0.16],
+    },
+    {
+      name: 'chickpeas',
+      french: 'pois chiches',
+      synonyms: 'chick peas, garbanzos, garbanzo beans, ceci, chana',
+      per100g: [122, 6.7, 15, 0.5, 2.7, 0.3, 5.5, 0.54],
+    },
+    {
+      name: 'white beans',
+      french: 'haricots blancs',
+      synonyms: `haricot beans, navy beans, great northern beans, lingots, mogettes,
+        coco de Paimpol, haricots coco, haricots tarbais`,
+      kindOf: 'beans',
+      per100g: [86, 5.9, 10.9, 0.8, 0.5, 0.1, 7, 0.69],
+    },
+    {
+      name: 'cannellini beans',
+      french: 'haricots cannellini',
+      synonyms: 'cannellini, white kidney beans',
+      kindOf: 'white-beans',
+      per100g: [86, 5.9, 10.9, 0.8, 0.5, 0.1, 7, 0.69],
+    },
+    {
+      name: 'butter beans',
+      french: 'haricots de Lima',
+      synonyms: 'butterbeans, lima beans, gigantes, haricots de Soissons',
+      kindOf: 'white-beans',
+      per100g: [86, 5.9, 10.9, 0.8, 0.5, 0.1, 7, 0.69],
+    },
+    {
+      name: 'kidney beans',
+      french: 'haricots rouges',
+      synonyms: 'red kidney beans, red beans',
+      kindOf: 'beans',
+      per100g: [108, 8.3, 13, 1, 1, 0.4, 7, 0.68],
+    },
+    {
+      name: 'black beans',
+      french: 'haricots noirs',
+      synonyms: 'turtle beans, frijoles negros',
+      kindOf: 'beans',
+      per100g: [108, 8.3, 13, 1, 1, 0.4, 7, 0.68],
+    },
+    {
+      name: 'borlotti beans',
+      french: 'haricots borlotti',
+      synonyms: 'borlotti, cranberry beans, pink beans',
+      kindOf: 'beans',
+      per100g: [108, 8.3, 13, 1, 1, 0.4, 7, 0.68],
+    },
+    {
+      name: 'pinto beans',
+      french: 'haricots pinto',
+      synonyms: 'pintos',
+      kindOf: 'beans',
+      per100g: [108, 8.3, 13, 1, 1, 0.4, 7, 0.68],
+    },
+    {
+      name: 'flageolet beans',
+      french: 'flageolets',
+      kindOf: 'beans',
+      per100g: [93, 6.1, 12.2, 0, 0.8, 0.1, 6.3, 0.73],
+    },
+    {
+      name: 'black-eyed beans',
+      french: 'cornilles',
+      synonyms: 'black-eyed peas, black-eye beans, blackeye peas, cowpeas, niébé',
+      kindOf: 'beans',
+      per100g: [86, 5.9, 10.9, 0.8, 0.5, 0.1, 7, 0.69],
+    },
+    {
+      name: 'pigeon peas',
+      french: "pois d'Angole",
+      synonyms: 'gungo peas, gandules',
+      per100g: [113, 8.2, 13.8, 0.2, 0.8, 0.1, 9.5, 0.16],
+    },
+    {
+      name: 'lupin beans',
+      french: 'graines de lupin',
+      synonyms: 'lupin, lupine, lupini, lupini beans',
+      pieceGrams: 200,
+      pack: [200, 'g'],
+      allergens: ['lupin'],
+      per100g: [113, 8.2, 13.8, 0.2, 0.8, 0.1, 9.5, 0.16],
+    },
+  ],
+);

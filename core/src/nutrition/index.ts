@@ -1,1 +1,3 @@
-export {};
+export { scoreDish } from './dish-score';
+export { nutriScore } from './nutri-score';
+export { nutritionPerServing } from './serving';

@@ -1,0 +1,60 @@
+import type { DishComponent } from '../contract/scan';
+import type { Food, FoodTrait, Nutrients } from '../food/food';
+import { findFood } from '../food/matching';
+import { isRecognised } from '../safety';
+import { asServed, totalOf, type Helping } from './nutrients';
+
+interface ServedFood extends Helping {
+  name: string;
+  food?: Food;
+}
+
+export type Plate = readonly ServedFood[];
+
+/** The medians of Ciqual's prepared dishes. Taking an unknown food as free of salt and sugar would flatter it. */
+const TYPICAL_DISH: Nutrients = {
+  kcal: 136,
+  proteinG: 8.1,
+  carbsG: 8.5,
+  sugarsG: 1.9,
+  fatG: 6.4,
+  saturatesG: 1.8,
+  fibreG: 1.7,
+  saltG: 0.87,
+};
+
+function completeEstimate(estimate: DishComponent['per100g']): Nutrients {
+  const figures = { ...TYPICAL_DISH, ...estimate };
+  return {
+    ...figures,
+    sugarsG: (figures.carbsG * TYPICAL_DISH.sugarsG) / TYPICAL_DISH.carbsG,
+    saturatesG: (figures.fatG * TYPICAL_DISH.saturatesG) / TYPICAL_DISH.fatG,
+  };
+}
+
+/** The catalogue knows apples but not apple strudel, for which the model's estimate is closer. */
+function catalogueFood({ name, per100g }: DishComponent): Food | undefined {
+  const food = findFood(name);
+  return !per100g || isRecognised(name) || food?.traits.includes('varies') ? food : undefined;
+}
+
+export function plateOf(components: readonly DishComponent[]): Plate {
+  return components.map((component) => {
+    const { name, grams, per100g } = component;
+    const food = catalogueFood(component);
+    return { name, grams, food, per100g: food ? asServed(food, name) : completeEstimate(per100g) };
+  });
+}
+
+export function weightOf(plate: Plate): number {
+  return plate.reduce((total, { grams }) => total + grams, 0);
+}
+
+export function per100gOf(plate: Plate, nutrient: keyof Nutrients): number {
+  return (100 * totalOf(plate, nutrient)) / weightOf(plate);
+}
+
+/** How much of the plate's weight has the trait, in per cent. */
+export function percentOf(plate: Plate, trait: FoodTrait): number {
+  return (100 * weightOf(plate.filter(({ food }) => food?.traits.includes(trait)))) / weightOf(plate);
+}

@@ -1,0 +1,21 @@
+import { findFood } from '../food/matching';
+import { weigh, type Amount } from '../food/units';
+import { asWeighed, macrosOf, type Helping } from './nutrients';
+
+interface MeasuredRecipe {
+  servings: number;
+  haveIngredients: readonly (Amount & { name: string })[];
+  addIngredients: readonly (Amount & { name: string })[];
+}
+
+/** `uncounted` names the ingredients that the catalogue lacks, which the figures leave out. */
+export function nutritionPerServing({ servings, haveIngredients, addIngredients }: MeasuredRecipe) {
+  const helpings: Helping[] = [];
+  const uncounted = new Set<string>();
+  for (const { name, ...amount } of [...haveIngredients, ...addIngredients]) {
+    const food = findFood(name);
+    if (food) helpings.push({ grams: weigh(amount, food.pieceGrams), per100g: asWeighed(food, name) });
+    else uncounted.add(name);
+  }
+  return { ...macrosOf(helpings, servings), uncounted: [...uncounted] };
+}

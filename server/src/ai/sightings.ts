@@ -1,0 +1,64 @@
+import {
+  findFood,
+  foldText,
+  inHandiestUnit,
+  isHouseholdGood,
+  LIMITS,
+  type DetectedIngredient,
+  type DishComponent,
+  dishChangeSchema,
+  findFoods,
+  isRecognised,
+} from '@zestover/core';
+import type { DishAnswer } from './dish-task';
+import type { FridgeAnswer } from './fridge-task';
+
+const MOST_PIECES = 30;
+const MOST_PACKS = 3;
+/** Lighter pieces, such as berries, are kept by the pack and not by the piece. */
+const LIGHTEST_COUNTED_GRAMS = 50;
+const MOST_GRAMS_ON_A_PLATE = 1500;
+
+/** "Tomato" and "tomates" are one food. "Walnut bread" stays apart from "bread", for the allergy check. */
+function identityOf(name: string): string {
+  if (!isRecognised(name)) return foldText(name);
+  return findFoods(name)
+    .map(({ id }) => id)
+    .join(' ');
+}
+
+/** A model that names a food twice is repeating itself, so amounts are not added up. */
+function eachFoodOnce<Seen extends { name: string }>(sightings: readonly Seen[]): Seen[] {
+  const firstSeen = new Map<string, Seen>();
+  for (const seen of sightings) {
+    const identity = identityOf(seen.name);
+    if (identity && !firstSeen.has(identity) && !isHouseholdGood(seen.name)) firstSeen.set(identity, seen);
+  }
+  return [...firstSeen.values()].slice(0, LIMITS.ingredientsPerRequest);
+}
+
+/** A model can count but not weigh, so the catalogue says what a pack holds. */
+function amountOf(name: string, count: number): Omit<DetectedIngredient, 'name'> {
+  const pieces = Math.min(Math.max(count, 1), MOST_PIECES);
+  const food = findFood(name);
+  if (!food || food.pack.unit === 'pcs' || (food.plural && food.pieceGrams >= LIGHTEST_COUNTED_GRAMS)) {
+    return { quantity: pieces, unit: 'pcs' };
+  }
+  // A high count is of the berries or slices in one pack.
+  const packs = pieces > MOST_PACKS ? 1 : pieces;
+  return inHandiestUnit({ quantity: packs * food.pack.quantity, unit: food.pack.unit });
+}
+
+export function ingredientsSeen({ foods }: FridgeAnswer): DetectedIngredient[] {
+  return eachFoodOnce(foods).map(({ name, count }) => ({ name, ...amountOf(name, count) }));
+}
+
+const { per100g: per100gSchema } = dishChangeSchema.shape.components.element.shape;
+
+export function componentsSeen({ components }: DishAnswer): DishComponent[] {
+  return eachFoodOnce(components.filter(({ grams }) => grams > 0)).map(({ name, grams, per100g }) => ({
+    name,
+    grams: Math.min(grams, MOST_GRAMS_ON_A_PLATE),
+    per100g: per100gSchema.safeParse(per100g).data,
+  }));
+}

@@ -1,0 +1,60 @@
+import { HOUSEHOLD_GOODS } from '../catalogue';
+import type { Food } from '../food';
+import { isKindOf } from './kinds';
+import { findMentions, foodsOf, type Mention } from './mentions';
+import { covers, PhraseBook } from './phrase-book';
+import { lazy, remember } from './remember';
+import { splitWords, stemSet, type Word } from './words';
+
+/** What follows one of these is an extra or an alternative: tuna in oil, yaourt à la fraise. */
+const JOINING_WORDS = stemSet('or with without in for from plus such like on ou avec sans pour de à en');
+const WITHOUT = stemSet('without no sans');
+
+const householdGoods = lazy(() => PhraseBook.listing(HOUSEHOLD_GOODS));
+
+/** A sponge is for washing up, but a sponge cake is food. */
+function namesHouseholdGood(words: readonly Word[], mentions: readonly Mention[]): boolean {
+  return householdGoods()
+    .findIn(words)
+    .some((good) => !mentions.some((mention) => covers(mention, good)));
+}
+
+function isAbsent(words: readonly Word[], { from, to }: Mention): boolean {
+  const isFreeOf = words[to]?.stem === 'free' && words[to + 1]?.stem !== 'range';
+  return isFreeOf || WITHOUT.has(words[from - 1]?.stem ?? '');
+}
+
+/** The foods up to the first comma or joining word that follows one. */
+function firstRun(words: readonly Word[], mentions: readonly Mention[]): Mention[] {
+  const end = mentions.findIndex((mention, place) => {
+    const between = words.slice(mentions[place - 1]?.to ?? words.length, mention.from + 1);
+    return between.some((word) => word.afterBreak || JOINING_WORDS.has(word.stem));
+  });
+  return mentions.slice(0, end < 0 ? undefined : end);
+}
+
+/** The one food that a typed, printed or recipe name means. */
+export const findFood = remember((name): Food | undefined => {
+  const words = splitWords(name);
+  const mentions = findMentions(words);
+  if (namesHouseholdGood(words, mentions)) return undefined;
+
+  const named = mentions.filter((mention) => !mention.isHint && !isAbsent(words, mention));
+  const run = firstRun(words, named);
+  // The noun comes first in French and last in English: yaourt fraise, strawberry yogurt.
+  const head = run.some((mention) => mention.isFrench) ? run[0] : run[run.length - 1];
+  if (!head) return undefined;
+  const narrower = run.find(({ food }) => food !== head.food && isKindOf(food, head.food.id));
+  return (narrower ?? head).food;
+});
+
+/** Every food that a name mentions: walnut bread gives walnut and bread. */
+export function findFoods(text: string): Food[] {
+  const words = splitWords(text);
+  return foodsOf(findMentions(words).filter((mention) => !isAbsent(words, mention)));
+}
+
+export function isHouseholdGood(name: string): boolean {
+  const words = splitWords(name);
+  return namesHouseholdGood(words, findMentions(words));
+}

@@ -1,0 +1,49 @@
+import { FOODS } from '../catalogue';
+import type { Food } from '../food';
+import { foldText } from '../fold-text';
+import { PhraseBook } from './phrase-book';
+import { lazy } from './remember';
+import { FRENCH_LINKS, keyOf, splitWords, type Word } from './words';
+
+interface FoodName {
+  food: Food;
+  spelling: string;
+  isFrench: boolean;
+}
+
+function spell(words: readonly Word[]): string {
+  return words.map((word) => word.spelling).join(' ');
+}
+
+/** Where foods share a phrase, English names come first, then French names, then synonyms. */
+export const foodNames = lazy(() => {
+  const book = new PhraseBook<FoodName[]>();
+  const withoutLinks: [key: string, name: FoodName][] = [];
+
+  function add(food: Food, phrase: string, isFrench = false) {
+    const words = splitWords(phrase);
+    const key = keyOf(words);
+    const name = { food, spelling: spell(words), isFrench };
+    book.set(key, [...(book.get(key) ?? []), name]);
+    const nouns = words.filter((word) => !FRENCH_LINKS.has(word.stem));
+    if (nouns.length > 1 && nouns.length < words.length) withoutLinks.push([keyOf(nouns), name]);
+  }
+
+  for (const food of FOODS) add(food, food.name);
+  for (const food of FOODS) if (food.plural) add(food, food.plural);
+  for (const food of FOODS) add(food, food.french, true);
+  for (const food of FOODS) for (const synonym of food.synonyms) add(food, synonym);
+  // Tills print "HUILE OLIVE" for huile d'olive.
+  for (const [key, name] of withoutLinks) if (!book.get(key)) book.set(key, [{ ...name, isFrench: true }]);
+  return book;
+});
+
+/** Of the names that share a stem, those spelt most like the words. "Pate" may still be pâté or pâte. */
+export function closestNames(names: readonly FoodName[], words: readonly Word[]): readonly FoodName[] {
+  if (names.every((name) => name.food === names[0]?.food)) return names;
+  const spelling = spell(words);
+  const folded = foldText(spelling);
+  const exact = spelling === folded ? [] : names.filter((name) => name.spelling === spelling);
+  const unaccented = names.filter((name) => foldText(name.spelling) === folded);
+  return [exact, unaccented].find((closest) => closest.length > 0) ?? names;
+}

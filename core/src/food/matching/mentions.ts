@@ -1,0 +1,91 @@
+import type { Food } from '../food';
+import { closestNames, foodNames } from './food-names';
+import { foodById, isKindOf } from './kinds';
+import type { Span } from './phrase-book';
+import { CUTS, FALSE_FRIENDS, HINTS, SAUCE_FORMS, SHAPES } from './vocabulary/ambiguous-words';
+import { keyOf, type Word } from './words';
+
+export interface Mention extends Span {
+  food: Food;
+  isFrench?: boolean;
+  /** The text may hold this food, but does not name it outright: the butter of "buttered peas". */
+  isHint?: boolean;
+}
+
+export function isOr(word: Word | undefined): boolean {
+  return word?.stem === 'or' || word?.stem === 'ou';
+}
+
+function mentionsOf(phrase: readonly Word[], span: Span): Mention[] {
+  const names = closestNames(foodNames().get(keyOf(phrase)) ?? [], phrase);
+  return names
+    .filter((name, place) => names.findIndex((other) => other.food === name.food) === place)
+    .map(({ food, isFrench }, place) => ({ ...span, food, isFrench, isHint: place > 0 }));
+}
+
+/** "Chicken or vegetable stock" also means chicken stock, and "regular or oat milk" also means milk. */
+function sharedNoun(words: readonly Word[], { from, to }: Span, followsFood: boolean): Mention[] {
+  const first = words[from - 2];
+  if (!first || !isOr(words[from - 1])) return [];
+  const span = { from: from - 2, to: from - 1 };
+  for (let cut = from + 1; cut < to; cut++) {
+    const noun = words.slice(cut, to);
+    const joined = mentionsOf([first, ...noun], span);
+    if (joined.length > 0) return joined;
+    const plain = followsFood ? [] : mentionsOf(noun, span);
+    if (plain.length > 0) return plain.map((mention) => ({ ...mention, isHint: true }));
+  }
+  return [];
+}
+
+/** The second word of "tuna steak", "feta cheese" or "pesto sauce" adds no food to the first. */
+function onlyDescribes(words: readonly Word[], mention: Mention, neighbour: Mention | undefined): boolean {
+  if (!neighbour || neighbour.food === mention.food || mention.to - mention.from > 1) return false;
+  const follows = neighbour.to === mention.from && !words[mention.from]?.afterBreak;
+  const link = words[mention.to];
+  const introduces =
+    neighbour.from === mention.to + 1 && !link?.afterBreak && (link?.stem === 'de' || link?.stem === 'of');
+  if (!follows && !introduces) return false;
+
+  const stem = words[mention.from]?.stem ?? '';
+  const { category, traits } = neighbour.food;
+  if (SHAPES.has(stem)) return follows || link?.stem === 'of';
+  if (CUTS.has(stem)) return category === 'meat' || category === 'fish';
+  if (SAUCE_FORMS.has(stem)) return follows && traits.includes('condiment') && category === 'other';
+  return follows && isKindOf(neighbour.food, mention.food.id);
+}
+
+function hintsIn(words: readonly Word[], named: readonly Span[]): Mention[] {
+  const inPhrase = new Set<number>();
+  for (const { from, to } of named) for (let place = from; place < to; place++) inPhrase.add(place);
+  return words.flatMap((word, from) => {
+    const food = inPhrase.has(from) ? undefined : foodById(HINTS.get(word.stem) ?? '');
+    return food ? [{ food, from, to: from + 1, isHint: true }] : [];
+  });
+}
+
+/** Every food that the words name or hint at, in reading order. A phrase hides the shorter ones inside it. */
+export function findMentions(words: readonly Word[]): Mention[] {
+  const phrases = foodNames()
+    .findIn(words)
+    .filter(({ from, to }) => to - from > 1 || !FALSE_FRIENDS.has(words[from]?.spelling ?? ''));
+
+  const named: Mention[] = [];
+  for (const { from, to } of phrases) {
+    const previous = named[named.length - 1];
+    const shared = sharedNoun(words, { from, to }, previous?.to === from - 1);
+    if (shared.length > 0 && previous?.from === from - 2) previous.isHint = true;
+    named.push(...shared, ...mentionsOf(words.slice(from, to), { from, to }));
+  }
+  return named
+    .filter(
+      (mention, place) =>
+        !onlyDescribes(words, mention, named[place - 1]) && !onlyDescribes(words, mention, named[place + 1]),
+    )
+    .concat(hintsIn(words, phrases))
+    .sort((a, b) => a.from - b.from);
+}
+
+export function foodsOf(mentions: readonly Mention[]): Food[] {
+  return [...new Set(mentions.map((mention) => mention.food))];
+}

@@ -24,6 +24,7 @@ export const JAMS = foodGroup(
       french: 'confiture de fraises',
       synonyms: 'strawberry preserves, strawberry conserve, confiture fraise',
       kindOf: 'jam',
+      madeWith: ['strawberry'],
       per100g: [248, 0.2, 60.5, 60.1, 0.5, 0.1, 0.7, 0.02],
     },
     {
@@ -31,6 +32,7 @@ export const JAMS = foodGroup(
       french: 'confiture de framboises',
       synonyms: 'raspberry preserves, raspberry conserve, confiture framboise, gelée de framboise',
       kindOf: 'jam',
+      madeWith: ['raspberry'],
       per100g: [232, 0.6, 55.2, 55.2, 0.2, 0.1, 2.7, 0.01],
     },
     {
@@ -38,6 +40,7 @@ export const JAMS = foodGroup(
       french: "confiture d'abricots",
       synonyms: 'apricot preserves, apricot conserve, apricot glaze, confiture abricot',
       kindOf: 'jam',
+      madeWith: ['apricot'],
       per100g: [246, 0.2, 59.7, 56.8, 0.3, 0, 1.1, 0.01],
     },
     {
@@ -45,6 +48,7 @@ export const JAMS = foodGroup(
       french: 'confiture de cerises',
       synonyms: 'cherry preserves, cherry conserve, confiture cerise',
       kindOf: 'jam',
+      madeWith: ['cherry'],
       per100g: [238, 0.5, 58.1, 57.5, 0.2, 0, 1.1, 0.01],
     },
     {
@@ -52,6 +56,7 @@ export const JAMS = foodGroup(
       french: 'confiture de figues',
       synonyms: 'fig preserves, confiture figue',
       kindOf: 'jam',
+      madeWith: ['fig'],
       per100g: [243, 0.6, 59.1, 56.8, 0.2, 0, 1.3, 0.01],
     },
     {
@@ -60,12 +65,14 @@ export const JAMS = foodGroup(
       synonyms: `blueberry jam, blackberry jam, blackcurrant jam, bramble jelly, lingonberry jam,
         confiture de myrtilles, confiture de mûres, confiture de cassis, gelée de mûres`,
       kindOf: 'jam',
+      madeWith: ['strawberry', 'raspberry', 'blueberry', 'blackberry', 'blackcurrant', 'redcurrant'],
       per100g: [245, 0.2, 58.9, 58.9, 0.4, 0, 2.1, 0.01],
     },
     {
       name: 'redcurrant jelly',
       french: 'gelée de groseille',
       synonyms: 'red currant jelly, currant jelly',
+      madeWith: ['redcurrant'],
       per100g: [244, 0.2, 59.7, 58.7, 0, 0, 0.2, 0.01],
     },
     {
@@ -73,12 +80,14 @@ export const JAMS = foodGroup(
       french: 'marmelade',
       synonyms: "orange marmalade, confiture d'oranges, marmelade d'oranges",
       kindOf: 'jam',
+      madeWith: ['orange'],
       per100g: [245, 0.2, 59.3, 56.9, 0.4, 0.1, 1.5, 0.01],
     },
     {
       name: 'quince paste',
       french: 'pâte de coing',
       synonyms: 'membrillo, quince cheese, quince jelly, gelée de coing',
+      madeWith: ['quince'],
       pieceGrams: 250,
       pack: [250, 'g'],
       per100g: [252, 0.1, 61.9, 60.9, 0.1, 0, 1.2, 0.01],
@@ -87,6 +96,7 @@ export const JAMS = foodGroup(
       name: 'chestnut spread',
       french: 'crème de marrons',
       synonyms: 'chestnut cream, sweetened chestnut purée, confiture de châtaignes',
+      madeWith: ['chestnut'],
       pieceGrams: 500,
       pack: [500, 'g'],
       allergens: ['tree-nut'],
@@ -98,6 +108,7 @@ export const JAMS = foodGroup(
       french: 'compote de pommes',
       synonyms: `applesauce, apple sauce, apple purée, stewed apple, apple butter, compote pomme,
         purée de pommes, Pom'Potes`,
+      madeWith: ['apple'],
       picture: 'red-apple',
       pieceGrams: 100,
       pack: [400, 'g'],
@@ -109,6 +120,7 @@ export const JAMS = foodGroup(
       name: 'fruit compote',
       french: 'compote de fruits',
       synonyms: 'compote, fruit purée, stewed fruit, fruit coulis, coulis de fruits',
+      madeWith: ['apple', 'pear', 'peach', 'apricot', 'strawberry'],
       picture: 'peach',
       pieceGrams: 100,
       pack: [400, 'g'],

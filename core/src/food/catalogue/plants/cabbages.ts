@@ -23,7 +23,7 @@ export const CABBAGES = foodGroup(
       name: 'white cabbage',
       plural: 'white cabbages',
       french: 'chou blanc',
-      synonyms: 'Dutch cabbage, chou cabus, coleslaw mix, slaw mix',
+      synonyms: 'Dutch cabbage, chou cabus, coleslaw mix, slaw mix, cole slaw mix',
       kindOf: 'cabbage',
       per100g: [35, 1.4, 4.6, 4.2, 0.6, 0.3, 3.5, 0.03],
       cooked: [21, 1, 3.2, 2.8, 0.1, 0, 2.7, 0.02],

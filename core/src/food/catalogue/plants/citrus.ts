@@ -84,6 +84,7 @@ export const CITRUS = foodGroup(
       name: 'citrus fruit',
       french: 'agrumes',
       synonyms: 'citrus, citrus zest',
+      madeWith: ['lemon', 'lime', 'orange', 'grapefruit', 'clementine'],
       per100g: [42, 0.8, 8, 7.6, 0.2, 0, 2.7, 0.01],
     },
   ],

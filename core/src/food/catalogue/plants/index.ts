@@ -7,6 +7,7 @@ import { DRIED_FRUIT } from './dried-fruit';
 import { DRIED_PULSES } from './dried-pulses';
 import { FRESH_HERBS } from './fresh-herbs';
 import { COOKING_LEAVES, SALAD_LEAVES } from './leaves';
+import { MEAT_SUBSTITUTES } from './meat-substitutes';
 import { MUSHROOMS, SEAWEEDS } from './mushrooms';
 import { NUTS, NUT_BUTTERS } from './nuts';
 import { ONIONS } from './onions';
@@ -53,4 +54,5 @@ export const PLANT_FOODS: readonly Food[] = [
   ...NUTS,
   ...NUT_BUTTERS,
   ...SEEDS,
+  ...MEAT_SUBSTITUTES,
 ];

@@ -1,0 +1,72 @@
+import { foodGroup } from '../food-group';
+
+/** Ordinary margarine often holds buttermilk or whey. */
+export const VEGETABLE_FATS = foodGroup(
+  {
+    category: 'other',
+    aisle: 'dairy',
+    picture: 'butter',
+    pieceGrams: 250,
+    pack: [250, 'g'],
+    traits: ['condiment'],
+  },
+  [
+    {
+      name: 'margarine',
+      french: 'margarine',
+      synonyms: `marge, oleo, sunflower spread, olive spread, buttery spread, baking spread,
+        St Hubert, Planta Fin, Fruit d'Or`,
+      allergens: ['milk', 'soy'],
+      dietClasses: ['lactose'],
+      per100g: [650, 0, 0.1, 0.1, 72.1, 32.6, 0.1, 0.54],
+    },
+    {
+      name: 'dairy-free spread',
+      french: 'margarine végétale',
+      synonyms: 'dairy-free margarine, vegan margarine, vegan spread, pareve margarine',
+      kindOf: 'margarine',
+      allergens: ['soy'],
+      per100g: [540, 0.2, 0.1, 0.1, 60, 16.2, 0, 0.38],
+    },
+    {
+      name: 'vegan butter',
+      french: 'beurre végétal',
+      synonyms: 'plant butter, plant-based butter, dairy-free butter, non-dairy butter',
+      madeWith: ['coconut'],
+      allergens: ['soy', 'tree-nut'],
+      per100g: [650, 0, 0.1, 0.1, 72.1, 32.6, 0.1, 0.54],
+    },
+    {
+      name: 'vegetable shortening',
+      french: 'graisse végétale',
+      synonyms: `shortening, vegetable fat, vegetable ghee, Crisco, Trex, Végétaline, palm oil,
+        huile de palme`,
+      category: 'dry-goods',
+      aisle: 'baking',
+      allergens: ['soy'],
+      per100g: [898, 0.2, 0, 0, 99.8, 94.6, 0, 0.01],
+    },
+    {
+      name: 'vegetable suet',
+      french: 'suif végétal',
+      synonyms: 'vegetarian suet',
+      category: 'dry-goods',
+      aisle: 'baking',
+      pieceGrams: 200,
+      pack: [200, 'g'],
+      allergens: ['gluten'],
+      per100g: [898, 0.2, 0, 0, 99.8, 94.6, 0, 0.01],
+    },
+    {
+      name: 'cocoa butter',
+      french: 'beurre de cacao',
+      synonyms: 'cacao butter',
+      madeWith: ['cocoa-powder'],
+      category: 'dry-goods',
+      aisle: 'baking',
+      pieceGrams: 200,
+      pack: [200, 'g'],
+      per100g: [900, 0, 0, 0, 100, 59.7, 0, 0],
+    },
+  ],
+);

@@ -55,7 +55,7 @@ export const DOUGHS = foodGroup(
     },
     {
       name: 'gluten-free pastry',
-      french: 'pâte sans gluten',
+      french: 'pâte à tarte sans gluten',
       synonyms: `gluten-free puff pastry, gluten-free shortcrust pastry, gluten-free pie crust,
         pâte brisée sans gluten, pâte feuilletée sans gluten`,
       madeWith: ['sweetcorn', 'rice'],

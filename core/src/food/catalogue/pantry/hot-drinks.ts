@@ -68,8 +68,7 @@ export const HOT_DRINKS = foodGroup(
     {
       name: 'drinking chocolate',
       french: 'chocolat en poudre',
-      synonyms: `hot chocolate, hot cocoa, chocolate powder, malted milk powder, Nesquik, Banania,
-        Ovaltine, Ovomaltine, Horlicks, chocolat chaud`,
+      synonyms: 'hot chocolate, hot cocoa, chocolate powder, Nesquik, Banania, chocolat chaud',
       madeWith: ['cocoa-powder'],
       pieceGrams: 500,
       pack: [500, 'g'],

@@ -1,4 +1,4 @@
-import type { Food } from '../food';
+import type { Food } from '../../food';
 import { FLAVOURINGS, RAISING_AND_SETTING } from './baking';
 import { LOAVES } from './breads';
 import { CAKE_TOPPINGS } from './cake-toppings';

@@ -14,8 +14,7 @@ export const SPICE_BLENDS = foodGroup(
     {
       name: 'curry powder',
       french: 'curry en poudre',
-      synonyms: `Madras powder, poudre de curry, curry moulu, cari, colombo, vadouvan,
-        sambar powder`,
+      synonyms: 'Madras powder, poudre de curry, curry moulu, colombo, vadouvan, sambar powder',
       madeWith: [
         'cumin',
         'ground-coriander',

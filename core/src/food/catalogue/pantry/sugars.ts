@@ -111,7 +111,7 @@ export const SYRUPS = foodGroup(
     {
       name: 'royal jelly',
       french: 'gelée royale',
-      synonyms: 'bee pollen, pollen, propolis',
+      synonyms: 'bee pollen, pollen',
       pieceGrams: 25,
       pack: [25, 'g'],
       dietClasses: ['animal'],

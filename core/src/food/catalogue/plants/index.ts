@@ -1,4 +1,4 @@
-import type { Food } from '../food';
+import type { Food } from '../../food';
 import { TINNED_BEANS } from './beans';
 import { BERRIES } from './berries';
 import { CABBAGES } from './cabbages';

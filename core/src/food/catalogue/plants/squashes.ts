@@ -74,7 +74,7 @@ export const SUMMER_VEGETABLES = foodGroup(
       name: 'chayote',
       plural: 'chayotes',
       french: 'christophine',
-      synonyms: 'chow chow, chouchou, mirliton',
+      synonyms: 'mirliton',
       picture: 'pear',
       pieceGrams: 203,
       per100g: [19, 0.8, 2.8, 1.7, 0.1, 0, 1.7, 0.01],

@@ -33,7 +33,7 @@ export const TOMATOES = foodGroup(
       name: 'beef tomato',
       plural: 'beef tomatoes',
       french: 'tomate cœur de bœuf',
-      synonyms: 'beefsteak tomato, cœur de bœuf, Marmande, tomate côtelée, tomate à farcir',
+      synonyms: 'beefsteak tomato, Marmande, tomate côtelée, tomate à farcir',
       kindOf: 'tomato',
       pieceGrams: 182,
       pack: [2, 'pcs'],

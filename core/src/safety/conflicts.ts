@@ -1,8 +1,9 @@
 import { keyOf, splitWords } from '../food/matching/words';
 import { ingredientNames, type CheckedRecipe } from './checked-recipe';
 import { RULED_OUT } from './contents';
+import { readMethod } from './method';
 import { readOwnTerm } from './own-terms';
-import { asWritten, readName, readProse, type Sighting } from './reading';
+import { readName, type Sighting } from './reading';
 import type { Restrictions } from './restrictions';
 
 export interface Conflict {
@@ -12,36 +13,23 @@ export interface Conflict {
   text: string;
 }
 
-interface Rule {
-  forbids(sighting: Sighting): boolean;
-  forbiddenWords(text: string): string[];
-}
-
-function ruleOf(restriction: string): Rule {
+function offendingTexts(recipe: CheckedRecipe, method: readonly Sighting[], restriction: string): string[] {
   const known = RULED_OUT.get(restriction);
   const term = known ? undefined : readOwnTerm(restriction);
   const ruledOut = known ?? term?.contents ?? [];
-  return {
-    forbids: ({ food, contents }) =>
-      contents.some((content) => ruledOut.includes(content)) || term?.isIn(food) === true,
-    forbiddenWords(text) {
-      if (!term?.unknownPhrases) return [];
-      const words = splitWords(text);
-      return term.unknownPhrases.findIn(words).map((span) => asWritten(text, words, span));
-    },
-  };
-}
+  const offends = (sighting: Sighting) =>
+    sighting.contents.some((content) => ruledOut.includes(content)) || term?.isIn(sighting);
+  const offendingWords = (text: string) => term?.findWords(text) ?? [];
 
-function offendingTexts(recipe: CheckedRecipe, { forbids, forbiddenWords }: Rule): string[] {
   const names = ingredientNames(recipe).filter(
-    (name) => readName(name).some(forbids) || forbiddenWords(name).length > 0,
+    (name) =>
+      readName(name).some((sighting) => offends(sighting) || term?.mayBe(sighting.food)) ||
+      offendingWords(name).length > 0,
   );
-  const inProse = [recipe.title ?? '', ...(recipe.steps ?? [])].flatMap((text) => [
-    ...readProse(text)
-      .filter(forbids)
-      .map(({ written }) => written),
-    ...forbiddenWords(text),
-  ]);
+  const inProse = [
+    ...method.filter(offends).map(({ written }) => written),
+    ...[recipe.title ?? '', ...(recipe.steps ?? [])].flatMap(offendingWords),
+  ];
 
   // "Eggs" in the list and "egg" in a step make one warning.
   const firstWritten = new Map<string, string>();
@@ -55,8 +43,10 @@ function offendingTexts(recipe: CheckedRecipe, { forbids, forbiddenWords }: Rule
 /** What a recipe's title, ingredients and steps hold that the restrictions rule out. */
 export function findConflicts(recipe: CheckedRecipe, restrictions: Restrictions): Conflict[] {
   const { allergies = [], intolerances = [], diets = [] } = restrictions;
-  return [...new Set([...allergies, ...intolerances, ...diets])].flatMap((restriction) =>
-    offendingTexts(recipe, ruleOf(restriction)).map((text) => ({ restriction, text })),
+  const limits = [...new Set([...allergies, ...intolerances, ...diets])];
+  const method = limits.length > 0 ? readMethod(recipe) : [];
+  return limits.flatMap((restriction) =>
+    offendingTexts(recipe, method, restriction).map((text) => ({ restriction, text })),
   );
 }
 

@@ -68,6 +68,17 @@ export const FOOD_FAMILIES: readonly FoodFamily[] = [
     members:
       'strawberry, raspberry, blueberry, blackberry, cranberry, redcurrant, blackcurrant, gooseberry, berries',
   },
+  { words: 'chocolate, cocoa, chocolat, cacao', members: 'chocolate, cocoa' },
+  { words: 'sunflower, tournesol', members: 'sunflower seeds' },
+  {
+    words: 'seed, graine',
+    contents: ['sesame', 'mustard'],
+    members: 'mixed seeds, chia, linseed, hemp seeds, poppy seeds',
+  },
+  { words: 'bean, haricot', members: 'beans, green beans, broad beans, soya beans' },
+  { words: 'melon', members: 'melon, watermelon' },
+  { words: 'onion, oignon', members: 'onion, shallot' },
+  { words: 'spicy, capsaicin', members: 'chilli' },
   { words: 'fungi, fungus', members: 'mushroom, truffle, quorn' },
   {
     words: 'brassica, cruciferous, crucifère',

@@ -57,7 +57,7 @@ function imitationContents({ category }: Food, lifts: readonly Content[]): Conte
 }
 
 /** What each food holds, once a claim has lifted its own restriction from the one food that it touches. */
-export function applyClaims(words: readonly Word[], mentions: readonly Mention[]) {
+export function applyClaims<Found extends Mention>(words: readonly Word[], mentions: readonly Found[]) {
   const claimAt = new Map<number, Claim>();
   for (const claim of findClaims(words)) {
     for (let place = claim.from; place < claim.to; place++) claimAt.set(place, claim);

@@ -1,4 +1,5 @@
-import type { Food } from '../food/food';
+import { FOODS } from '../food/catalogue';
+import type { Category, Food } from '../food/food';
 import { foodNames } from '../food/matching/food-names';
 import { foodById, isKindOf } from '../food/matching/kinds';
 import { findMentions, foodsOf } from '../food/matching/mentions';
@@ -6,17 +7,25 @@ import { covers, PhraseBook } from '../food/matching/phrase-book';
 import { lazy, remember } from '../food/matching/remember';
 import { isTypoOf, typosAllowed } from '../food/matching/typos';
 import { keyOf, splitList, splitWords, stemSet, type Word } from '../food/matching/words';
-import type { Content } from './contents';
+import { SEAFOOD, type Content } from './contents';
 import { FOOD_FAMILIES } from './food-families';
+import { asWritten, type Sighting } from './reading';
 import { unknownWords } from './recognition';
 
 /** What a restriction that the user typed rules out. */
 interface OwnTerm {
   contents: readonly Content[];
-  isIn(food: Food): boolean;
-  /** To look for as they stand, since the catalogue does not know them. */
-  unknownPhrases?: PhraseBook<true>;
+  isIn(sighting: Sighting): boolean;
+  /** An ingredient listed as plain "cheese" may be the cheddar that the user avoids. */
+  mayBe(food: Food): boolean;
+  /** Where a text repeats the words of a term that the catalogue does not know. */
+  findWords(text: string): string[];
 }
+
+/** Allergens that span many species, which a compound food's name does not tell apart. */
+const MANY_SPECIES: readonly Content[] = ['tree-nut', ...SEAFOOD];
+/** A cherry tomato holds no cherry, and a lemon sole no lemon. */
+const NAMED_FOR_LOOKS: readonly Category[] = ['vegetables', 'fruit', 'fish'];
 
 const ABOUT_ALLERGY =
   stemSet(`allergy allergic allergie allergique intolerance intolerant intolérante sensitivity
@@ -36,6 +45,10 @@ function corrections(typed: string): string[] {
     if (near.length > 0) return near;
   }
   return [];
+}
+
+function wordsOfKey(key: string): Word[] {
+  return key.split(' ').map((stem) => ({ stem, spelling: stem, start: 0, end: 0, afterBreak: false }));
 }
 
 function meaningOf(words: readonly Word[]) {
@@ -62,20 +75,41 @@ const sourcesOf = remember((id) => {
   return sources;
 });
 
+function avoiding(avoided: readonly Food[]): Pick<OwnTerm, 'isIn' | 'mayBe'> {
+  const holds = (food: Food) => avoided.some(({ id }) => sourcesOf(food.id).has(id));
+  const allergens = avoided
+    .flatMap((food) => (food.allergens.length === 1 ? food.allergens : []))
+    .filter((allergen) => MANY_SPECIES.includes(allergen));
+  // Stock and mince do not say which animal they come from.
+  const meats = FOODS.filter((food) => food.dietClasses.includes('meat') && holds(food));
+  const narrower = avoided.some(({ category }) => category === 'meat') ? [...avoided, ...meats] : avoided;
+  return {
+    isIn: ({ food, contents, namesakes }) =>
+      holds(food) ||
+      (!NAMED_FOR_LOOKS.includes(food.category) &&
+        namesakes.some((namesake) => avoided.includes(namesake))) ||
+      (food.allergens.length > 1 && allergens.some((allergen) => contents.includes(allergen))),
+    mayBe: (food) => narrower.some((each) => isKindOf(each, food.id)),
+  };
+}
+
 export const readOwnTerm = remember((term): OwnTerm => {
   const words = splitWords(term).filter((word) => !ABOUT_ALLERGY.has(word.stem));
-  const unknown = unknownWords(words, [...findMentions(words), ...families().findIn(words)]);
+  const unknown = unknownWords(words, families().findIn(words));
   const misspelt = unknown.length > 0 ? new Set([keyOf(words), ...unknown.map((word) => word.stem)]) : [];
-  const meanings = [words, ...[...misspelt].flatMap(corrections).map(splitWords)].map(meaningOf);
+  const meanings = [words, ...[...misspelt].flatMap(corrections).map(wordsOfKey)].map(meaningOf);
   const contents = meanings.flatMap((meaning) => meaning.contents);
   const avoided = meanings.flatMap((meaning) => meaning.foods);
 
-  const phrases = unknown.map((word) => word.spelling);
+  const phrases = unknown.map((word) => word.spelling).filter((spelling) => spelling.length > 1);
   if (contents.length + avoided.length === 0) phrases.push(words.map((word) => word.spelling).join(' '));
+  const book = PhraseBook.listing(phrases);
   return {
     contents,
-    // Plain "cheese" may be the cheddar that the user avoids.
-    isIn: (food) => avoided.some((each) => sourcesOf(food.id).has(each.id) || isKindOf(each, food.id)),
-    unknownPhrases: phrases.length > 0 ? PhraseBook.listing(phrases) : undefined,
+    ...avoiding(avoided),
+    findWords(text) {
+      const textWords = phrases.length > 0 ? splitWords(text) : [];
+      return book.findIn(textWords).map((span) => asWritten(text, textWords, span));
+    },
   };
 });

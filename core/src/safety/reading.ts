@@ -1,9 +1,9 @@
 import type { Food } from '../food/food';
-import { findMentions, type Mention } from '../food/matching/mentions';
+import { findMentions, foodsOf, hiddenMentions } from '../food/matching/mentions';
 import type { Span } from '../food/matching/phrase-book';
-import { findMentionsInProse } from '../food/matching/prose';
+import { findMentionsInProse, type ProseMention } from '../food/matching/prose';
 import { remember } from '../food/matching/remember';
-import { splitWords, type Word } from '../food/matching/words';
+import { keyOf, splitWords, stemSet, type Word } from '../food/matching/words';
 import type { Content } from './contents';
 import { applyClaims } from './free-from';
 
@@ -11,18 +11,43 @@ import { applyClaims } from './free-from';
 export interface Sighting {
   food: Food;
   contents: readonly Content[];
+  /** The foods that single words of its name stand for, such as the peach of "peach jam". */
+  namesakes: readonly Food[];
   written: string;
+  /** The stems of its words. */
+  key: string;
+  isMixture: boolean;
+  /** "The hot stock" and "to make a batter" speak of what the recipe has, and "serve with gravy" does not. */
+  refersBack: boolean;
 }
+
+const DEFINITE = stemSet('the this your remaining le la les l cette ce votre');
+const MAKING = stemSet('make form get have to into obtenir former');
+const BRINGS_IN = stemSet('with and or of some plus avec et ou de');
+const MOST_WORDS_BACK = 4;
 
 export function asWritten(text: string, words: readonly Word[], { from, to }: Span): string {
   return text.slice(words[from]?.start, words[to - 1]?.end);
 }
 
-function sight(text: string, words: readonly Word[], mentions: readonly Mention[]): Sighting[] {
-  return applyClaims(words, mentions).map(({ food, contents, ...span }) => ({
-    food,
-    contents,
-    written: asWritten(text, words, span),
+function refersBack(words: readonly Word[], { from, isMixture }: ProseMention): boolean {
+  for (let place = from - 1; place >= Math.max(0, from - MOST_WORDS_BACK); place--) {
+    const stem = words[place]?.stem ?? '';
+    if (BRINGS_IN.has(stem) || words[place + 1]?.afterBreak) return false;
+    if (DEFINITE.has(stem) || (isMixture && MAKING.has(stem))) return true;
+  }
+  return false;
+}
+
+function sight(text: string, words: readonly Word[], mentions: readonly ProseMention[]): Sighting[] {
+  return applyClaims(words, mentions).map((mention) => ({
+    food: mention.food,
+    contents: mention.contents,
+    namesakes: foodsOf(hiddenMentions(words, mention)),
+    written: asWritten(text, words, mention),
+    key: keyOf(words.slice(mention.from, mention.to)),
+    isMixture: mention.isMixture === true,
+    refersBack: refersBack(words, mention),
   }));
 }
 

@@ -1,19 +1,20 @@
 import { isHouseholdGood } from '../food/matching/find-food';
-import { findMentions } from '../food/matching/mentions';
+import { foodNames } from '../food/matching/food-names';
 import type { Span } from '../food/matching/phrase-book';
 import { lazy, remember } from '../food/matching/remember';
+import { HINTS } from '../food/matching/vocabulary/ambiguous-words';
 import { DESCRIBING_WORDS } from '../food/matching/vocabulary/describing-words';
-import { splitWords, stemSet, type Word } from '../food/matching/words';
+import { isNumber, splitWords, stemSet, type Word } from '../food/matching/words';
 import { ingredientNames, type CheckedRecipe } from './checked-recipe';
 import { findClaims } from './free-from';
 import { readName } from './reading';
 
-const describingWords = lazy(() => stemSet(DESCRIBING_WORDS));
+const describingWords = lazy(() => new Set([...stemSet(DESCRIBING_WORDS), ...HINTS.keys()]));
 
-/** The words that are outside the known phrases, and neither a number nor a harmless description. */
+/** The words that are no food, number or harmless description, and are outside the `known` phrases. */
 export function unknownWords(words: readonly Word[], known: readonly Span[]): Word[] {
-  const isKnown = words.map((word) => /^\d/.test(word.stem) || describingWords().has(word.stem));
-  for (const { from, to } of known) isKnown.fill(true, from, to);
+  const isKnown = words.map((word) => isNumber(word) || describingWords().has(word.stem));
+  for (const { from, to } of [...foodNames().findIn(words), ...known]) isKnown.fill(true, from, to);
   return words.filter((_, place) => !isKnown[place]);
 }
 
@@ -22,8 +23,7 @@ export const isRecognised = remember((name): boolean => {
   const foods = readName(name).map(({ food }) => food);
   if (foods.length === 0 || foods.some((food) => food.traits.includes('varies'))) return false;
   const words = splitWords(name);
-  const known = [...findMentions(words), ...findClaims(words)];
-  return unknownWords(words, known).length === 0 && !isHouseholdGood(name);
+  return unknownWords(words, findClaims(words)).length === 0 && !isHouseholdGood(name);
 });
 
 export function findUnrecognised(recipe: CheckedRecipe): string[] {

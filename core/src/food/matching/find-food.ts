@@ -28,7 +28,11 @@ function isAbsent(words: readonly Word[], { from, to }: Mention): boolean {
 function firstRun(words: readonly Word[], mentions: readonly Mention[]): Mention[] {
   const end = mentions.findIndex((mention, place) => {
     const between = words.slice(mentions[place - 1]?.to ?? words.length, mention.from + 1);
-    return between.some((word) => word.afterBreak || JOINING_WORDS.has(word.stem));
+    // "Ham and cheese sandwich" runs on to its noun, while "salt and pepper" has none.
+    const isLast = place === mentions.length - 1;
+    return between.some(
+      ({ afterBreak, stem }) => afterBreak || JOINING_WORDS.has(stem) || (isLast && stem === 'and'),
+    );
   });
   return mentions.slice(0, end < 0 ? undefined : end);
 }
@@ -44,7 +48,7 @@ export const findFood = remember((name): Food | undefined => {
   // The noun comes first in French and last in English: yaourt fraise, strawberry yogurt.
   const head = run.some((mention) => mention.isFrench) ? run[0] : run[run.length - 1];
   if (!head) return undefined;
-  const narrower = run.find(({ food }) => food !== head.food && isKindOf(food, head.food.id));
+  const narrower = named.find(({ food }) => food !== head.food && isKindOf(food, head.food.id));
   return (narrower ?? head).food;
 });
 

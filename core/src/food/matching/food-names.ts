@@ -9,6 +9,8 @@ interface FoodName {
   food: Food;
   spelling: string;
   isFrench: boolean;
+  /** A French name without its link words, which may as well be a list: "œuf saumon". */
+  isAbridged?: boolean;
 }
 
 function spell(words: readonly Word[]): string {
@@ -34,7 +36,9 @@ export const foodNames = lazy(() => {
   for (const food of FOODS) add(food, food.french, true);
   for (const food of FOODS) for (const synonym of food.synonyms) add(food, synonym);
   // Tills print "HUILE OLIVE" for huile d'olive.
-  for (const [key, name] of withoutLinks) if (!book.get(key)) book.set(key, [{ ...name, isFrench: true }]);
+  for (const [key, name] of withoutLinks) {
+    if (!book.get(key)) book.set(key, [{ ...name, isFrench: true, isAbridged: true }]);
+  }
   return book;
 });
 
@@ -43,7 +47,11 @@ export function closestNames(names: readonly FoodName[], words: readonly Word[])
   if (names.every((name) => name.food === names[0]?.food)) return names;
   const spelling = spell(words);
   const folded = foldText(spelling);
-  const exact = spelling === folded ? [] : names.filter((name) => name.spelling === spelling);
-  const unaccented = names.filter((name) => foldText(name.spelling) === folded);
-  return [exact, unaccented].find((closest) => closest.length > 0) ?? names;
+  const accented = spelling === folded ? [] : names;
+  const closestFirst = [
+    accented.filter((name) => name.spelling === spelling),
+    accented.filter((name) => `${name.spelling}s` === spelling),
+    names.filter((name) => foldText(name.spelling) === folded),
+  ];
+  return closestFirst.find((closest) => closest.length > 0) ?? names;
 }

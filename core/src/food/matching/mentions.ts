@@ -1,8 +1,8 @@
 import type { Food } from '../food';
 import { closestNames, foodNames } from './food-names';
 import { foodById, isKindOf } from './kinds';
-import type { Span } from './phrase-book';
-import { CUTS, FALSE_FRIENDS, HINTS, SAUCE_FORMS, SHAPES } from './vocabulary/ambiguous-words';
+import { within, type Span } from './phrase-book';
+import { CUTS, FALSE_FRIENDS, HINTS, ROOTS, SAUCE_FORMS, SHAPES } from './vocabulary/ambiguous-words';
 import { keyOf, type Word } from './words';
 
 export interface Mention extends Span {
@@ -55,13 +55,22 @@ function onlyDescribes(words: readonly Word[], mention: Mention, neighbour: Ment
   return follows && isKindOf(neighbour.food, mention.food.id);
 }
 
-function hintsIn(words: readonly Word[], named: readonly Span[]): Mention[] {
-  const inPhrase = new Set<number>();
-  for (const { from, to } of named) for (let place = from; place < to; place++) inPhrase.add(place);
-  return words.flatMap((word, from) => {
-    const food = inPhrase.has(from) ? undefined : foodById(HINTS.get(word.stem) ?? '');
-    return food ? [{ food, from, to: from + 1, isHint: true }] : [];
+function hintsIn(words: readonly Word[], phrases: readonly Span[]): Mention[] {
+  const isNamed = within(phrases);
+  return words.flatMap(({ stem }, from) => {
+    const span = { from, to: from + 1 };
+    if (isNamed(span)) return [];
+    const food = foodById(HINTS.get(stem) ?? ROOTS.find(([root]) => root.test(stem))?.[1] ?? '');
+    return food ? [{ ...span, food, isHint: true }] : [];
   });
+}
+
+/** The foods that a phrase's words would name if each stood alone. */
+export function hiddenMentions(words: readonly Word[], { from, to }: Span): Mention[] {
+  return words
+    .slice(from, to)
+    .flatMap((word) => mentionsOf([word], { from, to }))
+    .map((mention) => ({ ...mention, isHint: true }));
 }
 
 /** Every food that the words name or hint at, in reading order. A phrase hides the shorter ones inside it. */
@@ -77,12 +86,16 @@ export function findMentions(words: readonly Word[]): Mention[] {
     if (shared.length > 0 && previous?.from === from - 2) previous.isHint = true;
     named.push(...shared, ...mentionsOf(words.slice(from, to), { from, to }));
   }
+  const abridged = phrases.filter(({ meaning }) => meaning[0]?.isAbridged);
   return named
     .filter(
       (mention, place) =>
         !onlyDescribes(words, mention, named[place - 1]) && !onlyDescribes(words, mention, named[place + 1]),
     )
-    .concat(hintsIn(words, phrases))
+    .concat(
+      hintsIn(words, phrases),
+      abridged.flatMap((phrase) => hiddenMentions(words, phrase)),
+    )
     .sort((a, b) => a.from - b.from);
 }
 

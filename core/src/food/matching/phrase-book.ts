@@ -10,6 +10,13 @@ export function covers(outer: Span, inner: Span): boolean {
   return outer.from <= inner.from && inner.to <= outer.to;
 }
 
+/** A quick test of whether one of the spans, given in reading order, covers another. */
+export function within(spans: readonly Span[]): (inner: Span) => boolean {
+  const ends = new Map<number, number>();
+  for (const { from, to } of spans) for (let place = from; place < to; place++) ends.set(place, to);
+  return ({ from, to }) => to <= (ends.get(from) ?? 0);
+}
+
 /** Phrases and their meanings, found in a text in one pass. */
 export class PhraseBook<Meaning> {
   private readonly meanings = new Map<string, Meaning>();

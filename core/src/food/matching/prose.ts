@@ -1,38 +1,80 @@
 import type { Food } from '../food';
 import { findMentions, foodsOf, type Mention } from './mentions';
-import { PhraseBook } from './phrase-book';
+import { PhraseBook, within } from './phrase-book';
 import { lazy } from './remember';
-import { COMPARISONS, LIKENESSES, NOT_FOOD_IN_PROSE } from './vocabulary/prose-words';
-import { splitWords, type Word } from './words';
+import * as PROSE from './vocabulary/prose-words';
+import { isNumber, splitWords, type Word } from './words';
 
-const notFood = lazy(() => PhraseBook.listing(NOT_FOOD_IN_PROSE));
-const comparisons = lazy(() => PhraseBook.listing(COMPARISONS));
+export interface ProseMention extends Mention {
+  /** A soup, a batter or the like, which the recipe may be making itself. */
+  isMixture?: boolean;
+}
+
+/** Pâtes and pâté only share their stem with pâte. */
+const NEVER_MIXTURES = new Set(['pasta', 'pate']);
+
+const notFood = lazy(() => PhraseBook.listing(PROSE.NOT_FOOD_IN_PROSE));
+const mixtures = lazy(() => PhraseBook.listing(PROSE.MIXTURES));
+const comparisons = lazy(() => PhraseBook.listing(PROSE.COMPARISONS));
 
 /** "Walnut-sized" and "nut-like", but not "a nut like almond". */
 function isLikeness(text: string, word: Word | undefined): boolean {
-  if (!word || word.afterBreak || !LIKENESSES.has(word.stem)) return false;
-  return word.stem === 'sized' || text[word.start - 1] !== ' ';
+  if (!word || word.afterBreak || !PROSE.LIKENESSES.has(word.stem)) return false;
+  return word.stem === 'sized' || text[word.start - 1] === '-';
 }
 
-export function findMentionsInProse(text: string, words: readonly Word[]): Mention[] {
-  const ordinaryUntil = new Map<number, number>();
-  for (const { from, to } of notFood().findIn(words)) {
-    for (let place = from; place < to; place++) ordinaryUntil.set(place, to);
+/** Where the walnut of "the size of a large walnut" stands. */
+function comparedPlaces(words: readonly Word[]): Set<number> {
+  const places = new Set<number>();
+  for (const { to } of comparisons().findIn(words)) {
+    for (let place = to; words[place]?.afterBreak === false; place++) {
+      places.add(place);
+      if (!PROSE.COMPARISON_FILLERS.has(words[place]?.stem ?? '')) break;
+    }
   }
-  const compared = new Set(
-    comparisons()
-      .findIn(words)
-      .map((phrase) => phrase.to),
-  );
-  return findMentions(words).filter(
-    ({ from, to }) =>
-      to > (ordinaryUntil.get(from) ?? 0) &&
-      !(compared.has(from) && !words[from]?.afterBreak) &&
-      !isLikeness(text, words[to]),
-  );
+  return places;
 }
 
-/** The foods in a title or a step, where many food names are ordinary words. */
+function isVerb(words: readonly Word[], { from, to }: Mention, followsFood: boolean): boolean {
+  const word = words[from];
+  if (!word || (to - from > 1 && word.stem !== 'stir') || word.spelling.endsWith('s')) return false;
+  const before = word.afterBreak ? undefined : words[from - 1]?.stem;
+  if (PROSE.USUALLY_VERBS.has(word.stem)) return !before || !(followsFood || PROSE.NOUN_MARKERS.has(before));
+  if (!PROSE.SOMETIMES_VERBS.has(word.stem)) return false;
+
+  const after = words[to]?.afterBreak === false ? words[to].stem : '';
+  const opensOrder = from === 0 || PROSE.BEFORE_ORDER.has(before ?? '');
+  if (!opensOrder && before !== undefined && before !== 'and') return false;
+  if (PROSE.OBJECTS.has(after)) return after !== 'all' || opensOrder;
+  // "Whisk the eggs and cream until smooth" names cream, while "and toast until golden" names no toast.
+  if (word.stem === 'cream') return from === 0 && after === 'together';
+  const isTimed = after === 'until' || (after === 'for' && isNumber(words[to + 1]));
+  return isTimed || (opensOrder && PROSE.AFTER_ORDER.has(after));
+}
+
+export function findMentionsInProse(text: string, words: readonly Word[]): ProseMention[] {
+  const isOrdinary = within(notFood().findIn(words));
+  const isMixture = within(mixtures().findIn(words));
+  const compared = comparedPlaces(words);
+  return findMentions(words)
+    .filter((mention, place, mentions) => {
+      const { from, to } = mention;
+      // Without its accents, maïs is the French for "but". A moule is a tin, but moules may be mussels.
+      const spelling = to - from === 1 ? words[from]?.spelling : undefined;
+      if (spelling === 'mais') return words[from - 1]?.stem === 'de' || words[from - 1]?.stem === 'le';
+      if (spelling === 'moules' && words[to]?.stem !== 'a') return true;
+      const isComparison = compared.has(from) || isLikeness(text, words[to]);
+      return (
+        !isOrdinary(mention) && !isComparison && !isVerb(words, mention, mentions[place - 1]?.to === from)
+      );
+    })
+    .map((mention) => ({
+      ...mention,
+      isMixture: isMixture(mention) && !NEVER_MIXTURES.has(mention.food.id),
+    }));
+}
+
+/** The ingredients in a title or a step, where many food names are ordinary words. */
 export function findFoodsInProse(text: string): Food[] {
-  return foodsOf(findMentionsInProse(text, splitWords(text)));
+  return foodsOf(findMentionsInProse(text, splitWords(text)).filter((mention) => !mention.isMixture));
 }

@@ -85,6 +85,10 @@ export function splitWords(text: string): Word[] {
   return words;
 }
 
+export function isNumber(word: Word | undefined): boolean {
+  return /^\d/.test(word?.stem ?? '');
+}
+
 export function keyOf(words: readonly Word[]): string {
   return words.map((word) => word.stem).join(' ');
 }

@@ -24,7 +24,6 @@ export const BEEF_AND_LAMB = foodGroup(
       french: 'viande hachée',
       synonyms: 'mince, ground meat, hachis, hackfleisch, keema',
       kindOf: 'meat',
-      madeWith: ['beef', 'pork'],
       pieceGrams: 500,
       dietClasses: ['meat', 'pork'],
       per100g: [215, 20.2, 0.5, 0, 14.8, 6.9, 0, 0.1],

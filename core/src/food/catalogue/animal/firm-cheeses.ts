@@ -261,16 +261,5 @@ export const FIRM_CHEESES = foodGroup(
       openedDays: 7,
       per100g: [151, 13.6, 0.5, 0, 10.5, 7.1, 0, 1.73],
     },
-    {
-      name: 'vegan cheese',
-      french: 'fromage végétal',
-      synonyms: 'dairy-free cheese, plant-based cheese, cashew cheese, fauxmage, violife',
-      kindOf: undefined,
-      madeWith: ['cashew', 'coconut'],
-      allergens: ['soy', 'tree-nut'],
-      dietClasses: [],
-      openedDays: 3,
-      per100g: [271, 0.2, 21.2, 0.2, 20.1, 17.4, 2.3, 1.88],
-    },
   ],
 );

@@ -115,7 +115,7 @@ export const FRESH_CHEESES = foodGroup(
     {
       name: 'cottage cheese',
       french: 'fromage cottage',
-      synonyms: "curd cheese, cheese curd, curd, farmer's cheese, pot cheese, caillé, lait caillé",
+      synonyms: "curd cheese, cheese curd, curd, farmer's cheese, pot cheese, lait caillé",
       pieceGrams: 300,
       pack: [300, 'g'],
       openedDays: 7,

@@ -196,7 +196,6 @@ export const HAMS_AND_PATES = foodGroup(
     },
     {
       name: 'pâté',
-      plural: 'pâtés',
       french: 'pâté',
       synonyms: `pâté de campagne, pâté de foie, liver pâté, brussels pâté, ardennes pâté, terrine,
         terrine de campagne, mousse de foie, mousse de canard, liverwurst, liver sausage,

@@ -126,18 +126,6 @@ export const MILKS_AND_CREAMS = foodGroup(
       per100g: [361, 34.6, 54, 53.1, 0.7, 0.5, 0, 1.32],
     },
     {
-      name: 'malted milk powder',
-      french: 'lait malté',
-      synonyms: 'malted milk, horlicks, ovaltine, ovomaltine',
-      madeWith: ['barley'],
-      category: 'dry-goods',
-      aisle: 'drinks',
-      pieceGrams: 25,
-      pack: [300, 'g'],
-      allergens: ['gluten', 'milk'],
-      per100g: [508, 26, 42, 39.9, 26.2, 16.4, 0, 0.91],
-    },
-    {
       name: 'baby formula',
       french: 'lait infantile',
       synonyms: 'infant formula, baby milk, follow-on milk, lait de croissance',

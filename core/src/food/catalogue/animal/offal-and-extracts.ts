@@ -234,7 +234,6 @@ export const OFFAL_AND_EXTRACTS = foodGroup(
     {
       name: 'beeswax',
       french: "cire d'abeille",
-      synonyms: 'propolis',
       category: 'dry-goods',
       aisle: 'baking',
       picture: 'honey-pot',

@@ -190,7 +190,7 @@ export const BISCUITS_AND_SNACKS = foodGroup(
       plural: 'crackers',
       french: 'biscuit salé',
       synonyms: `saltine, cream cracker, water biscuit, water cracker, soda cracker, oyster cracker, ritz,
-        tuc, triscuit, biscuit apéritif, gâteau apéritif, taralli, cheez-it`,
+        tuc, triscuit, biscuit apéritif, gâteau apéritif, cheez-it`,
       pieceGrams: 7,
       allergens: ['gluten', 'soy', 'milk', 'sesame'],
       dietClasses: ['lactose'],
@@ -278,7 +278,6 @@ export const BISCUITS_AND_SNACKS = foodGroup(
     {
       name: 'popcorn',
       french: 'pop-corn',
-      synonyms: 'popcorn kernels, popping corn',
       madeWith: ['sweetcorn'],
       picture: 'popcorn',
       pieceGrams: 25,

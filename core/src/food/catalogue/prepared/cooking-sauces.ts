@@ -70,7 +70,7 @@ export const COOKING_SAUCES = foodGroup(
       french: 'pesto',
       synonyms: `basil pesto, green pesto, pesto genovese, pesto alla genovese, pesto verde, sauce pesto,
         pistou`,
-      madeWith: ['basil', 'pine-nut', 'cashew', 'parmesan', 'garlic'],
+      madeWith: ['basil', 'pine-nuts', 'cashew', 'parmesan', 'garlic'],
       picture: 'herb',
       pieceGrams: 15,
       pack: [190, 'g'],

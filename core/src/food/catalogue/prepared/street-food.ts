@@ -268,7 +268,7 @@ export const STREET_FOOD = foodGroup(
       name: 'croquette',
       plural: 'croquettes',
       french: 'croquette',
-      synonyms: 'croqueta, arancini, pommes dauphine, pommes noisettes, pommes duchesse',
+      synonyms: 'croqueta, arancini, pommes dauphine, pommes duchesse',
       madeWith: ['potato'],
       picture: 'falafel',
       pieceGrams: 30,

@@ -250,7 +250,7 @@ export const TABLE_SAUCES = foodGroup(
       plural: 'chutneys',
       french: 'chutney',
       synonyms: "branston, branston pickle, onion marmalade, onion jam, confit d'oignon, mostarda",
-      madeWith: ['onion', 'apple', 'raisin', 'ginger', 'chilli'],
+      madeWith: ['onion', 'apple', 'raisins', 'ginger', 'chilli'],
       allergens: ['gluten', 'mustard', 'sulphite'],
       per100g: [162, 0.8, 38, 38, 0.2, 0, 1.8, 0.02],
     },
@@ -273,7 +273,6 @@ export const TABLE_SAUCES = foodGroup(
     {
       name: 'piccalilli',
       french: 'piccalilli',
-      synonyms: 'chow-chow',
       madeWith: ['cauliflower', 'onion', 'turmeric'],
       allergens: ['gluten', 'mustard', 'sulphite'],
       per100g: [36, 1.2, 5, 4, 0.3, 0, 1.5, 0.94],

@@ -40,3 +40,18 @@ export const HINTS = new Map([
   ...hints('almond', 'amandine almondine'),
   ...hints('chocolate', 'chocolatey chocolaty chocolatée'),
 ]);
+
+/** Parts of a word that give away a food which the catalogue lacks: lionfish, currywurst, "peanutbutter". */
+export const ROOTS: readonly (readonly [root: RegExp, foodId: string])[] = [
+  [/peanut|cacahu|arachid/, 'peanut'],
+  [/almond|walnut|hazelnut|cashew|pecan|pistach|pralin/, 'nuts'],
+  [/sesam/, 'sesame-seeds'],
+  [/shrimp|prawn|lobster/, 'shellfish'],
+  [/^(?!selfish).+fish$/, 'fish'],
+  [/.bread$|^wheat/, 'bread'],
+  [/.cake$/, 'cake'],
+  [/cheese(?!cloth)/, 'cheese'],
+  [/.milk$|^milk(?!ing)./, 'milk'],
+  [/wurst/, 'sausage'],
+  [/.burger$/, 'burger'],
+];

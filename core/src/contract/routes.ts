@@ -35,6 +35,7 @@ import { dishChangeSchema, dishScanSchema, fridgeScanSchema, usageSchema } from 
 
 const byId = z.object({ id: idField });
 const byCode = z.object({ code: textField(64) });
+const exportSchema = z.looseObject({ user: userSchema });
 
 // prettier-ignore
 export const ROUTES = {
@@ -55,7 +56,11 @@ export const ROUTES = {
     { body: userChangeSchema, reply: userSchema }),
   deleteUser: route('delete', '/me', 'Delete the account and all its data', {}),
   exportUser: route('get', '/me/export', "Export all of the account's data",
-    { reply: z.looseObject({ user: userSchema }) }),
+    { reply: exportSchema }),
+  linkToExport: route('post', '/me/export-link', 'Get a link to the export that works once, for a minute',
+    { reply: z.object({ url: z.string() }) }),
+  downloadExport: route('get', '/exports/:code', 'Download the export as a file',
+    { open: true, params: byCode, reply: exportSchema }),
 
   listItems: route('get', '/fridge-items', 'List active items, soonest expiry first',
     { reply: listOf(fridgeItemSchema) }),

@@ -41,13 +41,16 @@ export function isHeldBack(item: FridgeItem, today: Day): boolean {
   return !JUDGED_BY_EYE.includes(item.category) && !findFood(item.name)?.traits.includes('condiment');
 }
 
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
+export const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 /** The active items, soonest expiry first. */
 export function inFridge(items: readonly FridgeItem[]): FridgeItem[] {
   return items
     .filter((item) => item.status === 'active')
-    .sort((a, b) => compare(a.expiresOn, b.expiresOn) || compare(a.name, b.name) || compare(a.id, b.id));
+    .sort(
+      (a, b) =>
+        compareText(a.expiresOn, b.expiresOn) || compareText(a.name, b.name) || compareText(a.id, b.id),
+    );
 }
 
 export function toFinishSoon(items: readonly FridgeItem[], today: Day): FridgeItem[] {

@@ -12,7 +12,7 @@ export function weighNamed(food: Amount & { name: string }): number {
   return weigh(food, findFood(food.name)?.pieceGrams);
 }
 
-function fillAmount({ name, quantity, unit }: NewItem): Amount<Unit> {
+export function fillAmount({ name, quantity, unit }: NewItem): Amount<Unit> {
   const pack = findFood(name)?.pack ?? ONE_PIECE;
   if (quantity === undefined) {
     if (!unit || unit === pack.unit) return pack;

@@ -1,4 +1,5 @@
 export * from './billing';
 export * from './quota';
+export * from './scan-day';
 export * from './settings';
 export * from './tiers';

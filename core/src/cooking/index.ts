@@ -1,3 +1,6 @@
 export * from './cook-meal';
+export * from './drafts';
 export * from './linking';
+export * from './recipes';
+export * from './request';
 export * from './screening';

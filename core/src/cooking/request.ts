@@ -1,0 +1,101 @@
+import type { FridgeItem } from '../contract/fridge-item';
+import type { LeftOut, ListedIngredient, Recipe } from '../contract/recipe';
+import type { Amount } from '../food/units';
+import { daysBetween, type Day } from '../fridge/days';
+import { inFridge } from '../fridge/expiry';
+import { weighNamed } from '../fridge/items';
+import { foodKey, standsInFor, type Kitchen } from './linking';
+import { objectionToItem, objectionToName, type Objection } from './screening';
+
+/** A food at home that has passed the user's restrictions and its date. */
+export interface FoodAtHome {
+  name: string;
+  /** Missing when the cook only named the food: assume that there is enough. */
+  amount?: Amount & { grams: number };
+  /** Missing when the food is not a fridge item. */
+  daysLeft?: number;
+}
+
+export interface ScreenedRequest {
+  /** What to build the recipes around, most urgent first. */
+  listed: FoodAtHome[];
+  /** The rest of the fridge, soonest first. */
+  stock: FoodAtHome[];
+  leftOut: LeftOut[];
+  without: readonly string[];
+}
+
+export function itemAtHome(
+  { name, quantity, unit, weightGrams, expiresOn }: FridgeItem,
+  day: Day,
+): FoodAtHome {
+  return { name, amount: { quantity, unit, grams: weightGrams }, daysLeft: daysBetween(day, expiresOn) };
+}
+
+function namedAtHome({ name, quantity, unit }: ListedIngredient): FoodAtHome {
+  if (!quantity || !unit) return { name };
+  return { name, amount: { quantity, unit, grams: weighNamed({ name, quantity, unit }) } };
+}
+
+/** A leftover dish is eaten as it is, and goes into no recipe. */
+function objectionToCooking(item: FridgeItem, { restrictions, day }: Kitchen): Objection | undefined {
+  return objectionToItem(item, restrictions, day) ?? (item.leftoverOf ? { reason: 'unused' } : undefined);
+}
+
+/** The items that may go into a recipe, soonest first. */
+export function usableItems(kitchen: Kitchen): FridgeItem[] {
+  return inFridge(kitchen.items).filter((item) => !objectionToCooking(item, kitchen));
+}
+
+/** Sorts a request into what a writer may cook with and what must be left out, with the reason. */
+export function screenRequest(
+  { ingredients, without }: { ingredients: readonly ListedIngredient[]; without: readonly string[] },
+  kitchen: Kitchen,
+): ScreenedRequest {
+  const isAtHome = ({ name }: { name: string }) => !without.some((removed) => standsInFor(name, removed));
+  const items = inFridge(kitchen.items).filter(isAtHome);
+  const usable = usableItems({ ...kitchen, items });
+  const keys = items.map((item) => !item.leftoverOf && foodKey(item.name));
+
+  function itemsMeantBy({ name, fridgeItemId }: ListedIngredient): FridgeItem[] {
+    const picked = items.find((item) => item.id === fridgeItemId);
+    if (picked) return [picked];
+    const key = foodKey(name);
+    const sameFood = items.filter((_, index) => keys[index] === key);
+    return sameFood.length > 0 ? sameFood : usable.filter((item) => standsInFor(item.name, name)).slice(0, 1);
+  }
+
+  const chosen = new Set<FridgeItem>();
+  const named: FoodAtHome[] = [];
+  const leftOut: LeftOut[] = [];
+  for (const ingredient of ingredients.filter(isAtHome)) {
+    const meant = itemsMeantBy(ingredient);
+    const objections =
+      meant.length > 0
+        ? meant.map((item) => objectionToCooking(item, kitchen))
+        : [objectionToName(ingredient.name, kitchen.restrictions)];
+    if (objections[0] && objections.every(Boolean)) leftOut.push({ name: ingredient.name, ...objections[0] });
+    else if (meant.length === 0) named.push(namedAtHome(ingredient));
+    else meant.forEach((item) => chosen.add(item));
+  }
+
+  const atHome = (item: FridgeItem) => itemAtHome(item, kitchen.day);
+  return {
+    listed: [...usable.filter((item) => chosen.has(item)).map(atHome), ...named],
+    stock: usable.filter((item) => !chosen.has(item)).map(atHome),
+    leftOut,
+    without,
+  };
+}
+
+/** What was screened out, and then what none of the recipes found a use for. */
+export function leftOutOf(
+  recipes: readonly Pick<Recipe, 'haveIngredients'>[],
+  { listed, leftOut }: ScreenedRequest,
+): LeftOut[] {
+  const used = recipes.flatMap((recipe) => recipe.haveIngredients);
+  const unused = [...new Set(listed.map(({ name }) => name))].filter(
+    (name) => !used.some((ingredient) => standsInFor(name, ingredient.name)),
+  );
+  return [...leftOut, ...unused.map((name) => ({ name, reason: 'unused' as const }))];
+}

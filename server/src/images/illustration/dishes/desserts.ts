@@ -1,0 +1,114 @@
+import type { Dish } from '../dish';
+import { CREAM, darken, lighten, mix, SHADE, TOASTED, WHITE } from '../drawing/colour';
+import { fill, move, setDown, stroke, thing, turn } from '../drawing/paint';
+import { dashes, roundPatch, squarePatch } from '../drawing/patch';
+import { box, CENTRE, disc, polar, times } from '../drawing/paths';
+import { fork, knife, spoon } from '../table/cutlery';
+import type { Serve } from '../table/lay-table';
+import { bowl, ovenDish, plate } from '../table/vessels';
+import { PASTRY, rosette, tart } from './bakes';
+import { mottle, pureeColour, swirl } from './beds';
+import { toast } from './breads';
+import { sliceMarks } from './pans';
+import { garnish, strew } from './strew';
+
+const CHOCOLATE = '#6E3B22';
+
+function isChocolate(dish: Dish): boolean {
+  return dish.holds('cocoa-powder') || dish.isCalled(/chocolate (?!chip)|brownie/);
+}
+
+function crumbleTop(dish: Dish): string {
+  const layers = [darken(PASTRY, 0.12), PASTRY, lighten(PASTRY, 0.3), lighten(PASTRY, 0.55)];
+  return layers
+    .map((colour, index) => {
+      const crumbs = mottle(dish.chance, squarePatch(196, 116), 80, 24 - index * 5.5);
+      return move(fill(crumbs, SHADE, 0.2), { x: 2, y: 3 }) + fill(crumbs, colour);
+    })
+    .join('');
+}
+
+function breadTriangles({ chance }: Dish): string {
+  const outline = 'M-44 -70L52 0L-44 70Z';
+  return times(12, (index) => {
+    const slice = thing(
+      outline,
+      lighten(PASTRY, 0.4),
+      fill(mottle(chance, roundPatch(24), 4, 14), TOASTED, 0.3),
+      stroke('M-44 -70L52 0L-44 70', TOASTED, 9),
+    );
+    return setDown(slice, {
+      at: { x: 176 - (index % 6) * 70, y: index < 6 ? -74 : 74 },
+      degrees: chance.wobble(9),
+    });
+  }).join('');
+}
+
+const bakedPudding: Serve = (dish, setting) => {
+  const { chance, filling } = dish;
+  const juices = mix(pureeColour(dish) ?? PASTRY, TOASTED, 0.25);
+  const art = [
+    ovenDish(setting),
+    fill(box(258, 176, 56), juices),
+    strew(chance, filling, squarePatch(222, 142), 0.7, 1.25),
+    dish.holds('bread', 'brioche', 'croissant') ? breadTriangles(dish) : crumbleTop(dish),
+    strew(chance, filling, squarePatch(190, 115), 0.12, 1.1),
+    garnish(dish, squarePatch(190, 115)),
+  ];
+  return { art: turn(art.join(''), chance.wobble(6)), cutlery: [spoon], isWide: true };
+};
+
+const cake: Serve = (dish, setting) => {
+  const { chance } = dish;
+  const sponge = isChocolate(dish) ? CHOCOLATE : PASTRY;
+  const top = thing(
+    disc(192),
+    darken(sponge, 0.22),
+    fill(disc(180, { x: -2, y: -2 }), sponge),
+    fill(mottle(chance, roundPatch(145), 18, 26), lighten(sponge, 0.18)),
+  );
+  const art = [
+    plate(setting),
+    setDown(top, { height: 12 }),
+    sliceMarks(188, 8, chance.angle()),
+    rosette(dish, [128, 52]),
+    garnish(dish, roundPatch(150)),
+    stroke(dashes(chance, roundPatch(176), 420, 0.3), WHITE, 2, 0.75),
+  ];
+  return { art: art.join(''), cutlery: [fork, knife] };
+};
+
+/** Anything eaten with a spoon: fruit rippled through a cream, or blended smooth. */
+const spoonPudding: Serve = (dish, setting) => {
+  const { chance } = dish;
+  const fruit = pureeColour(dish) ?? PASTRY;
+  const isMilky = dish.isCreamy || dish.holds('milk', 'plant-milk', 'egg');
+  const isBlended = dish.isCalled(/smoothie|sorbet|ice|lassi|mousse/);
+  const base = isChocolate(dish) ? CHOCOLATE : lighten(fruit, isBlended || !isMilky ? 0.35 : 0.93);
+  const start = chance.angle();
+  const heaps =
+    isMilky || isBlended
+      ? times(4, (index) => roundPatch(44, polar(112, start + index * 38)))
+      : [roundPatch(156)];
+  const art = [
+    bowl(setting),
+    fill(disc(192), darken(base, 0.12)),
+    fill(disc(186, { x: 3, y: 4 }), base),
+    swirl(chance, CENTRE, 160, isBlended ? lighten(base, 0.4) : fruit),
+    ...heaps.map((heap) => strew(chance, dish.filling, heap, 1.3, 1.2)),
+    garnish(dish, roundPatch(135)),
+  ];
+  return { art: art.join(''), cutlery: [spoon] };
+};
+
+const BY_TITLE: readonly (readonly [RegExp, Serve])[] = [
+  [/crumble|crisp\b|cobbler|betty|bread.* pudding|baked oat/, bakedPudding],
+  [/tart|\bpie\b|galette/, tart],
+  [/toast\b|pain perdu/, toast],
+  [/cake|bread|loaf|brownie|muffin|clafoutis|sponge/, cake],
+];
+
+export const dessert: Serve = (dish, setting) => {
+  const serve = BY_TITLE.find(([pattern]) => dish.isCalled(pattern))?.[1] ?? spoonPudding;
+  return serve(dish, setting);
+};

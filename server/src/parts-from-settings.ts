@@ -1,0 +1,57 @@
+import { Refusal, SERVER_DEADLINE_MS, type Billing } from '@zestover/core';
+import {
+  createImageServerIllustrator,
+  createModelPhotoReader,
+  createModelReceiptReader,
+  createModelRecipeWriter,
+  type ModelServer,
+} from './ai';
+import { cookbookWriter } from './cookbook';
+import { createOidcProvider } from './identity/oidc-provider';
+import { createSmtpMailer } from './mail/smtp-mailer';
+import type { ServerParts } from './parts/server-parts';
+import type { Settings } from './settings';
+
+/** Until a store's billing is put behind the interface, nobody is a subscriber. */
+const NO_BILLING: Billing = {
+  getPlans: async () => [],
+  purchase: () => Promise.reject(new Refusal('unavailable', 'Purchases are not available.')),
+  restore: async () => null,
+  status: async () => null,
+};
+
+const illustrate = () => Promise.reject(new Refusal('no-model', 'This server is not set up for this.'));
+const createOcrReceiptReader = () => ({ read: illustrate, close: async () => undefined });
+
+function modelServer(baseUrl?: string, apiKey?: string, model?: string): ModelServer | undefined {
+  return baseUrl && model ? { baseUrl, apiKey, model } : undefined;
+}
+
+export function partsFromSettings(settings: Settings): Omit<ServerParts, 'database' | 'log'> {
+  const text = modelServer(settings.AI_BASE_URL, settings.AI_API_KEY, settings.AI_TEXT_MODEL);
+  const vision = modelServer(settings.AI_BASE_URL, settings.AI_API_KEY, settings.AI_VISION_MODEL);
+  const images = modelServer(settings.IMAGE_BASE_URL, settings.IMAGE_API_KEY, settings.IMAGE_MODEL);
+  const packageName = settings.ANDROID_PACKAGE;
+  const fingerprints = settings.ANDROID_CERT_SHA256?.match(/[^, ]+/g);
+  return {
+    now: () => new Date(),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    billingFor: () => NO_BILLING,
+    recipeWriter: text ? createModelRecipeWriter(text) : cookbookWriter,
+    illustrate: images ? createImageServerIllustrator(images) : illustrate,
+    receiptReader:
+      vision && settings.RECEIPT_READER === 'model'
+        ? createModelReceiptReader(vision)
+        : createOcrReceiptReader(),
+    photoReader: vision && createModelPhotoReader(vision),
+    identityProviders: settings.providers.map(createOidcProvider),
+    deadlineMs: SERVER_DEADLINE_MS,
+    publicUrl: settings.PUBLIC_URL,
+    appUrl: 'zestover://',
+    appIds: {
+      ios: settings.IOS_APP_ID,
+      android: packageName && fingerprints ? { packageName, fingerprints } : undefined,
+    },
+    trustedProxies: settings.TRUST_PROXY,
+  };
+}

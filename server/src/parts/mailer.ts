@@ -1,0 +1,3 @@
+export interface Mailer {
+  sendSignInCode(email: string, code: string): Promise<void>;
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addMeals,
+  addWaste,
+  cookMeal,
+  dayIn,
+  FALLBACK_EUR_PER_GRAM,
+  linkToFridge,
+  NO_IMPACT,
+  type CookLog,
+  type Impact,
+  type Meal,
+  type Savings,
+  type Waste,
+} from '@zestover/core';
+import { CookLogs, Recipes } from '../entities';
+import type { Caller } from './caller';
+import { ownRecipe } from './recipe-box';
+import { kitchenOf, lockItems, writeItems } from './stock';
+import { commitOnce } from './transactions';
+
+export function cookRecipe(caller: Caller, recipeId: string, meal: Meal): Promise<CookLog> {
+  const { user, now } = caller;
+  const { id = randomUUID() } = meal;
+  const cookedAt = new Date(meal.cookedAt ?? now).toISOString();
+  const cookedOn = dayIn(user.timeZone, new Date(cookedAt));
+
+  return commitOnce(caller, async (caller) => {
+    const { db } = caller;
+    const known = await db.findOneBy(CookLogs, { userId: user.id, id });
+    if (known) {
+      const { userId, cookedOn, ...log } = known;
+      return log;
+    }
+
+    const recipe = await ownRecipe(caller, recipeId);
+    const uses = meal.uses ?? linkToFridge(recipe, await kitchenOf(caller, cookedOn)).uses;
+    const items = await lockItems(
+      caller,
+      uses.map((use) => use.fridgeItemId),
+    );
+    const { changed, savings } = cookMeal(items, { id, cookedAt, uses }, randomUUID);
+    const log = { id, recipeId, cookedAt, ...savings };
+
+    await writeItems(caller, changed);
+    await db.insert(CookLogs, { ...log, userId: user.id, cookedOn });
+    if (cookedAt > (recipe.lastCookedAt ?? '')) {
+      await db.update(Recipes, { userId: user.id, id: recipeId }, { lastCookedAt: cookedAt });
+    }
+    return log;
+  });
+}
+
+export async function readImpact({ db, user }: Caller): Promise<Impact> {
+  const months = await db.query<(Savings & { month: string; meals: number })[]>(
+    `SELECT to_char("cookedOn", 'YYYY-MM') AS month, count(*) AS meals, sum("savedGrams") AS "savedGrams",
+            sum("savedEur") AS "savedEur", sum("savedCo2Kg") AS "savedCo2Kg"
+     FROM cook_logs WHERE "userId" = $1 GROUP BY 1`,
+    [user.id],
+  );
+  const wastes = await db.query<Waste[]>(
+    `SELECT name, count(*) AS times, sum("weightGrams") AS grams,
+            sum(coalesce("pricePaidEur", round("weightGrams"::numeric * $2, 2))) AS eur
+     FROM fridge_items WHERE "userId" = $1 AND status = 'wasted' GROUP BY name`,
+    [user.id, FALLBACK_EUR_PER_GRAM],
+  );
+  return addWaste(months.reduce(addMeals, NO_IMPACT), wastes);
+}

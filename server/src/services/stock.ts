@@ -1,0 +1,81 @@
+import { fridgeItemSchema, inFridge, LIMITS, Refusal, type FridgeItem, type Kitchen } from '@zestover/core';
+import type { EntityManager } from 'typeorm';
+import { FridgeItems } from '../entities';
+import { todayOf, type Caller } from './caller';
+
+// Items are read and edited far more than anything else, so those two skip the query builder.
+const FIELDS = fridgeItemSchema.keyof().options;
+const COLUMNS = FIELDS.map((field) => `"${field}"`).join(', ');
+const OWN_ITEMS = `${COLUMNS} FROM fridge_items WHERE "userId" = $1`;
+
+/** The active items, soonest expiry first. */
+export async function readFridge({ db, user }: Caller): Promise<FridgeItem[]> {
+  return inFridge(await db.query<FridgeItem[]>(`SELECT ${OWN_ITEMS} AND status = 'active'`, [user.id]));
+}
+
+export async function kitchenOf(caller: Caller, day = todayOf(caller)): Promise<Kitchen> {
+  return { items: await readFridge(caller), restrictions: caller.user.preferences, day };
+}
+
+export function findItems({ db, user }: Caller, ids: readonly string[]): Promise<FridgeItem[]> {
+  return db.query(`SELECT ${OWN_ITEMS} AND id = ANY($2)`, [user.id, ids]);
+}
+
+/** Keeps edits away from these items until the transaction ends. */
+export function lockItems({ db, user }: Caller, ids: readonly string[]): Promise<FridgeItem[]> {
+  return db.query(`SELECT ${OWN_ITEMS} AND id = ANY($2) FOR UPDATE`, [user.id, ids]);
+}
+
+export async function writeItems({ db, user }: Caller, items: readonly FridgeItem[]): Promise<void> {
+  const rows = items.map((item) => ({ ...item, userId: user.id }));
+  if (rows.length > 0) await db.upsert(FridgeItems, rows, ['userId', 'id']);
+}
+
+async function requireRoom({ db, user }: Caller, newItems: number): Promise<void> {
+  if (
+    (await db.countBy(FridgeItems, { userId: user.id, status: 'active' })) + newItems >
+    LIMITS.activeItems
+  ) {
+    const limit = LIMITS.activeItems.toLocaleString('en');
+    throw new Refusal('limit-reached', `A fridge holds at most ${limit} items. Take some out first.`);
+  }
+}
+
+/** Adds the items whose ids are new, and returns all of them as they are stored. Call it in the user's turn. */
+export async function stockFridge(caller: Caller, items: readonly FridgeItem[]): Promise<FridgeItem[]> {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  const known = new Map((await findItems(caller, [...byId.keys()])).map((item) => [item.id, item]));
+  const added = [...byId.values()].filter(({ id }) => !known.has(id));
+  if (added.length > 0) await requireRoom(caller, added.length);
+  await writeItems(caller, added);
+  return [...byId.values()].map((item) => known.get(item.id) ?? item);
+}
+
+/**
+ * Reads an item and writes its revision, in two round trips. If another write came between them, which the
+ * row's `xmin` shows, it starts again under a lock. Resolves to undefined when there is no such item.
+ */
+export async function reviseItem(caller: Caller, id: string, revise: (item: FridgeItem) => FridgeItem) {
+  async function attempt(db: EntityManager, lock: '' | 'FOR UPDATE'): Promise<FridgeItem | undefined> {
+    const key = [caller.user.id, id];
+    const [row] = await db.query<(FridgeItem & { xmin: string })[]>(
+      `SELECT xmin, ${OWN_ITEMS} AND id = $2 ${lock}`,
+      key,
+    );
+    if (!row) return undefined;
+
+    const { xmin, ...item } = row;
+    const revised = revise(item);
+    const changed = FIELDS.filter((field) => revised[field] !== item[field]);
+    if (changed.length === 0) return revised;
+    if (item.status !== 'active' && revised.status === 'active') await requireRoom({ ...caller, db }, 1);
+
+    const assignments = changed.map((field, index) => `"${field}" = $${index + 4}`).join(', ');
+    const [, written] = await db.query<[unknown, number]>(
+      `UPDATE fridge_items SET ${assignments} WHERE "userId" = $1 AND id = $2 AND xmin = $3`,
+      [...key, xmin, ...changed.map((field) => revised[field])],
+    );
+    return written ? revised : db.transaction((db) => attempt(db, 'FOR UPDATE'));
+  }
+  return attempt(caller.db, '');
+}

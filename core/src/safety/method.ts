@@ -26,15 +26,16 @@ function essentials(dishIds: string, contents: readonly Content[]) {
 const HOMEMADE = new Map([
   ...essentials(
     `paella jambalaya biryani thai-curry gazpacho minestrone caponata coleslaw stuffed-tomatoes sorbet chips crisps
-      hash-brown taco kebab jelly stock vegetable-stock sweets`,
+      hash-brown taco kebab jelly stock vegetable-stock sweets pate`,
     [],
   ),
-  ...essentials('omelette scrambled-eggs', ['egg']),
-  ...essentials('pasta-salad croutons dumpling sandwich burrito samosa spring-roll burger cracker', [
-    'gluten',
-  ]),
-  ...essentials('gratin chowder ice-cream', DAIRY),
-  ...essentials('lasagne pie tart', ['gluten', ...DAIRY]),
+  ...essentials('omelette scrambled-eggs macaroon', ['egg']),
+  ...essentials(
+    'pasta-salad croutons dumpling sandwich burrito samosa spring-roll burger cracker pie tart porridge',
+    ['gluten'],
+  ),
+  ...essentials('gratin chowder ice-cream sundae chocolate-truffle', DAIRY),
+  ...essentials('lasagne cannelloni ravioli', ['gluten', ...DAIRY]),
   ...essentials('brownie cookie muffin waffle biscotti trifle cheesecake carrot-cake', [
     'gluten',
     'egg',

@@ -1,5 +1,6 @@
 import type { Food } from '../food/food';
-import { findMentions, foodsOf, hiddenMentions } from '../food/matching/mentions';
+import { foodsOf, hiddenMentions } from '../food/matching/mentions';
+import { findMentionsInName } from '../food/matching/names';
 import type { Span } from '../food/matching/phrase-book';
 import { findMentionsInProse, type ProseMention } from '../food/matching/prose';
 import { remember } from '../food/matching/remember';
@@ -16,6 +17,7 @@ export interface Sighting {
   written: string;
   /** The stems of its words. */
   key: string;
+  isHint: boolean;
   isMixture: boolean;
   /** "The hot stock" and "to make a batter" speak of what the recipe has, and "serve with gravy" does not. */
   refersBack: boolean;
@@ -46,6 +48,7 @@ function sight(text: string, words: readonly Word[], mentions: readonly ProseMen
     namesakes: foodsOf(hiddenMentions(words, mention)),
     written: asWritten(text, words, mention),
     key: keyOf(words.slice(mention.from, mention.to)),
+    isHint: mention.isHint === true,
     isMixture: mention.isMixture === true,
     refersBack: refersBack(words, mention),
   }));
@@ -53,7 +56,7 @@ function sight(text: string, words: readonly Word[], mentions: readonly ProseMen
 
 export const readName = remember((name) => {
   const words = splitWords(name);
-  return sight(name, words, findMentions(words));
+  return sight(name, words, findMentionsInName(words));
 });
 
 export const readProse = remember((text) => {

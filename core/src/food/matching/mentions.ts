@@ -23,16 +23,30 @@ function mentionsOf(phrase: readonly Word[], span: Span): Mention[] {
     .map(({ food, isFrench }, place) => ({ ...span, food, isFrench, isHint: place > 0 }));
 }
 
+const MOST_ALTERNATIVES = 4;
+
+/** The places of "fish" and "soy" in "fish, soy or oyster sauce". */
+function alternativesBefore(words: readonly Word[], { from }: Span): number[] {
+  if (from < 2 || !isOr(words[from - 1])) return [];
+  const places = [from - 2];
+  for (
+    let place = from - 2;
+    place > 0 && words[place]?.afterBreak && places.length < MOST_ALTERNATIVES;
+    place--
+  ) {
+    places.push(place - 1);
+  }
+  return places;
+}
+
 /** "Chicken or vegetable stock" also means chicken stock, and "regular or oat milk" also means milk. */
-function sharedNoun(words: readonly Word[], { from, to }: Span, followsFood: boolean): Mention[] {
-  const first = words[from - 2];
-  if (!first || !isOr(words[from - 1])) return [];
-  const span = { from: from - 2, to: from - 1 };
-  for (let cut = from + 1; cut < to; cut++) {
-    const noun = words.slice(cut, to);
-    const joined = mentionsOf([first, ...noun], span);
+function withSharedNoun(words: readonly Word[], place: number, phrase: Span, isFood: boolean): Mention[] {
+  const span = { from: place, to: place + 1 };
+  for (let cut = phrase.from + 1; cut < phrase.to; cut++) {
+    const noun = words.slice(cut, phrase.to);
+    const joined = mentionsOf([...words.slice(span.from, span.to), ...noun], span);
     if (joined.length > 0) return joined;
-    const plain = followsFood ? [] : mentionsOf(noun, span);
+    const plain = isFood || place < phrase.from - 2 ? [] : mentionsOf(noun, span);
     if (plain.length > 0) return plain.map((mention) => ({ ...mention, isHint: true }));
   }
   return [];
@@ -55,8 +69,7 @@ function onlyDescribes(words: readonly Word[], mention: Mention, neighbour: Ment
   return follows && isKindOf(neighbour.food, mention.food.id);
 }
 
-function hintsIn(words: readonly Word[], phrases: readonly Span[]): Mention[] {
-  const isNamed = within(phrases);
+function hintsIn(words: readonly Word[], isNamed: (span: Span) => boolean): Mention[] {
   return words.flatMap(({ stem }, from) => {
     const span = { from, to: from + 1 };
     if (isNamed(span)) return [];
@@ -79,13 +92,16 @@ export function findMentions(words: readonly Word[]): Mention[] {
     .findIn(words)
     .filter(({ from, to }) => to - from > 1 || !FALSE_FRIENDS.has(words[from]?.spelling ?? ''));
 
-  const named: Mention[] = [];
-  for (const { from, to } of phrases) {
-    const previous = named[named.length - 1];
-    const shared = sharedNoun(words, { from, to }, previous?.to === from - 1);
-    if (shared.length > 0 && previous?.from === from - 2) previous.isHint = true;
-    named.push(...shared, ...mentionsOf(words.slice(from, to), { from, to }));
-  }
+  const isNamed = within(phrases);
+  const shared = phrases.flatMap((phrase) =>
+    alternativesBefore(words, phrase).flatMap((from) =>
+      withSharedNoun(words, from, phrase, isNamed({ from, to: from + 1 })),
+    ),
+  );
+  const replaced = new Set(shared.map(({ from }) => from));
+  const named = phrases
+    .flatMap(({ from, to }) => mentionsOf(words.slice(from, to), { from, to }))
+    .map((mention) => (replaced.has(mention.from) ? { ...mention, isHint: true } : mention));
   const abridged = phrases.filter(({ meaning }) => meaning[0]?.isAbridged);
   return named
     .filter(
@@ -93,7 +109,8 @@ export function findMentions(words: readonly Word[]): Mention[] {
         !onlyDescribes(words, mention, named[place - 1]) && !onlyDescribes(words, mention, named[place + 1]),
     )
     .concat(
-      hintsIn(words, phrases),
+      shared,
+      hintsIn(words, isNamed),
       abridged.flatMap((phrase) => hiddenMentions(words, phrase)),
     )
     .sort((a, b) => a.from - b.from);

@@ -62,7 +62,7 @@ export function findMentionsInProse(text: string, words: readonly Word[]): Prose
       // Without its accents, maïs is the French for "but". A moule is a tin, but moules may be mussels.
       const spelling = to - from === 1 ? words[from]?.spelling : undefined;
       if (spelling === 'mais') return words[from - 1]?.stem === 'de' || words[from - 1]?.stem === 'le';
-      if (spelling === 'moules' && words[to]?.stem !== 'a') return true;
+      if ((spelling === 'moules' || spelling === 'coques') && words[to]?.stem !== 'a') return true;
       const isComparison = compared.has(from) || isLikeness(text, words[to]);
       return (
         !isOrdinary(mention) && !isComparison && !isVerb(words, mention, mentions[place - 1]?.to === from)

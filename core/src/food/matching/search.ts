@@ -2,11 +2,12 @@ import { FOODS } from '../catalogue';
 import type { Food } from '../food';
 import { foldText } from '../fold-text';
 import { findFood } from './find-food';
+import { foodNames } from './food-names';
 import { isKindOf, namesOf } from './kinds';
 import { lazy, remember } from './remember';
 import { isTypoOf, typosAllowed } from './typos';
 import { EVERYDAY_FOODS } from './vocabulary/everyday-foods';
-import { splitWords } from './words';
+import { keyOf, splitWords } from './words';
 
 interface Listing {
   food: Food;
@@ -22,11 +23,13 @@ interface TypedWord {
 
 const PENALTY = { notEveryday: 30, french: 12, synonym: 40, laterWord: 25, extraWord: 4, unfinished: 6 };
 const MOST_TYPED_WORDS = 8;
+/** "Sar" is a fish, but whoever types it is more likely on the way to sardines. */
+const SHORTEST_WHOLE_NAME = 5;
 
-/** Each name, under the first letter of each of its words. */
-const listingsByLetter = lazy(() => {
+/** Each name under each of its words, and each word under its first letter. */
+const wordsByLetter = lazy(() => {
   const everyday = new Map(EVERYDAY_FOODS.map((name, place) => [findFood(name), place]));
-  const byLetter = new Map<string, Listing[]>();
+  const byLetter = new Map<string, Map<string, Listing[]>>();
   for (const food of FOODS) {
     const place = everyday.get(food);
     const foodRank = place === undefined ? PENALTY.notEveryday : (10 * place) / EVERYDAY_FOODS.length;
@@ -35,10 +38,11 @@ const listingsByLetter = lazy(() => {
       const isEnglish = name === food.name || name === food.plural;
       const nameRank = isEnglish ? 0 : name === food.french ? PENALTY.french : PENALTY.synonym;
       const listing = { food, words, rank: foodRank + nameRank + PENALTY.extraWord * words.length };
-      for (const letter of new Set(words.map((word) => word.charAt(0)))) {
-        const listings = byLetter.get(letter);
-        if (listings) listings.push(listing);
-        else byLetter.set(letter, [listing]);
+      for (const word of words) {
+        const byWord = byLetter.get(word.charAt(0)) ?? new Map<string, Listing[]>();
+        const listings = byWord.get(word) ?? [];
+        listings.push(listing);
+        byLetter.set(word.charAt(0), byWord.set(word, listings));
       }
     }
   }
@@ -58,19 +62,25 @@ function begins(typed: TypedWord, word: string): boolean {
 
 function nearlyBegins(mostTypos: number) {
   return ({ text }: TypedWord, word: string) =>
-    text[0] === word[0] && isTypoOf(text, word, Math.min(mostTypos, typosAllowed(text)), 'start');
+    isTypoOf(text, word, Math.min(mostTypos, typosAllowed(text)), 'start');
 }
 
 function rankFoods(typed: readonly TypedWord[], fits: (typed: TypedWord, word: string) => boolean): Food[] {
   const [first] = typed;
-  if (!first) return [];
+  const byWord = wordsByLetter().get(first?.text.charAt(0) ?? '');
+  if (!first || !byWord) return [];
+  const [fitting = new Set<string>(), ...others] = typed.map((each) => {
+    const words = wordsByLetter().get(each.text.charAt(0))?.keys() ?? [];
+    return new Set([...words].filter((word) => fits(each, word)));
+  });
+
   const ranks = new Map<Food, number>();
-  for (const { food, words, rank } of listingsByLetter().get(first.text.charAt(0)) ?? []) {
-    if (!typed.every((each) => words.some((word) => fits(each, word)))) continue;
+  for (const { food, words, rank } of [...fitting].flatMap((word) => byWord.get(word) ?? [])) {
+    if (!others.every((other) => words.some((word) => other.has(word)))) continue;
     const opening = words[0] ?? '';
     const total =
       rank +
-      (fits(first, opening) ? 0 : PENALTY.laterWord) +
+      (fitting.has(opening) ? 0 : PENALTY.laterWord) +
       (opening.length > first.text.length + 1 ? PENALTY.unfinished : 0);
     ranks.set(food, Math.min(total, ranks.get(food) ?? total));
   }
@@ -84,7 +94,8 @@ export function searchFoods(query: string, limit = 8): Food[] {
   let foods = rankFoods(typed, begins);
   for (const typos of [1, 2]) if (foods.length === 0) foods = rankFoods(typed, nearlyBegins(typos));
   if (!named) return foods.slice(0, limit);
-  const isWholeName = namesOf(named).some((name) => foldText(name) === foldText(query));
+  const isWholeName =
+    foodNames().get(keyOf(splitWords(query))) !== undefined && query.trim().length >= SHORTEST_WHOLE_NAME;
   return [...new Set(isWholeName ? [named, ...foods] : [...foods, named])].slice(0, limit);
 }
 

@@ -34,7 +34,8 @@ export const FRESH_CHEESES = foodGroup(
     {
       name: 'feta',
       french: 'feta',
-      synonyms: 'feta cheese, fetta, salad cheese, greek cheese, sirene, salakis, bryndza',
+      synonyms: `feta cheese, fetta, salad cheese, greek cheese, sirene, salakis, bryndza, tulum, peynir,
+        nabulsi`,
       kindOf: 'cheese',
       pieceGrams: 200,
       pack: [200, 'g'],
@@ -95,7 +96,8 @@ export const FRESH_CHEESES = foodGroup(
       name: 'cream cheese',
       french: 'fromage à tartiner',
       synonyms: `soft cheese, philadelphia, philly, fromage à la crème, Saint-Moret, St-Moret, kiri,
-        carré frais, stracchino, crescenza, robiola, frischkäse`,
+        carré frais, stracchino, crescenza, robiola, frischkäse, crowdie, caboc, liptauer, obatzda,
+        rondelé`,
       pieceGrams: 200,
       pack: [200, 'g'],
       openedDays: 7,
@@ -104,7 +106,7 @@ export const FRESH_CHEESES = foodGroup(
     {
       name: 'garlic and herb cheese',
       french: 'fromage ail et fines herbes',
-      synonyms: 'boursin, le roulé',
+      synonyms: 'boursin, le roulé, tartare ail et fines herbes',
       kindOf: 'cream-cheese',
       madeWith: ['garlic', 'parsley', 'chives'],
       pieceGrams: 150,

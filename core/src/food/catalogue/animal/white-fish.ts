@@ -57,14 +57,14 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'coley',
       french: 'lieu noir',
-      synonyms: 'saithe, coalfish, lieu',
+      synonyms: 'saithe, coalfish, lieu, filet de lieu, dos de lieu, pavé de lieu',
       per100g: [82, 18.8, 0, 0, 0.8, 0.1, 0, 0.2],
       cooked: [100, 23.1, 0.5, 0, 0.8, 0.3, 0, 0.25],
     },
     {
       name: 'hake',
       french: 'merlu',
-      synonyms: 'colin, merluza',
+      synonyms: 'colin, merluza, merluzzo',
       per100g: [83, 17.6, 0, 0, 1.4, 0.2, 0, 0.22],
       cooked: [112, 21.2, 0, 0, 3, 0.9, 0, 0.25],
     },
@@ -78,7 +78,8 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'ling',
       french: 'lingue',
-      synonyms: 'blue ling, lingcod, cusk, tusk, brosme, filet de julienne, dos de julienne',
+      synonyms: `blue ling, lingcod, cusk, tusk, brosme, filet de julienne, dos de julienne, kingklip,
+        rockling`,
       per100g: [81, 19.2, 0, 0, 0.4, 0.1, 0, 0.26],
       cooked: [98, 24.5, 0, 0, 0, 0, 0, 0.21],
     },
@@ -91,7 +92,7 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'grenadier',
       french: 'grenadier',
-      synonyms: 'orange roughy, roughy, empereur',
+      synonyms: 'orange roughy, roughy, empereur, scabbard, sabre, sabre noir',
       per100g: [69, 15.4, 0, 0, 0.8, 0.1, 0, 0.24],
     },
     {
@@ -104,6 +105,7 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'halibut',
       french: 'flétan',
+      synonyms: 'hirame',
       per100g: [96, 21.2, 0, 0, 1.3, 0.2, 0, 0.15],
       cooked: [179, 17.3, 1.3, 0, 11.6, 2.1, 0, 0.36],
     },
@@ -136,14 +138,15 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'dab',
       french: 'limande',
-      synonyms: 'sand dab, sanddab, megrim, cardine',
+      synonyms: 'sand dab, sanddab, megrim, cardine, common dab, dab fillet',
       per100g: [81, 18.3, 0, 0, 0.8, 0.2, 0, 0.28],
     },
     {
       name: 'sea bass',
       french: 'bar',
       synonyms: `seabass, bass, striped bass, branzino, branzini, loup de mer, loup, barramundi, corvina,
-        corbina, meagre, weakfish, croaker, drum, spot`,
+        corbina, meagre, weakfish, croaker, drum, spot, spigola, ombrine, mulloway, snook, tripletail,
+        filet de maigre, filet de bar, pavé de bar, bar commun, bar rayé, bar de ligne`,
       per100g: [86, 19.1, 0.9, 0, 0.7, 0.2, 0, 0.23],
       cooked: [151, 22.2, 1, 0, 6.5, 1.3, 0, 0.17],
     },
@@ -151,21 +154,21 @@ export const WHITE_FISH = foodGroup(
       name: 'sea bream',
       french: 'dorade',
       synonyms: `seabream, bream, daurade, dorade royale, dorado, gilthead, porgy, scup, pagre, pageot,
-        sar, dentex, bogue, salema, saupe, sheepshead`,
+        sar, dentex, bogue, salema, saupe, sheepshead, orata, madai, denté, tarakihi, morwong`,
       per100g: [129, 20.9, 0, 0, 5.1, 1.2, 0, 0.13],
       cooked: [148, 23.6, 0, 0, 5.9, 1.3, 0, 0.18],
     },
     {
       name: 'snapper',
       french: 'vivaneau',
-      synonyms: 'red snapper, tilefish, hogfish, parrotfish, triggerfish',
+      synonyms: 'red snapper, tilefish, hogfish, parrotfish, triggerfish, onaga, opakapaka, monchong',
       per100g: [94, 20.5, 0, 0, 1.3, 0.3, 0, 0.16],
       cooked: [121, 26.3, 0, 0, 1.7, 0.4, 0, 0.14],
     },
     {
       name: 'grouper',
       french: 'mérou',
-      synonyms: 'wreckfish, cobia, wrasse, tautog, blackfish',
+      synonyms: 'wreckfish, cobia, wrasse, tautog, blackfish, hapuka, trevalla',
       per100g: [85, 18.6, 0.7, 0, 0.9, 0.2, 0, 0.13],
     },
     {
@@ -197,7 +200,7 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'grey mullet',
       french: 'mulet',
-      synonyms: 'mullet, muge, milkfish',
+      synonyms: 'mullet, muge, milkfish, bangus',
       per100g: [118, 20.1, 1.4, 0, 3.6, 1.2, 0, 0.18],
       cooked: [143, 24.8, 0, 0, 4.9, 1.4, 0, 0.18],
     },
@@ -218,7 +221,7 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'dogfish',
       french: 'roussette',
-      synonyms: 'huss, rock salmon, saumonette, shark, requin, tope, mako',
+      synonyms: 'huss, rock salmon, saumonette, shark, requin, tope, mako, aiguillat, émissole',
       per100g: [98, 23.3, 0, 0, 0.5, 0.1, 0, 0.31],
     },
     {

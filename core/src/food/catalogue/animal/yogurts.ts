@@ -16,7 +16,7 @@ export const YOGURTS = foodGroup(
       plural: 'yogurts',
       french: 'yaourt',
       synonyms: `plain yogurt, natural yogurt, whole milk yogurt, yaourt nature, yogourt, yoghourt,
-        joghurt, dahi, activia`,
+        joghurt, dahi, activia, bifidus`,
       per100g: [50, 3.8, 4.3, 4, 1.7, 1.1, 0, 0.1],
     },
     {
@@ -71,7 +71,7 @@ export const YOGURTS = foodGroup(
     {
       name: 'labneh',
       french: 'labné',
-      synonyms: 'labne, labna, lebneh',
+      synonyms: 'labne, labna, lebneh, kashk, jameed',
       madeWith: ['yogurt'],
       pieceGrams: 30,
       pack: [250, 'g'],

@@ -199,7 +199,8 @@ export const FLAVOURINGS = foodGroup(
     {
       name: 'food colouring',
       french: 'colorant alimentaire',
-      synonyms: 'food coloring, food dye, food color, food colour',
+      synonyms: `food coloring, food dye, food color, food colour, food colouring paste,
+        food coloring paste`,
       picture: 'droplet',
       per100g: [58, 0, 14.4, 14.4, 0, 0, 0, 0.01],
     },

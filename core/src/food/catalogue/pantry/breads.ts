@@ -48,8 +48,8 @@ export const LOAVES = foodGroup(
     {
       name: 'seeded bread',
       french: 'pain aux céréales',
-      synonyms: `seeded loaf, multigrain bread, multiseed bread, granary, granary bread,
-        pain aux graines, pain céréales`,
+      synonyms: `seeded loaf, multigrain bread, multiseed bread, granary, granary bread, pain aux graines,
+        pain céréales, multigrain`,
       kindOf: 'bread',
       madeWith: ['sesame-seeds', 'sunflower-seeds', 'linseed', 'poppy-seeds', 'pumpkin-seeds', 'oats'],
       allergens: ['gluten', 'sesame', 'soy'],

@@ -15,7 +15,7 @@ export const DOUGHS = foodGroup(
     {
       name: 'pastry',
       french: 'pâte',
-      synonyms: 'dough, pastry dough, ready-rolled pastry, abaisse',
+      synonyms: 'dough, pastry dough, ready-rolled pastry, abaisse, en croûte',
       allergens: ['gluten', 'milk', 'egg'],
       per100g: [390, 6.5, 45, 2.5, 20, 13, 2, 1.69],
     },
@@ -41,7 +41,8 @@ export const DOUGHS = foodGroup(
     {
       name: 'sweet pastry',
       french: 'pâte sablée',
-      synonyms: 'sweet shortcrust pastry, dessert pastry, pâte sucrée',
+      synonyms: `sweet shortcrust pastry, dessert pastry, pâte sucrée, sweet pastry dough,
+        sweet tart dough`,
       allergens: ['gluten', 'milk', 'egg', 'tree-nut'],
       per100g: [383, 6, 53.6, 13.4, 15.8, 10.6, 1.6, 0.04],
       cooked: [469, 6.2, 63, 20.1, 20.9, 13.7, 1.9, 0.47],

@@ -105,7 +105,7 @@ export const FLATBREADS = foodGroup(
       name: 'chapati',
       plural: 'chapatis',
       french: 'chapati',
-      synonyms: 'chapatti, chappati, roti bread, paratha, phulka, puri, poori, parotta, thepla',
+      synonyms: 'chapatti, chappati, roti bread, paratha, phulka, puri, poori, parotta, thepla, roti',
       kindOf: 'flatbread',
       pieceGrams: 68,
       allergens: ['gluten', 'milk'],

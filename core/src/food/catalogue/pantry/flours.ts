@@ -22,7 +22,7 @@ export const GLUTEN_FLOURS = foodGroup(
     {
       name: 'self-raising flour',
       french: 'farine avec levure incorporée',
-      synonyms: 'self-rising flour, farine à gâteaux',
+      synonyms: 'self-rising flour, farine à gâteaux, self-raising, self-rising',
       per100g: [350, 10, 74, 2.5, 1, 0.5, 2.5, 0.07],
     },
     {
@@ -37,7 +37,7 @@ export const GLUTEN_FLOURS = foodGroup(
       name: 'wholemeal flour',
       french: 'farine complète',
       synonyms: `wholewheat flour, whole-wheat flour, graham flour, chapati flour, atta,
-        farine de blé complet`,
+        farine de blé complet, wholemeal`,
       kindOf: 'flour',
       per100g: [342, 12.2, 64.9, 1.8, 1.5, 0.2, 10.2, 0.04],
     },

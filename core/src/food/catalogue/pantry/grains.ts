@@ -27,8 +27,8 @@ export const GLUTEN_GRAINS = foodGroup(
     {
       name: 'bulgur',
       french: 'boulgour',
-      synonyms: `bulgur wheat, bulghur, bulgar, burghul, cracked wheat, boulghour, blé concassé,
-        pilpil, bulgar wheat, bulghur wheat, burghal, dalia`,
+      synonyms: `bulgur wheat, bulghur, bulgar, burghul, cracked wheat, boulghour, blé concassé, pilpil,
+        bulgar wheat, bulghur wheat, burghal, dalia, kishk`,
       per100g: [347, 12.6, 65.8, 0.4, 1.4, 0.2, 10.5, 0.04],
       cooked: [131, 4.6, 24.1, 0, 1, 0.2, 3.7, 0.03],
     },
@@ -51,7 +51,8 @@ export const GLUTEN_GRAINS = foodGroup(
     {
       name: 'spelt',
       french: 'épeautre',
-      synonyms: 'farro, emmer, einkorn, dinkel, petit épeautre, engrain, grünkern, Einkorn wheat',
+      synonyms: `farro, emmer, einkorn, dinkel, petit épeautre, engrain, grünkern, Einkorn wheat,
+        farrotto`,
       per100g: [344, 15.6, 59.5, 6.7, 2.4, 0.4, 10.7, 0.02],
       cooked: [153, 5.8, 28.2, 0.2, 1.1, 0.2, 3.5, 0.04],
     },
@@ -79,7 +80,7 @@ export const GLUTEN_GRAINS = foodGroup(
     {
       name: 'pearl barley',
       french: 'orge perlé',
-      synonyms: 'pearled barley, orge perlée',
+      synonyms: 'pearled barley, orge perlée, orzotto',
       kindOf: 'barley',
       per100g: [346, 10.6, 68.6, 0.8, 1.2, 0.2, 9.1, 0.02],
       cooked: [119, 2.4, 24.4, 0.3, 0.4, 0.1, 3.8, 0.01],

@@ -95,7 +95,7 @@ export const JAMS = foodGroup(
     {
       name: 'chestnut spread',
       french: 'crème de marrons',
-      synonyms: 'chestnut cream, sweetened chestnut purée, confiture de châtaignes',
+      synonyms: 'chestnut cream, sweetened chestnut purée, confiture de châtaignes, mont-blanc',
       madeWith: ['chestnut'],
       pieceGrams: 500,
       pack: [500, 'g'],

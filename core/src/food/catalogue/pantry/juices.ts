@@ -14,7 +14,7 @@ export const JUICES = foodGroup(
       name: 'fruit juice',
       french: 'jus de fruits',
       synonyms: `multifruit juice, tropical juice, fruit nectar, nectar, jus multifruits,
-        jus multivitaminé, pur jus`,
+        jus multivitaminé, pur jus, juice`,
       per100g: [47, 0.5, 10.2, 10, 0.1, 0, 0.3, 0.01],
     },
     {

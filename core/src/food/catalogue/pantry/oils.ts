@@ -13,8 +13,8 @@ export const OILS = foodGroup(
     {
       name: 'oil',
       french: 'huile',
-      synonyms: `cooking oil, frying oil, cooking spray, nonstick spray, oil spray,
-        huile de friture`,
+      synonyms: `cooking oil, frying oil, cooking spray, nonstick spray, oil spray, huile de friture,
+        pan spray, vegetable spray, vegetable cooking spray`,
       pieceGrams: 1000,
       pack: [1, 'l'],
       traits: ['basic', 'condiment'],

@@ -123,8 +123,8 @@ export const SOFT_DRINKS = foodGroup(
     {
       name: 'cordial',
       french: 'sirop',
-      synonyms: `elderflower cordial, lime cordial, orange squash, fruit squash, fruit syrup,
-        grenadine, sirop de menthe, sirop de fraise, sirop de grenadine, sirop de sureau`,
+      synonyms: `elderflower cordial, lime cordial, orange squash, fruit squash, fruit syrup, grenadine,
+        sirop de menthe, sirop de fraise, sirop de grenadine, sirop de sureau, grenadine syrup`,
       pieceGrams: 750,
       pack: [750, 'ml'],
       allergens: ['sulphite'],

@@ -14,7 +14,8 @@ export const SPICE_BLENDS = foodGroup(
     {
       name: 'curry powder',
       french: 'curry en poudre',
-      synonyms: 'Madras powder, poudre de curry, curry moulu, colombo, vadouvan, sambar powder',
+      synonyms: `Madras powder, poudre de curry, curry moulu, colombo, vadouvan, sambar powder,
+        madras curry powder`,
       madeWith: [
         'cumin',
         'ground-coriander',

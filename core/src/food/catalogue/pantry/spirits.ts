@@ -20,7 +20,7 @@ export const SPIRITS = foodGroup(
     {
       name: 'calvados',
       french: 'calvados',
-      synonyms: 'apple brandy, applejack, cider brandy, calva',
+      synonyms: 'apple brandy, applejack, cider brandy, calva, pommeau',
       kindOf: 'brandy',
       madeWith: ['apple'],
       per100g: [233, 0, 0.6, 0, 0, 0, 0, 0],
@@ -36,7 +36,7 @@ export const SPIRITS = foodGroup(
     {
       name: 'rum',
       french: 'rhum',
-      synonyms: 'dark rum, white rum, spiced rum, cachaça, Bacardi',
+      synonyms: 'dark rum, white rum, spiced rum, cachaça, Bacardi, arrack',
       per100g: [234, 0, 0, 0, 0, 0, 0, 0],
     },
     {
@@ -49,7 +49,7 @@ export const SPIRITS = foodGroup(
     {
       name: 'vodka',
       french: 'vodka',
-      synonyms: 'aquavit, grain alcohol, liquor',
+      synonyms: 'aquavit, grain alcohol, liquor, everclear, moonshine, baijiu',
       per100g: [250, 0, 0, 0, 0, 0, 0, 0],
     },
     {
@@ -89,8 +89,9 @@ export const LIQUEURS = foodGroup(
     {
       name: 'liqueur',
       french: 'liqueur',
-      synonyms: `Chartreuse, Bénédictine, Galliano, St-Germain, elderflower liqueur,
-        crème de menthe, crème de cacao, crème de violette, Southern Comfort, génépi`,
+      synonyms: `Chartreuse, Bénédictine, Galliano, St-Germain, elderflower liqueur, crème de menthe,
+        crème de cacao, crème de violette, Southern Comfort, génépi, jägermeister, midori, strega, tuaca,
+        licor`,
       per100g: [225, 0.1, 25.4, 17.4, 0.2, 0.1, 0, 0.02],
     },
     {
@@ -155,7 +156,7 @@ export const LIQUEURS = foodGroup(
     {
       name: 'honey liqueur',
       french: 'hydromel',
-      synonyms: 'mead, Drambuie',
+      synonyms: 'mead, Drambuie, chouchen',
       madeWith: ['honey'],
       allergens: ['sulphite'],
       dietClasses: ['alcohol', 'animal'],

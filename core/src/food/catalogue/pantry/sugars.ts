@@ -103,7 +103,7 @@ export const SYRUPS = foodGroup(
       name: 'honey',
       french: 'miel',
       synonyms: `runny honey, clear honey, acacia honey, orange blossom honey, chestnut honey,
-        thyme honey, lavender honey, manuka, miel de châtaignier`,
+        thyme honey, lavender honey, manuka, miel de châtaignier, honeycomb`,
       aisle: 'condiments',
       dietClasses: ['animal'],
       per100g: [331, 0.7, 82.1, 81.1, 0, 0, 0, 0.01],

@@ -77,7 +77,7 @@ export const TINNED_VEGETABLES = foodGroup(
       name: 'sweetcorn',
       french: 'maïs',
       synonyms: `corn, sweet corn, corn kernels, maize, creamed corn, cream-style corn, maïs doux,
-        blé d'Inde, corn niblets`,
+        blé d'Inde, corn niblets, corn husk`,
       picture: 'ear-of-corn',
       pieceGrams: 285,
       pack: [285, 'g'],

@@ -14,8 +14,8 @@ export const VEGETABLE_FATS = foodGroup(
     {
       name: 'margarine',
       french: 'margarine',
-      synonyms: `marge, oleo, sunflower spread, olive spread, buttery spread, baking spread,
-        St Hubert, Planta Fin, Fruit d'Or`,
+      synonyms: `marge, oleo, sunflower spread, olive spread, buttery spread, baking spread, St Hubert,
+        Planta Fin, Fruit d'Or, noix de margarine, noisette de margarine`,
       allergens: ['milk', 'soy'],
       dietClasses: ['lactose'],
       per100g: [650, 0, 0.1, 0.1, 72.1, 32.6, 0.1, 0.54],

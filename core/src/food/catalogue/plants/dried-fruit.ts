@@ -22,6 +22,7 @@ export const DRIED_FRUIT = foodGroup(
     {
       name: 'raisins',
       french: 'raisins secs',
+      synonyms: 'raisin',
       kindOf: 'dried-fruit',
       madeWith: ['grape'],
       pieceGrams: 500,
@@ -78,7 +79,8 @@ export const DRIED_FRUIT = foodGroup(
       name: 'dried fig',
       plural: 'dried figs',
       french: 'figue sèche',
-      synonyms: 'figue séchée, figue moelleuse',
+      synonyms: `figue séchée, figue moelleuse, dried mission fig, dried black mission fig,
+        dried calimyrna fig`,
       kindOf: 'dried-fruit',
       madeWith: ['fig'],
       pieceGrams: 8.4,

@@ -127,7 +127,7 @@ export const SALAD_LEAVES = foodGroup(
     {
       name: 'cress',
       french: 'cresson alénois',
-      synonyms: 'garden cress, salad cress, microgreens, micro herbs, micro-pousses',
+      synonyms: 'garden cress, salad cress, microgreens, micro herbs, micro-pousses, micro greens',
       picture: 'seedling',
       pieceGrams: 40,
       pack: [40, 'g'],

@@ -22,8 +22,8 @@ export const PLANT_MILKS = foodGroup(
     {
       name: 'soya milk',
       french: 'lait de soja',
-      synonyms: `soy milk, soymilk, soya drink, soy drink, boisson au soja, boisson soja,
-        lait soja`,
+      synonyms: `soy milk, soymilk, soya drink, soy drink, boisson au soja, boisson soja, lait soja,
+        tonyu`,
       kindOf: 'plant-milk',
       madeWith: ['soya-beans'],
       allergens: ['soy'],

@@ -127,8 +127,8 @@ export const ROOTS = foodGroup(
     {
       name: 'ginger',
       french: 'gingembre',
-      synonyms: `root ginger, ginger root, gingerroot, fresh ginger, gingembre frais,
-        ginger juice`,
+      synonyms: `root ginger, ginger root, gingerroot, fresh ginger, gingembre frais, ginger juice,
+        noix de gingembre`,
       picture: 'ginger-root',
       pieceGrams: 25,
       pack: [100, 'g'],

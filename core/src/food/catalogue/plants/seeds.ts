@@ -13,8 +13,8 @@ export const SEEDS = foodGroup(
     {
       name: 'sesame seeds',
       french: 'graines de sésame',
-      synonyms: `sesame, black sesame, white sesame, benne, benne seeds, gingelly, til seeds,
-        goma`,
+      synonyms: `sesame, black sesame, white sesame, benne, benne seeds, gingelly, til seeds, goma,
+        ajonjoli`,
       pieceGrams: 100,
       pack: [100, 'g'],
       allergens: ['sesame'],
@@ -64,8 +64,8 @@ export const SEEDS = foodGroup(
     {
       name: 'tahini',
       french: 'tahin',
-      synonyms: `tahina, tehina, tahiné, sesame paste, sesame seed paste, sesame butter,
-        crème de sésame, purée de sésame, pâte de sésame`,
+      synonyms: `tahina, tehina, tahiné, sesame paste, sesame seed paste, sesame butter, crème de sésame,
+        purée de sésame, pâte de sésame, tehini`,
       madeWith: ['sesame-seeds'],
       aisle: 'condiments',
       picture: 'jar',

@@ -13,8 +13,8 @@ export const TOFU_AND_SEITAN = foodGroup(
     {
       name: 'tofu',
       french: 'tofu',
-      synonyms: `firm tofu, extra-firm tofu, fried tofu, bean curd, beancurd, tofu puffs,
-        tofu steak, tofu ferme, aburaage, yuba, doufu, tau pok, koya dofu`,
+      synonyms: `firm tofu, extra-firm tofu, fried tofu, bean curd, beancurd, tofu puffs, tofu steak,
+        tofu ferme, aburaage, yuba, doufu, tau pok, koya dofu, agedashi, inari`,
       madeWith: ['soya-beans'],
       pieceGrams: 400,
       pack: [400, 'g'],

@@ -3,7 +3,7 @@ import { splitList, stemSet } from '../words';
 /** Spelt exactly so, these are not the food that shares their stem: sucré is sweet, and sucre is sugar. */
 export const FALSE_FRIENDS = new Set(
   splitList(`the, glacé, glacés, sucré, sucrés, poivré, poivrés, épicé, épicés, beurré, beurrés, fariné,
-    farinés, moulé, moulés, pêché, pêchés, fruité, fruités, râpé, râpés, vanillé, vanillés, mâché`),
+    farinés, moulé, moulés, pêché, pêchés, fruité, fruités, râpé, râpés, vanillé, vanillés, mâché, caillé, rôti, rôtis`),
 );
 
 /** Meat when alone, but only a cut beside an animal's name. */
@@ -46,7 +46,7 @@ export const ROOTS: readonly (readonly [root: RegExp, foodId: string])[] = [
   [/peanut|cacahu|arachid/, 'peanut'],
   [/almond|walnut|hazelnut|cashew|pecan|pistach|pralin/, 'nuts'],
   [/sesam/, 'sesame-seeds'],
-  [/shrimp|prawn|lobster/, 'shellfish'],
+  [/shrimp|prawn|lobster|^crab(?!apple)/, 'shellfish'],
   [/^(?!selfish).+fish$/, 'fish'],
   [/.bread$|^wheat/, 'bread'],
   [/.cake$/, 'cake'],
@@ -55,3 +55,24 @@ export const ROOTS: readonly (readonly [root: RegExp, foodId: string])[] = [
   [/wurst/, 'sausage'],
   [/.burger$/, 'burger'],
 ];
+
+/** A step may end "until creamy" with no cream in sight, but creamy mushrooms hold some. */
+export const HINTS_IN_NAMES = new Map([
+  ...hints('cream', 'creamy creamed crémeux crémeuse'),
+  ...hints('butter', 'buttery'),
+  ...hints('nuts', 'nutty'),
+]);
+
+/** What a word means in a name that has no other food: "bones", "a loin", "2 jaunes". */
+export const HINTS_WHEN_ALONE = new Map([
+  ...hints(
+    'meat',
+    `bone carcass blood heart fat skin loin leg shoulder neck belly saddle rack joint roast flank skirt tenders
+      brochette tartare carpaccio confit buffalo os carcasse sang carré fond rôti côte cuisse épaule jarret collier
+      poitrine aiguillette pilon manchon`,
+  ),
+  ...hints('fish', 'fillet darne julienne maigre'),
+  ...hints('egg', 'whites jaunes'),
+  ...hints('cheese', 'swiss jack fondue'),
+  ...hints('pasta', 'shells elbows'),
+]);

@@ -6,7 +6,8 @@ const GRAMMAR = `a an the of and or with without in into on off at to for from b
   roughly plus such like eg etc not no non only very too well just preferably ideally optional optionally either
   both that this these when then also up down out over per needed desired required possible available using use
   used choice favourite favorite similar similarly kind type variety sort style brand combination taste serve serving
-  garnish garnishing decorate decoration dusting greasing frying brushing drizzling sprinkling rolling dredging
+  including garnish garnishing decorate decoration
+  dusting greasing frying brushing drizzling sprinkling rolling dredging
   le la les l un une de à en et ou avec sans pour sur par sa son ses très peu bien plus environ quelques
   facultatif choix goût servir`;
 
@@ -59,7 +60,7 @@ const PREPARATION = `chopped sliced diced minced grated shredded crushed ground 
 
 const QUALITIES = `fresh raw ripe unripe overripe ripened stale old day new young aged mature matured vintage mild sharp
   strong hot warm lukewarm tepid cool cold iced room temperature soft semisoft firm hard tender crisp crispy crunchy
-  crusty smooth chunky creamy runny solid clear fine superfine coarse flaky floury waxy starchy juicy plump fruity
+  crusty smooth chunky runny solid clear fine superfine coarse flaky floury waxy starchy juicy plump fruity
   meaty leafy hearty rich heavy light lite dark pale bodied brut sweet sweetened unsweetened sour bitter salted
   unsalted unseasoned unflavoured unflavored flavourless flavorless flavour flavor flavoured flavored neutral plain
   natural pure real regular standard ordinary basic classic original traditional simple everyday common good best great
@@ -69,7 +70,7 @@ const QUALITIES = `fresh raw ripe unripe overripe ripened stale old day new youn
   field vine heirloom heritage country rustic spring summer autumn winter sea river freshwater rock mixed assorted
   edible active acting action rise purpose fashioned grained flat curly stone spreadable store shop bought wonky
   red green yellow white black brown blue pink purple golden gold silver grey gray ruby blond blonde rainbow coloured
-  colored spotted striped
+  colored spotted striped live nonstick processed sprouted rising mineral granular moisture tasting grind delicious
   frais fraîche mûr rassis jeune vieux vieille nouveau nouvelle affiné affinée doux douce fort forte chaud chaude
   tiède froid froide ferme dur dure tendre moelleux liquide léger légère allégé allégée entier entière écrémé écrémée
   complet complète nature naturel naturelle pur vierge salé salée sucré sucrée amer amère maigre gras grasse matière
@@ -88,7 +89,7 @@ const SHOPS_AND_BRANDS = `tesco sainsbury asda morrisons waitrose aldi lidl coop
   walmart kroger costco kirkland safeway publix wegmans trader joe finest essential value select signature carrefour
   auchan leclerc intermarché monoprix franprix casino picard u repère marque heinz kraft danone yoplait président
   lactel candia elle vire galbani arla müller fage yeo valley anchor herta fleury michon bonduelle cassegrain panzani
-  barilla lustucru cecco mutti napolina tilda amora maille colman knorr ducros schwartz mccormick morton diamond kosher
+  barilla lustucru cecco mutti napolina tilda amora knorr ducros schwartz mccormick morton diamond kosher
   hovis warburtons kingsmill quaker kellogg alpro bjorg`;
 
 export const DESCRIBING_WORDS = [

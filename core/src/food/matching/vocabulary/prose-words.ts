@@ -2,8 +2,9 @@ import { splitList, stemSet } from '../words';
 
 /** Foods in a list of ingredients, but everyday words in a sentence. */
 const EVERYDAY_WORDS = `spot, bar, lieu, dab, ray, drum, char, pout, tope, vive, fluke, frank, nova, uni, sar, bull, hog,
-  rave, cos, coco, rib, dripping, curd, bleu, tongue, brittle, gummy, sprinkles, liquor, infusion, nectar, leaven,
-  rôti, poudre, coque, caillé, sauce, marinade, glaze, dip, spread, paste, seasoning, condiment, juice, syrup, salad,
+  rave, cos, coco, rib, dripping, curd, tongue, brittle, gummy, liquor, infusion, nectar, leaven,
+  coque, derby, sabre,
+  sauce, marinade, glaze, dip, spread, paste, seasoning, condiment, juice, syrup, salad,
   salade, dessert, takeaway, takeout, casserole, patty`;
 
 const TURNS_OF_PHRASE = `le moule, un moule, du moule, au moule, votre moule, chaque moule, moule à cake, moule à tarte,
@@ -20,6 +21,7 @@ const TURNS_OF_PHRASE = `le moule, un moule, du moule, au moule, votre moule, ch
   gravy boat, sandwich bag, sandwich tin, meat thermometer, meat mallet, candy thermometer, jelly roll pan,
   swiss roll tin, jam jar, nut milk bag, milk pan, wine glass, wine bottle, coffee grinder, coffee filter, tea towel,
   baking beans, melon baller, plastic wrap, cling wrap, ice bath, fish out, fish them out, fish it out, use-by date,
+  the terrine, a terrine, terrine dish, terrine mould, terrine mold, une terrine, la terrine, bain de glace,
   best-before date, its date, their date, too tart, very tart, nut-brown, hazelnut brown, couleur noisette`;
 
 export const NOT_FOOD_IN_PROSE = [EVERYDAY_WORDS, TURNS_OF_PHRASE].flatMap(splitList);
@@ -32,7 +34,7 @@ export const MIXTURES =
   fritter, icing, frosting, caramel, pudding, mousse, spice mix, spice blend, spice rub, dry rub, masala, tomato sauce,
   sauce tomate, garlic sauce, curry sauce, pepper sauce, green sauce, mint sauce, tomato soup, vegetable soup,
   soupe de légumes, mushroom soup, lentil soup, pumpkin soup, chicken soup, noodle soup, chicken noodle soup,
-  leek and potato soup, potato salad`);
+  leek and potato soup, potato salad, fricassee, goulash`);
 
 /** Verbs, unless they are plural or something marks them as a noun: "wrap in foil", but "in a wrap". */
 export const USUALLY_VERBS = stemSet('roll wrap chop mince crumble pickle mash');

@@ -1,6 +1,6 @@
 import { foodGroup } from '../food-group';
 
-export const FIRM_CHEESES = foodGroup(
+export const SEMI_HARD_CHEESES = foodGroup(
   {
     kindOf: 'cheese',
     category: 'dairy',
@@ -13,127 +13,6 @@ export const FIRM_CHEESES = foodGroup(
     openedDays: 21,
   },
   [
-    {
-      name: 'cheese',
-      french: 'fromage',
-      synonyms: 'käse, queso, formaggio, cheese rind, cheeseboard',
-      kindOf: undefined,
-      per100g: [324, 20.6, 0.7, 0.4, 26.3, 18, 0, 1.44],
-    },
-    {
-      name: 'grated cheese',
-      french: 'fromage râpé',
-      synonyms: 'shredded cheese, cheese blend, cheese mix, mexican blend cheese, pizza cheese',
-      openedDays: 7,
-      per100g: [386, 31.4, 0.1, 0, 28.9, 20.1, 0, 1.48],
-    },
-    {
-      name: 'hard cheese',
-      french: 'fromage à pâte dure',
-      synonyms: `firm cheese, italian hard cheese, kefalotyri, graviera, kasseri, kashkaval, västerbotten,
-        dubliner, sartori`,
-      per100g: [396, 27.3, 0.3, 0, 31.6, 20.7, 0, 0.91],
-    },
-    {
-      name: 'cheddar',
-      french: 'cheddar',
-      synonyms: 'cheddar cheese, cathedral city, tasty cheese',
-      pieceGrams: 350,
-      pack: [350, 'g'],
-      per100g: [399, 24.2, 1.2, 0.1, 32.6, 20.1, 0, 1.77],
-    },
-    {
-      name: 'Red Leicester',
-      french: 'Red Leicester',
-      synonyms: 'leicester',
-      per100g: [399, 24.2, 1.2, 0.1, 32.6, 20.1, 0, 1.77],
-    },
-    {
-      name: 'Double Gloucester',
-      french: 'Double Gloucester',
-      synonyms: 'gloucester',
-      per100g: [399, 24.2, 1.2, 0.1, 32.6, 20.1, 0, 1.77],
-    },
-    {
-      name: 'Wensleydale',
-      french: 'Wensleydale',
-      synonyms: 'cheshire, lancashire cheese, caerphilly, sage derby',
-      per100g: [399, 24.2, 1.2, 0.1, 32.6, 20.1, 0, 1.77],
-    },
-    {
-      name: 'Monterey Jack',
-      french: 'Monterey Jack',
-      synonyms: `jack cheese, pepper jack, pepperjack, colby, colby jack, monterey, chihuahua cheese,
-        brick cheese`,
-      per100g: [399, 24.2, 1.2, 0.1, 32.6, 20.1, 0, 1.77],
-    },
-    {
-      name: 'parmesan',
-      french: 'parmesan',
-      synonyms: `parmesan cheese, parmigiano, parmigiano reggiano, reggiano, parmesan reggiano, parm,
-        parmesan rind`,
-      pieceGrams: 150,
-      pack: [150, 'g'],
-      dietClasses: ['rennet'],
-      per100g: [411, 30.5, 1.1, 0, 31, 20.6, 0, 1.57],
-    },
-    {
-      name: 'Grana Padano',
-      french: 'Grana Padano',
-      synonyms: 'grana, padano, sbrinz, piave',
-      pieceGrams: 150,
-      pack: [150, 'g'],
-      dietClasses: ['rennet'],
-      per100g: [399, 33.2, 1.2, 0, 28.5, 17, 0, 1.35],
-    },
-    {
-      name: 'pecorino',
-      french: 'pecorino',
-      synonyms: 'pecorino romano, romano, romano cheese, fiore sardo, locatelli, cacio',
-      pieceGrams: 150,
-      pack: [150, 'g'],
-      dietClasses: ['rennet', 'lactose'],
-      per100g: [383, 25, 1, 0.2, 31, 22, 0, 5.3],
-    },
-    {
-      name: 'emmental',
-      french: 'emmental',
-      synonyms: 'emmenthal, emmentaler, emmenthaler, swiss cheese, emmental râpé',
-      dietClasses: [],
-      per100g: [373, 27.3, 0, 0, 28.8, 19.7, 0, 0.61],
-    },
-    {
-      name: 'Gruyère',
-      french: 'Gruyère',
-      synonyms: 'appenzeller, appenzell, étivaz, alpine cheese, bergkäse',
-      dietClasses: ['rennet'],
-      per100g: [408, 25.8, 0.8, 0, 33.5, 22, 0, 1.3],
-    },
-    {
-      name: 'Comté',
-      french: 'Comté',
-      dietClasses: ['rennet'],
-      per100g: [413, 27.2, 0, 0, 33.8, 21.7, 0, 0.84],
-    },
-    {
-      name: 'Beaufort',
-      french: 'Beaufort',
-      dietClasses: ['rennet'],
-      per100g: [404, 26.1, 0.7, 0.1, 33, 21.4, 0.1, 1.06],
-    },
-    {
-      name: 'Abondance',
-      french: 'Abondance',
-      dietClasses: ['rennet', 'lactose'],
-      per100g: [393, 26.6, 0, 0.1, 31.6, 20.1, 0.1, 1.73],
-    },
-    {
-      name: 'Cantal',
-      french: 'Cantal',
-      synonyms: 'salers, laguiole',
-      dietClasses: ['rennet', 'lactose'],
-      per100g: [378, 24.8, 0, 0.2, 31, 24.2, 0, 2.15],
-    },
     {
       name: 'Gouda',
       french: 'Gouda',
@@ -209,7 +88,8 @@ export const FIRM_CHEESES = foodGroup(
     {
       name: 'Saint-Paulin',
       french: 'Saint-Paulin',
-      synonyms: 'St-Paulin, Port-Salut, chaussée aux moines, oka, bel paese',
+      synonyms: `St-Paulin, Port-Salut, chaussée aux moines, oka, bel paese, caciotta, tetilla, gubbeen,
+        arzúa`,
       per100g: [327, 21.8, 0, 0, 26.4, 17.9, 0, 1.61],
     },
     {

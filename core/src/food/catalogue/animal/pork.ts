@@ -1,6 +1,6 @@
 import { foodGroup } from '../food-group';
 
-export const PORK_CUTS = foodGroup(
+export const PORK = foodGroup(
   {
     category: 'meat',
     aisle: 'meat',
@@ -93,7 +93,7 @@ export const PORK_CUTS = foodGroup(
       name: 'pork rib',
       plural: 'pork ribs',
       french: 'travers de porc',
-      synonyms: 'spare rib, sparerib, baby back rib, rib',
+      synonyms: 'spare rib, sparerib, baby back rib, rib, baby backs',
       madeWith: ['pork'],
       picture: 'meat-on-bone',
       pieceGrams: 90,
@@ -105,7 +105,7 @@ export const PORK_CUTS = foodGroup(
       name: 'ham hock',
       plural: 'ham hocks',
       french: 'jarret de porc',
-      synonyms: 'pork knuckle, pork hock, pork shank, ham bone, jambonneau',
+      synonyms: 'pork knuckle, pork hock, pork shank, ham bone, jambonneau, eisbein',
       madeWith: ['pork'],
       picture: 'meat-on-bone',
       pieceGrams: 700,
@@ -146,7 +146,8 @@ export const PORK_CUTS = foodGroup(
     {
       name: 'cooked pork',
       french: 'porc cuit',
-      synonyms: 'roast pork, leftover pork, pulled pork, carnitas, porchetta, rôti de porc cuit',
+      synonyms: `roast pork, leftover pork, pulled pork, carnitas, porchetta, rôti de porc cuit, lechon,
+        al pastor, cochinita`,
       madeWith: ['pork'],
       aisle: 'chilled',
       pieceGrams: 30,
@@ -157,7 +158,7 @@ export const PORK_CUTS = foodGroup(
     {
       name: 'gammon',
       french: 'jambon à rôtir',
-      synonyms: 'gammon steak, gammon joint, ham steak, ham joint',
+      synonyms: 'gammon steak, gammon joint, ham steak, ham joint, kassler',
       madeWith: ['pork', 'ham'],
       pieceGrams: 200,
       per100g: [163, 18.8, 1.8, 1, 9, 4, 0.2, 1.8],

@@ -1,0 +1,65 @@
+import { foodGroup } from '../food-group';
+
+export const GOAT_CHEESES = foodGroup(
+  {
+    kindOf: 'goat-s-cheese',
+    category: 'dairy',
+    aisle: 'dairy',
+    picture: 'cheese-wedge',
+    pieceGrams: 60,
+    pack: [2, 'pcs'],
+    allergens: ['milk'],
+    dietClasses: ['rennet', 'lactose'],
+  },
+  [
+    {
+      name: "goat's cheese",
+      french: 'fromage de chèvre',
+      synonyms: `chèvre, goat's milk cheese, bûche de chèvre, bûchette de chèvre, chèvre frais, bucheron,
+        chavroux, caprino, humboldt fog, garrotxa`,
+      kindOf: 'cheese',
+      pieceGrams: 150,
+      pack: [150, 'g'],
+      dietClasses: ['lactose'],
+      per100g: [285, 18.4, 0, 0, 23.3, 16.2, 0, 1.58],
+    },
+    {
+      name: 'crottin',
+      plural: 'crottins',
+      french: 'crottin',
+      synonyms: 'crottin de Chavignol, chavignol, crottin de chèvre',
+      per100g: [344, 21.9, 1, 0, 28, 19.6, 0, 1.17],
+    },
+    {
+      name: 'Sainte-Maure',
+      french: 'Sainte-Maure',
+      synonyms: 'Sainte-Maure de Touraine, Ste-Maure',
+      pieceGrams: 200,
+      pack: [200, 'g'],
+      per100g: [298, 19.6, 0.9, 0.5, 24, 17.1, 0, 1.56],
+    },
+    {
+      name: 'Rocamadour',
+      french: 'Rocamadour',
+      synonyms: 'cabécou',
+      pieceGrams: 35,
+      pack: [3, 'pcs'],
+      per100g: [274, 17.7, 0.9, 0.2, 22.2, 17, 0.5, 1.14],
+    },
+    {
+      name: 'picodon',
+      plural: 'picodons',
+      french: 'picodon',
+      synonyms: 'pélardon, rigotte, banon',
+      per100g: [313, 19.5, 1, 0.9, 25.6, 19, 0.1, 1.27],
+    },
+    {
+      name: 'Valençay',
+      french: 'Valençay',
+      synonyms: 'Selles-sur-Cher, Pouligny-Saint-Pierre, pouligny, chabichou',
+      pieceGrams: 200,
+      pack: [200, 'g'],
+      per100g: [295, 18.5, 0.6, 0.6, 24.3, 17.7, 0, 1.42],
+    },
+  ],
+);

@@ -1,0 +1,56 @@
+import { foodGroup } from '../food-group';
+
+export const MIXED_DRINKS = foodGroup(
+  { category: 'other', aisle: 'drinks', picture: 'cocktail-glass', pieceGrams: 250, pack: [250, 'ml'] },
+  [
+    {
+      name: 'latte',
+      plural: 'lattes',
+      french: 'café au lait',
+      synonyms: 'cappuccino, mocha, flat white, macchiato, cortado, frappuccino, iced coffee, café crème',
+      madeWith: ['coffee'],
+      picture: 'hot-beverage',
+      allergens: ['milk'],
+      dietClasses: ['lactose'],
+      per100g: [22, 1.4, 2.3, 2.3, 0.8, 0.5, 0, 0.06],
+    },
+    {
+      name: 'horchata',
+      french: 'horchata',
+      madeWith: ['rice', 'almond', 'cinnamon'],
+      picture: 'cup-with-straw',
+      allergens: ['milk', 'tree-nut'],
+      dietClasses: ['lactose'],
+      per100g: [36, 1.1, 0.7, 0, 3.2, 0.3, 0.2, 0.05],
+    },
+    {
+      name: 'mixed drink',
+      plural: 'mixed drinks',
+      french: 'cocktail alcoolisé',
+      synonyms: `margarita, mojito, negroni, daiquiri, caipirinha, kir, spritz, bellini, rum punch,
+        ti-punch, hard seltzer, alcohol, alcool, booze`,
+      allergens: ['sulphite'],
+      dietClasses: ['alcohol'],
+      traits: ['varies'],
+      per100g: [121, 0, 7.7, 7.7, 2.2, 1.6, 0.3, 0.01],
+    },
+    {
+      name: 'Bloody Mary',
+      french: 'Bloody Mary',
+      madeWith: ['tomato', 'vodka'],
+      allergens: ['gluten', 'fish', 'celery'],
+      dietClasses: ['alcohol'],
+      per100g: [121, 0, 7.7, 7.7, 2.2, 1.6, 0.3, 0.01],
+    },
+    {
+      name: 'piña colada',
+      plural: 'piña coladas',
+      french: 'piña colada',
+      madeWith: ['pineapple', 'coconut', 'rum'],
+      picture: 'tropical-drink',
+      allergens: ['milk'],
+      dietClasses: ['alcohol', 'lactose'],
+      per100g: [121, 0, 7.7, 7.7, 2.2, 1.6, 0.3, 0.01],
+    },
+  ],
+);

@@ -2,7 +2,7 @@ import { findFood, foldText, isKindOf, weigh, type Amount, type DishKind, type F
 import { meatball } from './cuts/meat-and-fish';
 import { Chance } from './drawing/chance';
 import { lighten } from './drawing/colour';
-import { lookOf } from './looks';
+import { lookOf, LOOKS } from './looks';
 import type { Look, Role } from './looks/look';
 import { CREAMY_FOODS, SAUCE_COLOURS } from './looks/sauces';
 
@@ -17,18 +17,26 @@ export interface Part extends Look {
   isPlant: boolean;
 }
 
+/** A food that a dish implies without listing it, such as croutons from its bread. */
+export function impliedPart(foodId: string): Part[] {
+  const look = LOOKS.get(foodId);
+  return look ? [{ ...look, grams: 1, isPlant: false }] : [];
+}
+
 /** A plate with more kinds of food on it reads as confetti. */
 const MOST_PARTS = 7;
 
 /** A recipe as the eye meets it. */
 export class Dish {
   readonly chance: Chance;
+  readonly kind: DishKind;
   private readonly title: string;
   private readonly foods: Food[] = [];
   private readonly allParts: Part[];
 
   constructor({ title, kind, ingredients }: IllustratedRecipe) {
     this.chance = new Chance([title, kind, ...ingredients.map(({ name }) => name)].join('\n'));
+    this.kind = kind;
     this.title = foldText(title);
 
     const parts = new Map<Look, Part>();
@@ -60,6 +68,11 @@ export class Dish {
 
   isCalled(pattern: RegExp): boolean {
     return pattern.test(this.title);
+  }
+
+  /** None of its ingredients is in the catalogue. */
+  get isUnknown(): boolean {
+    return this.foods.length === 0;
   }
 
   get isCreamy(): boolean {

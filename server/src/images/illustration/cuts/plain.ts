@@ -1,5 +1,5 @@
 import { darken, lighten, mix } from '../drawing/colour';
-import { fill, stroke, thing } from '../drawing/paint';
+import { fill, move, stroke, thing } from '../drawing/paint';
 import { arc, around, blob, box, disc, oval, polar } from '../drawing/paths';
 import { cut, gloss } from './cut';
 
@@ -16,14 +16,19 @@ export const dice = cut(8, ({ flesh, skin }) =>
   thing(box(7, 6, 2), skin, fill(box(6, 4, 2, { x: -1, y: -2 }), flesh)),
 );
 
-export const chunk = cut(21, ({ flesh, skin }, chance) =>
-  thing(
-    blob(chance, 26, { squash: 0.8, corners: 7 }),
+export const chunk = cut(21, ({ flesh, skin }, chance) => {
+  const outline = chance.pick([
+    'M-24 -13Q-4 -21 19 -17Q29 -4 26 12Q4 21 -18 17Q-29 4 -24 -13Z',
+    'M-28 -6Q-10 -22 14 -19Q30 -6 27 9Q0 20 -24 16Z',
+    'M-21 -17Q6 -19 29 -9Q26 10 12 19Q-10 19 -26 11Z',
+  ]);
+  return thing(
+    outline,
     skin,
-    fill(blob(chance, 19, { at: { x: -2, y: -2 }, squash: 0.75, corners: 6 }), flesh),
-    stroke('M-10 -7L-7 5M-2 -9L2 6M7 -7L9 2', skin, 2.5, 0.65),
-  ),
-);
+    move(fill(outline, mix(flesh, skin, 0.25)), { x: -1.5, y: -2.5 }, 0, 0.82),
+    stroke('M-14 -8L-7 8M-2 -12L6 8M10 -10L15 2', darken(skin, 0.2), 3.2, 0.75),
+  );
+});
 
 export const crumb = cut(11, ({ flesh, skin }, chance) =>
   thing(

@@ -11,7 +11,7 @@ import { portionsAmongPieces, sliceMarks } from './pans';
 import { finish, garnish, strew } from './strew';
 
 export const PASTRY = '#E9AE55';
-const CUSTARD = '#FBE08A';
+export const CUSTARD = '#FBE08A';
 const MELTED_CHEESE = '#FDE59A';
 
 export const traybake: Serve = (dish) => {
@@ -35,9 +35,9 @@ export const gratin: Serve = (dish, setting) => {
     ovenDish(setting),
     fill(box(260, 178, 56), mix(sauce, TOASTED, 0.6)),
     fill(box(252, 170, 52), sauce),
-    strew(chance, inside, patch, 0.95, 1.3),
-    fill(mottle(chance, squarePatch(195, 115), 26, 46), MELTED_CHEESE, 0.88),
-    browning(chance, patch),
+    strew(chance, inside, squarePatch(222, 142), 0.8, 1.3),
+    fill(mottle(chance, squarePatch(195, 115), 26, 46), '#FBD36E', 0.92),
+    ...times(2, () => browning(chance, squarePatch(226, 146))),
     strew(chance, inside, patch, 0.16, 1.2),
     stroke(dashes(chance, patch, 130, dish.holds('breadcrumbs', 'bread') ? 1 : 14), '#F7C653', 4),
     garnish(dish, squarePatch(170, 105)),
@@ -121,7 +121,7 @@ export const pizza: Serve = (dish) => {
     fill(blisters, darken(TOASTED, 0.3), 0.6),
   );
   const melted = dish.holds('cheese', 'vegan-cheese')
-    ? fill(mottle(chance, roundPatch(140), 20, 38), lighten(MELTED_CHEESE, 0.4)) +
+    ? fill(mottle(chance, roundPatch(152), 24, 34), lighten(MELTED_CHEESE, 0.4)) +
       fill(mottle(chance, roundPatch(150), 30, 7), TOASTED, 0.35)
     : '';
   const art = [
@@ -129,7 +129,7 @@ export const pizza: Serve = (dish) => {
     setDown(crust, { height: 5 }),
     pool(chance, roundPatch(191), dish.sauce ?? (dish.holds('tomato') ? '#D63E1E' : CUSTARD), 0.03),
     melted,
-    strew(chance, dish.filling, roundPatch(155), 0.42, 1.15),
+    strew(chance, dish.filling, roundPatch(162), 0.4, 1.2),
     sliceMarks(222, 8, chance.angle()),
     garnish(dish, roundPatch(160)),
   ];

@@ -1,11 +1,13 @@
-import type { Colours } from '../cuts/cut';
-import type { Dish, Part } from '../dish';
+import type { DishKind } from '@zestover/core';
+import { impliedPart, type Dish, type Part } from '../dish';
 import type { Chance } from '../drawing/chance';
 import { CREAM, darken, lighten, mix, SHADE, TOASTED, WHITE } from '../drawing/colour';
 import { fill, stroke } from '../drawing/paint';
 import { anywhereIn, areaOf, dashes, spreadOver, type Patch } from '../drawing/patch';
 import { arc, blob, curve, disc, polar, times, type Point } from '../drawing/paths';
 import { strew } from './strew';
+
+const GOLD = '#FFC93A';
 
 export function puddle(chance: Chance, patch: Patch, roughness = 0.05): string {
   return blob(chance, patch.rx, { at: patch, squash: patch.ry / patch.rx, roughness, corners: 18 });
@@ -31,7 +33,7 @@ export function simmer(chance: Chance, patch: Patch, colour: string): string {
   return (
     fill(mottle(chance, inner, count, 22), darken(colour, 0.2), 0.25) +
     fill(mottle(chance, inner, count, 18), lighten(colour, 0.3), 0.3) +
-    fill(beads.join(''), mix(colour, '#FFD24A', 0.6), 0.8) +
+    fill(beads.join(''), mix(colour, GOLD, 0.6), 0.8) +
     stroke(shine.join(''), WHITE, 2.5, 0.3)
   );
 }
@@ -68,7 +70,7 @@ export function browning(chance: Chance, patch: Patch): string {
 
 function grains(chance: Chance, patch: Patch, { flesh, skin, cut }: Part): string {
   const length = cut.size > 10 ? 9 : 1;
-  const count = areaOf(patch) / (110 + length * 22);
+  const count = areaOf(patch) / (170 + length * 20);
   const layers = [mix(flesh, skin, 0.5), flesh, lighten(flesh, 0.45)].map((colour) => {
     const layer = dashes(chance, patch, count, length);
     return stroke(layer, colour, 5);
@@ -88,32 +90,40 @@ function nest(chance: Chance, patch: Patch, { flesh, skin, cut }: Part): string 
   };
   const radius = Math.min(patch.rx, patch.ry);
   return [
-    fill(puddle(chance, inset(patch, 12)), darken(skin, 0.15)),
-    ...times(10, () =>
-      skein(polar(radius * 0.13, chance.angle(), patch), radius * chance.between(0.72, 0.92), 170),
-    ),
-    ...spreadOver(chance, inset(patch, radius * 0.42), 18).map((at) =>
+    fill(puddle(chance, inset(patch, 12)), skin),
+    ...times(3, (index) => skein(polar(radius * 0.1, index * 120, patch), radius * 0.88, 310)),
+    ...spreadOver(chance, inset(patch, radius * 0.42), 14).map((at) =>
       skein(at, radius * chance.between(0.28, 0.44), 220),
     ),
     ...[0.5, 0.34, 0.2].map((share) => skein(patch, radius * share, 300)),
   ].join('');
 }
 
-function coated<Food extends Colours>(food: Food, sauce: string | undefined): Food {
-  return sauce
-    ? { ...food, flesh: mix(food.flesh, sauce, 0.25), skin: mix(food.skin, darken(sauce, 0.1), 0.5) }
-    : food;
+function coated(starch: Part, sauce: string): Part {
+  // Grains soak a sauce up, where pasta only wears it.
+  const share = starch.role === 'grain' ? 0.5 : 0.22;
+  return {
+    ...starch,
+    flesh: mix(starch.flesh, mix(sauce, GOLD, 0.25), share),
+    skin: mix(starch.skin, darken(sauce, 0.1), share + 0.3),
+  };
 }
 
+const STARCH_OF_KIND: Partial<Record<DishKind, string>> = {
+  pasta: 'pasta',
+  noodles: 'noodles',
+  rice: 'rice',
+};
+
 export function starchOf(dish: Dish): Part | undefined {
-  return dish.parts('grain', 'strand', 'shape')[0];
+  return dish.parts('grain', 'strand', 'shape')[0] ?? impliedPart(STARCH_OF_KIND[dish.kind] ?? '')[0];
 }
 
 /** The recipe's rice, noodles or pasta, if it has any. */
 export function starchBed(dish: Dish, patch: Patch, sauce?: string): string {
   const plain = starchOf(dish);
   if (!plain) return '';
-  const starch = coated(plain, sauce);
+  const starch = sauce ? coated(plain, sauce) : plain;
   if (starch.role === 'grain') return grains(dish.chance, patch, starch);
   if (starch.role === 'strand') return nest(dish.chance, patch, starch);
   return (

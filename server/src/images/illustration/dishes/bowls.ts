@@ -1,12 +1,11 @@
-import type { Dish } from '../dish';
+import { impliedPart, type Dish } from '../dish';
 import { CREAM, darken, lighten, mix } from '../drawing/colour';
 import { fill, setDown, stroke } from '../drawing/paint';
 import { roundPatch, type Patch } from '../drawing/patch';
 import { arc, CENTRE, disc, polar, times } from '../drawing/paths';
-import { LOOKS } from '../looks';
 import { chopsticks, fork, spoon, woodenSpoon } from '../table/cutlery';
 import type { Serve } from '../table/lay-table';
-import { bowl, casserole, twoHandledPan, woodenBowl } from '../table/vessels';
+import { bowl, casserole, lid, twoHandledPan, woodenBowl } from '../table/vessels';
 import { pool, pureeColour, simmer, starchBed, starchOf, stewed, swirl } from './beds';
 import { finish, garnish, gratedCheese, strew } from './strew';
 
@@ -15,9 +14,8 @@ const GRAVY = '#B9702C';
 const CURRY = '#E58A1A';
 
 function croutons(dish: Dish, patch: Patch, cover: number): string {
-  const look = LOOKS.get('croutons');
-  if (!look || !dish.holds('bread', 'flatbread')) return '';
-  return strew(dish.chance, [{ ...look, grams: 1, isPlant: false }], patch, cover, 1.1);
+  if (!dish.holds('bread', 'flatbread')) return '';
+  return strew(dish.chance, impliedPart('croutons'), patch, cover, 1.1);
 }
 
 function eggHalves(dish: Dish): string {
@@ -80,6 +78,11 @@ export const stew: Serve = (dish, setting) => ({
     casserole(setting) +
     stewed(dish, roundPatch(204), dish.sauce ?? GRAVY, 0.62) +
     finish(dish, roundPatch(165)),
+  cutlery: [woodenSpoon],
+});
+
+export const coveredPot: Serve = (_, setting) => ({
+  art: casserole(setting) + lid(setting),
   cutlery: [woodenSpoon],
 });
 

@@ -13,7 +13,7 @@ import { citrusSlices, garnish, gratedCheese, strew } from './strew';
 
 const CRUST = '#B4692A';
 const CRUMB = '#F3D08A';
-const TORTILLA = '#F8E4B4';
+const TORTILLA = '#F3D596';
 const SLICE = 'M-96 -62C-134 -150 134 -150 96 -62L102 112Q102 132 82 132H-82Q-102 132 -102 112Z';
 
 function spreadOn(dish: Dish, patch: Patch): string {
@@ -56,7 +56,7 @@ function griddled(dish: Dish, outline: string, patch: Patch, colour = TORTILLA):
   return thing(
     outline,
     colour,
-    fill(mottle(dish.chance, patch, 14, 7), TOASTED, 0.4),
+    fill(mottle(dish.chance, patch, 9, 8), TOASTED, 0.4),
     stroke(outline, darken(colour, 0.15), 2),
   );
 }
@@ -114,7 +114,7 @@ function quesadillaQuarter(dish: Dish): Thing {
   return thing(
     quarter,
     '#FBD060',
-    strew(dish.chance, dish.filling, roundPatch(22, { x: 148, y: 0 }, 84), 1.5, 0.85),
+    strew(dish.chance, dish.filling, roundPatch(14, { x: 138, y: 0 }, 80), 1.5, 0.65),
     setDown(griddled(dish, 'M0 0L112 -104Q176 0 112 104Z', roundPatch(36, { x: 92, y: 0 }, 52), '#F3CF86')),
     stroke('M48 -30V30M78 -58V58M108 -80V80', TOASTED, 7, 0.5),
   );

@@ -1,12 +1,12 @@
 import type { Dish } from '../dish';
-import { CREAM, darken, lighten, mix, SHADE, TOASTED, WHITE } from '../drawing/colour';
+import { CREAM, darken, lighten, mix, TOASTED, WHITE } from '../drawing/colour';
 import { fill, move, setDown, stroke, thing, turn } from '../drawing/paint';
 import { dashes, roundPatch, squarePatch } from '../drawing/patch';
 import { box, CENTRE, disc, polar, times } from '../drawing/paths';
 import { fork, knife, spoon } from '../table/cutlery';
 import type { Serve } from '../table/lay-table';
 import { bowl, ovenDish, plate } from '../table/vessels';
-import { PASTRY, rosette, tart } from './bakes';
+import { CUSTARD, PASTRY, rosette, tart } from './bakes';
 import { mottle, pureeColour, swirl } from './beds';
 import { toast } from './breads';
 import { sliceMarks } from './pans';
@@ -18,14 +18,17 @@ function isChocolate(dish: Dish): boolean {
   return dish.holds('cocoa-powder') || dish.isCalled(/chocolate (?!chip)|brownie/);
 }
 
-function crumbleTop(dish: Dish): string {
-  const layers = [darken(PASTRY, 0.12), PASTRY, lighten(PASTRY, 0.3), lighten(PASTRY, 0.55)];
-  return layers
-    .map((colour, index) => {
-      const crumbs = mottle(dish.chance, squarePatch(196, 116), 80, 24 - index * 5.5);
-      return move(fill(crumbs, SHADE, 0.2), { x: 2, y: 3 }) + fill(crumbs, colour);
-    })
-    .join('');
+function crumbleTop({ chance }: Dish): string {
+  const patch = squarePatch(206, 126);
+  const crumbs = [0.15, 0.35, 0.6].map((paleness, index) => {
+    const layer = dashes(chance, patch, 200, 2);
+    const size = 17 - index * 5;
+    return (
+      move(stroke(layer, TOASTED, size, 0.5), { x: 1.5, y: 2.5 }) +
+      stroke(layer, lighten(PASTRY, paleness), size)
+    );
+  });
+  return fill(mottle(chance, squarePatch(194, 114), 60, 34), PASTRY) + crumbs.join('');
 }
 
 function breadTriangles({ chance }: Dish): string {
@@ -46,7 +49,7 @@ function breadTriangles({ chance }: Dish): string {
 
 const bakedPudding: Serve = (dish, setting) => {
   const { chance, filling } = dish;
-  const juices = mix(pureeColour(dish) ?? PASTRY, TOASTED, 0.25);
+  const juices = dish.holds('egg') ? CUSTARD : mix(pureeColour(dish) ?? PASTRY, TOASTED, 0.25);
   const art = [
     ovenDish(setting),
     fill(box(258, 176, 56), juices),
@@ -65,7 +68,7 @@ const cake: Serve = (dish, setting) => {
     disc(192),
     darken(sponge, 0.22),
     fill(disc(180, { x: -2, y: -2 }), sponge),
-    fill(mottle(chance, roundPatch(145), 18, 26), lighten(sponge, 0.18)),
+    fill(mottle(chance, roundPatch(145), 18, 26), mix(sponge, TOASTED, 0.18)),
   );
   const art = [
     plate(setting),

@@ -11,6 +11,8 @@ import { browning, inset, mottle, pool, puddle, starchBed, stewed } from './beds
 import { finish, garnish, strew } from './strew';
 
 const PAN_JUICES = '#9A5F22';
+const OILED_IRON = '#54452F';
+const SET_EGG = '#D9952E';
 const BEATEN_EGG = '#FBD75B';
 
 /** Whole portions of the recipe's meat or fish on its vegetables, or everything in pieces. */
@@ -29,14 +31,14 @@ export function portionsAmongPieces(dish: Dish, patch: Patch, count: number, cov
   if (!main?.portion) return pieces;
 
   const { portion } = main;
-  const start = chance.angle();
+  const scale = count > 2 ? 1.25 : 1.45;
+  const gap = Math.min(portion.size * scale * 1.65, (patch.rx * 2) / count);
   const portions = times(count, (index) => {
-    const degrees = start + (index * 360) / count;
-    const { x, y } = polar(count > 1 ? 0.56 : 0, degrees);
+    const stagger = patch.isRound ? chance.wobble(12) : (index % 2 ? 0.4 : -0.4) * patch.ry;
     return setDown(portion.draw(main, chance), {
-      at: { x: patch.x + x * patch.rx, y: patch.y + y * patch.ry },
-      degrees: (patch.isRound ? degrees + 90 : -25) + chance.wobble(14),
-      scale: count > 2 ? 1.1 : 1.35,
+      at: { x: patch.x + (index - (count - 1) / 2) * gap, y: patch.y + stagger },
+      degrees: (patch.isRound ? -75 : -40) + chance.wobble(8),
+      scale,
       height: 7,
     });
   });
@@ -64,7 +66,7 @@ export function sliceMarks(radius: number, slices: number, start: number): strin
 export const panFry: Serve = (dish, setting) => ({
   art: [
     fryingPan(setting),
-    pool(dish.chance, roundPatch(198), dish.sauce ?? PAN_JUICES),
+    pool(dish.chance, roundPatch(198), dish.sauce ?? OILED_IRON),
     starchBed(dish, roundPatch(185), dish.sauce),
     portionsAmongPieces(dish, roundPatch(162), dish.holds('sausage') ? 4 : 2, dish.sauce ? 0.6 : 1.1),
     dish.isCalled(/egg|hash/) ? friedEggs(dish, 2) : '',
@@ -92,7 +94,7 @@ function frittata(dish: Dish): string {
   const patch = roundPatch(206);
   const outline = puddle(chance, patch, 0.02);
   return [
-    stroke(outline, '#D9952E', 12),
+    stroke(outline, SET_EGG, 12),
     fill(outline, BEATEN_EGG),
     fill(mottle(chance, inset(patch, 34), 22, 24), lighten(BEATEN_EGG, 0.45)),
     browning(chance, inset(patch, 28)),
@@ -103,14 +105,19 @@ function frittata(dish: Dish): string {
 
 function omelette(dish: Dish): string {
   const { chance } = dish;
-  const under = thing('M-186 -52Q0 -96 186 -52C190 170 -190 170 -186 -52Z', darken(BEATEN_EGG, 0.06));
-  const top = roundPatch(130, { x: 0, y: -26 }, 42);
-  const over = thing('M-188 -54Q0 -128 188 -54C160 84 -160 84 -188 -54Z', BEATEN_EGG, browning(chance, top));
-  const filling = strew(chance, dish.filling, roundPatch(140, { x: 0, y: 48 }, 52), 1.5, 1.05);
-  return turn(
-    setDown(under) + filling + setDown(over, { height: 6 }) + garnish(dish, top),
-    chance.between(-35, -10),
+  const under = thing('M-190 -66Q0 -110 190 -66C206 196 -206 196 -190 -66Z', lighten(BEATEN_EGG, 0.2));
+  const top = roundPatch(136, { x: 0, y: -34 }, 52);
+  const fold = 'M-192 -68Q0 -150 192 -68C180 104 -180 104 -192 -68Z';
+  const over = thing(
+    fold,
+    BEATEN_EGG,
+    stroke(fold, SET_EGG, 4, 0.6),
+    ...times(2, () => browning(chance, inset(top, 8))),
   );
+  const filling = strew(chance, dish.filling, roundPatch(128, { x: 0, y: 54 }, 44), 1.3);
+  const art =
+    setDown(under) + filling + setDown(over, { height: 6 }) + garnish(dish, roundPatch(150, CENTRE, 90));
+  return turn(art, chance.between(-35, -10));
 }
 
 export const eggs: Serve = (dish, setting) => {

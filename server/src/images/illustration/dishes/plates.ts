@@ -21,10 +21,10 @@ export const pasta: Serve = (dish, setting) => {
   return {
     art: [
       plate(setting),
-      sauce ? pool(chance, roundPatch(178), sauce) : '',
+      sauce && !isLadled ? fill(puddle(chance, roundPatch(184)), sauce) : '',
       starchBed(dish, roundPatch(186), isLadled ? undefined : sauce),
-      isLadled ? pool(chance, roundPatch(108), sauce, 0.16) : '',
-      strew(chance, dish.filling, roundPatch(isLadled ? 88 : 142), isLadled ? 0.7 : 0.36, isLadled ? 1 : 1.1),
+      isLadled ? pool(chance, roundPatch(120), sauce, 0.16) : '',
+      strew(chance, dish.filling, roundPatch(isLadled ? 96 : 142), isLadled ? 0.7 : 0.36, isLadled ? 1 : 1.1),
       finish(dish, roundPatch(isLadled ? 105 : 150)),
     ].join(''),
     cutlery: [fork, spoon],
@@ -35,9 +35,9 @@ export const rice: Serve = (dish, setting) => {
   const isInPan = dish.isCalled(/paella|jambalaya|biryani|pilaf|pilau|one pot|one pan/);
   return {
     art: [
-      isInPan ? twoHandledPan(dish.chance) : plate(setting),
-      starchBed(dish, roundPatch(isInPan ? 206 : 180), dish.sauce ?? '#F1C964'),
-      strew(dish.chance, dish.filling, roundPatch(isInPan ? 170 : 146), 0.45, 1.1),
+      isInPan ? twoHandledPan(dish.chance) : plate(setting, { forPaleFood: true }),
+      starchBed(dish, roundPatch(isInPan ? 206 : 180), dish.sauce ?? '#F8E2A0'),
+      strew(dish.chance, dish.filling, roundPatch(isInPan ? 170 : 146), 0.5, 1.25),
       dish.isCalled(/nasi|bibimbap|fried/) ? friedEggs(dish, 1) : '',
       finish(dish, roundPatch(160)),
     ].join(''),
@@ -104,7 +104,7 @@ export const pancakes: Serve = (dish, setting) => {
       plate(setting) +
       stack.join('') +
       move(topping.join(''), { x: 0, y: -20 }) +
-      strew(chance, dish.filling, roundPatch(30, polar(178, 160), 46), 1, 1.1),
+      strew(chance, dish.filling, roundPatch(30, polar(165, 160), 46), 1, 1.1),
     cutlery: [fork, knife],
   };
 };
@@ -115,7 +115,7 @@ export const platter: Serve = (dish, setting) => {
   const patch = side ? roundPatch(88, { x: 66, y: 14 }, 122) : roundPatch(142, CENTRE);
   return {
     art: [
-      plate(setting),
+      plate(setting, { forPaleFood: side !== '' }),
       dish.sauce ? pool(dish.chance, { ...patch, rx: patch.rx + 30, ry: patch.ry + 30 }, dish.sauce) : '',
       side,
       portionsAmongPieces(dish, patch, 1, 1.1),

@@ -29,7 +29,7 @@ export const ANIMAL_LOOKS = [
     'meat duck roast-beef': [chunk, '#A35C38', '#6A331C', { portion: cutlet }],
     'minced-meat sausage-meat soya-mince vegetarian-mince': [crumb, '#9A5630', '#68321A'],
     'meatball kofta beef-burger': [meatball, '#A8602F', '#74381A'],
-    sausage: [curedRound, '#DDA070', '#964A22', { portion: sausage }],
+    sausage: [curedRound, '#E5A268', '#B05620', { portion: sausage }],
     'chorizo salami pepperoni saucisson': [curedRound, '#CC3F28', '#962416'],
     'ham gammon mortadella': [ribbon, '#F29A96', '#FBD3C8'],
     'cured-ham coppa': [ribbon, '#D85C58', '#FCE6DA'],

@@ -46,7 +46,7 @@ export const FRUIT_LOOKS = [
   }),
   ...looks('topping', {
     'pomegranate dried-cranberries': [pip, '#E42C4C', '#A81232'],
-    'dried-fruit': [bean, '#63301F', '#3F1A12'],
+    'dried-fruit': [pip, '#74382A', '#3F1A12'],
     'dried-apricot': [dice, '#FBA636', '#E27E18'],
   }),
 ];

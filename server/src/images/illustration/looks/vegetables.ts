@@ -71,7 +71,7 @@ export const VEGETABLE_LOOKS = [
     'black-beans dried-black-beans': [bean, '#3A2B33', '#1F161B'],
     'borlotti-beans pinto-beans baked-beans': [bean, '#D98A55', '#AE5C30'],
     'lentils cooked-lentils': [pip, '#96783F', '#66502A'],
-    'red-lentils split-peas': [pip, '#F9B04A', '#E58A26'],
+    'red-lentils split-peas': [pip, '#FDD27A', '#E58A26'],
   }),
   ...looks('aromatic', {
     onion: [sliver, '#FBEBC0', '#DDA24E', { whole: bulb }],
@@ -90,7 +90,8 @@ export const VEGETABLE_LOOKS = [
     'basil mint wild-garlic': [leaf, '#4DB544', '#2E9438'],
     sage: [leaf, '#8FB084', '#6B9467'],
     'thyme rosemary dill tarragon fresh-oregano': [sprig, '#5FA552', '#35773D'],
-    'spring-onion chives': [ring, '#E4F4BC', '#55B03C', { whole: stalk }],
+    chives: [ring, '#B4E08A', '#3C9A36'],
+    'spring-onion': [ring, '#E4F4BC', '#55B03C', { whole: stalk }],
   }),
   ...looks('topping', {
     'chilli scotch-bonnet': [ring, '#FFA070', '#DE2318', { whole: chilliPod }],

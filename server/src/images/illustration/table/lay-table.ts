@@ -60,7 +60,7 @@ export function layTable(dish: Dish, setting: Setting, { art, cutlery, isWide }:
     napkin(setting, { x: chance.between(250, 310), y: chance.between(-40, 130) }),
     ...cutlery.map((utensil, index) =>
       setDown(utensil(metal), {
-        at: { x: (isWide ? 372 : 340 - cutlery.length * 18) + index * 56, y: isWide ? 90 : 16 },
+        at: { x: (isWide ? 372 : 340 - cutlery.length * 18) + index * 62, y: isWide ? 90 : 16 },
         degrees: lean,
         height: 5,
       }),

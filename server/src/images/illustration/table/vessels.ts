@@ -46,11 +46,10 @@ function rimPattern(chance: Chance, radius: number, colour: string): string {
   ])();
 }
 
-export function plate({ chance, glaze }: Setting): string {
-  const [body, pattern] = chance.pick<[string, string]>([
-    [CHINA, glaze],
-    [glaze, lighten(glaze, 0.6)],
-  ]);
+/** Pale food would be lost on white china. */
+export function plate({ chance, glaze }: Setting, { forPaleFood = false } = {}): string {
+  const isGlazed = forPaleFood || chance.pick([true, false]);
+  const [body, pattern] = isGlazed ? [glaze, lighten(glaze, 0.6)] : [CHINA, glaze];
   return standing(disc(246), body, rimPattern(chance, 226, pattern), hollow(204, body), rimShine(241));
 }
 
@@ -89,6 +88,14 @@ export function casserole({ chance, glaze }: Setting): string {
   return (
     loopHandles(234, darken(glaze, 0.12), chance.wobble(24)) +
     standing(disc(234), glaze, stroke(disc(219), IRON, 5), hollow(216, '#F6EBD3'), rimShine(228))
+  );
+}
+
+export function lid({ glaze }: Setting): string {
+  const ridges = stroke(disc(176) + disc(132) + disc(88), lighten(glaze, 0.22), 5);
+  return (
+    setDown(thing(disc(224), glaze, ridges, rimShine(204))) +
+    setDown(thing(disc(36), STEEL, rimShine(26)), { height: 10 })
   );
 }
 

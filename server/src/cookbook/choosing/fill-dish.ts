@@ -1,0 +1,107 @@
+import type { ReadyDish } from '../dishes';
+import type { Slot } from '../dishes/dish';
+import { overlap, type Ingredient } from '../ingredients';
+import { measure, measureAll, portionsIn, type Measured } from './amounts';
+import type { Household } from './household';
+import type { Larder, Supply } from './larder';
+
+/** A slot takes up to this much of its usual amount to finish a pack. */
+const MOST_TO_FINISH = 1.5;
+/** With this much of the usual amount at home, nobody goes shopping. */
+const ENOUGH = 0.6;
+/** Any less of a food would be lost in the dish. */
+const LEAST_SHARE = 0.2;
+/** A food makes room for another only if that is about as urgent. */
+const COMPARABLE_APPEAL = 0.4;
+const LARGEST_JOINT_GRAMS = 3000;
+
+export interface Helping {
+  slot: Slot;
+  ingredient: Ingredient;
+  amount: Measured;
+  /** Missing when all of it is bought. */
+  supply: Supply | undefined;
+}
+
+export interface FilledDish {
+  dish: ReadyDish;
+  helpings: Helping[];
+}
+
+export function mustBeBought({ amount, supply }: Helping): boolean {
+  return !supply || amount.grams > supply.grams;
+}
+
+function helpingFrom(supply: Supply, slot: Slot, portions: number): Helping {
+  const { ingredient, pieceGrams } = supply;
+  const isOneJoint = ingredient.handling.roastPerKg !== undefined && supply.grams <= LARGEST_JOINT_GRAMS;
+  const rounded =
+    portions < portionsIn(supply) && !isOneJoint ? measure(ingredient, portions, pieceGrams) : undefined;
+  const amount = rounded && rounded.grams < supply.grams ? rounded : measureAll(supply);
+  return { slot, ingredient, amount, supply };
+}
+
+/** Shares a slot between foods at home, finishing each one where there is room. */
+function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number): Helping[] {
+  const helpings: Helping[] = [];
+  const most = slot.exact ? wanted : wanted * MOST_TO_FINISH;
+  let filled = 0;
+  for (const [place, supply] of supplies.entries()) {
+    const rivals = supplies
+      .slice(place + 1)
+      .filter(({ appeal }) => appeal >= supply.appeal * COMPARABLE_APPEAL);
+    const open = wanted - filled;
+    const forRivals = rivals.reduce(
+      (sum, rival) => sum + Math.min(portionsIn(rival), open / (rivals.length + 1)),
+      0,
+    );
+    const canFinish = filled + portionsIn(supply) + rivals.length * wanted * LEAST_SHARE <= most;
+    const portions = canFinish ? portionsIn(supply) : open - forRivals;
+    if (!canFinish && portions < wanted * LEAST_SHARE) continue;
+    helpings.push(helpingFrom(supply, slot, portions));
+    filled += Math.min(portions, portionsIn(supply));
+  }
+  return helpings;
+}
+
+function fillSlot(slot: Slot, larder: Larder, household: Household, taken: readonly Helping[]): Helping[] {
+  const wanted = slot.portions * household.preferences.servings;
+  const isFree = (ingredient: Ingredient) => !taken.some((each) => overlap(each.ingredient, ingredient));
+  const supplies: Supply[] = [];
+  let atHome = 0;
+  for (const supply of larder.get(slot) ?? []) {
+    const { ingredient } = supply;
+    const isRepeat = supplies.some((each) => overlap(each.ingredient, ingredient));
+    if (isRepeat || !isFree(ingredient)) continue;
+    atHome += portionsIn(supply);
+    if (supplies.push(supply) === (slot.upTo ?? 1)) break;
+  }
+
+  const [first] = supplies;
+  const isShort = atHome < wanted * (slot.exact ? 1 : ENOUGH);
+  if (first && !(isShort && (slot.essential || slot.exact))) return shareOut(supplies, slot, wanted);
+
+  const toBuy = household.wouldBuy(slot);
+  const helpings = supplies.map((supply) => helpingFrom(supply, slot, Infinity));
+  const isNew = toBuy && isFree(toBuy) && !supplies.some((each) => overlap(each.ingredient, toBuy));
+  if (isNew && supplies.length < (slot.upTo ?? 1))
+    return [
+      ...helpings,
+      { slot, ingredient: toBuy, amount: measure(toBuy, wanted - atHome), supply: undefined },
+    ];
+
+  if (!first || first.ingredient.handling.leftover) return [];
+  const amount = measure(first.ingredient, portionsIn(first) + wanted - atHome, first.pieceGrams);
+  return [{ slot, ingredient: first.ingredient, amount, supply: first }, ...helpings.slice(1)];
+}
+
+/** Chooses a food and an amount for each slot, unless the household cannot make the dish. */
+export function fillDish(dish: ReadyDish, larder: Larder, household: Household): FilledDish | undefined {
+  const helpings: Helping[] = [];
+  for (const slot of dish.slotList) {
+    const chosen = fillSlot(slot, larder, household, helpings);
+    if (chosen.length === 0 && slot.essential) return undefined;
+    helpings.push(...chosen);
+  }
+  return { dish, helpings };
+}

@@ -1,0 +1,61 @@
+import { need, nice, spare, type Slot } from './dish';
+import { BREADS, COOL_TOPPINGS, GRAINS, NUTS, ONIONS, RICE, SALAD_LEAVES, SOY_SAUCES } from './families';
+
+const OILS = 'olive-oil vegetable-oil oil';
+
+/** Slots that a dish gets by naming them in a step. One that starts with "any" is never bought. */
+export const COMMON_SLOTS: Record<string, Slot> = {
+  onion: nice(ONIONS),
+  anyOnion: spare(ONIONS),
+  slicedOnion: nice(ONIONS, 1, { cut: 'slices' }),
+  anySpringOnion: spare('spring-onion'),
+  anyRawOnion: spare('red-onion spring-onion shallot', 0.5, { cut: 'slices' }),
+  garlic: nice('garlic'),
+  anyGarlic: spare('garlic'),
+  ginger: nice('ginger'),
+  anyGinger: spare('ginger'),
+  chilli: nice('chilli-flakes chilli chilli-powder'),
+  anyChilli: spare('chilli'),
+  lemon: nice('lemon lemon-juice'),
+  anyLemon: spare('lemon lemon-juice'),
+  lime: nice('lime lime-juice lemon'),
+  anyLime: spare('lime lime-juice'),
+  acid: nice('vinegar lemon lemon-juice balsamic-vinegar'),
+
+  anyParsley: spare('parsley chives herbs'),
+  anyBasil: spare('basil parsley'),
+  anyDill: spare('dill chives parsley tarragon'),
+  anyMint: spare('mint parsley coriander'),
+  anyCoriander: spare('coriander'),
+  anyAsianHerb: spare('coriander thai-basil mint shiso'),
+  thyme: nice('dried-thyme mixed-herbs thyme rosemary sage dried-rosemary'),
+  oregano: nice('oregano mixed-herbs thyme'),
+  cumin: nice('cumin'),
+  paprika: nice('paprika'),
+  cinnamon: nice('cinnamon'),
+  currySpice: need('curry-powder garam-masala cumin curry-paste'),
+  soy: need(SOY_SAUCES),
+  honey: nice('sugar honey maple-syrup'),
+  mustard: nice('mustard'),
+  anyMustard: spare('mustard'),
+  anySesame: spare('sesame-seeds sesame-oil'),
+  anyNuts: spare(NUTS),
+  anyOlives: spare('olive capers'),
+  anyWine: spare('white-wine'),
+
+  anyParmesan: spare('parmesan cheddar'),
+  anyYogurt: spare(COOL_TOPPINGS),
+  anyLeaves: spare(SALAD_LEAVES),
+  bread: nice(BREADS, 1, { cut: 'whole' }),
+  anyBread: spare(BREADS, 1, { cut: 'whole' }),
+  rice: nice(RICE),
+  riceOrNaan: nice(`${RICE} naan flatbread`),
+  couscous: nice(`${GRAINS} rice`),
+
+  oil: need(OILS),
+  moreOil: need(OILS, 2),
+  wokOil: need('vegetable-oil oil groundnut-oil coconut-oil'),
+  fat: need(`${OILS} butter margarine vegan-butter ghee`),
+  salt: nice('salt'),
+  pepper: nice('black-pepper'),
+};

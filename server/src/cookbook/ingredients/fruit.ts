@@ -1,0 +1,82 @@
+import { g, pcs, type HandlingTable } from './handling';
+
+const CORED = {
+  dice: 'core and dice #',
+  chunks: 'core # and cut into wedges',
+  slices: 'core and thinly slice #',
+  grated: 'core and coarsely grate #',
+};
+const SOFT = { done: 'soft' };
+
+export const FRUIT: HandlingTable = {
+  'apple pear': { portion: pcs(0.5), prep: CORED, fry: 6, simmer: 12, roast: 20, ...SOFT },
+  'cooking-apple': {
+    portion: pcs(0.5),
+    prep: 'peel, core and chop #',
+    fry: 6,
+    simmer: 12,
+    roast: 20,
+    ...SOFT,
+  },
+  quince: { portion: g(90), prep: 'peel, core and chop #', simmer: 40, ...SOFT },
+  peach: { portion: pcs(0.75), prep: 'stone and slice #', fry: 4, simmer: 6, roast: 20, ...SOFT },
+  'apricot plum': { portion: g(90), prep: 'stone and quarter #', fry: 4, simmer: 8, roast: 20, ...SOFT },
+  cherry: { portion: g(80), prep: 'halve and stone #', fry: 4, simmer: 6, roast: 15, ...SOFT },
+  fig: { portion: pcs(1.5), indivisible: true, prep: 'quarter #', fry: 3, simmer: 5, roast: 12, ...SOFT },
+  'grape physalis': { portion: g(70), prep: 'halve #', fry: 3, roast: 15, ...SOFT },
+  'persimmon star-fruit guava': { portion: pcs(0.5), prep: 'trim and thinly slice #' },
+  rhubarb: { portion: g(90), prep: 'trim # and cut into short lengths', simmer: 8, roast: 20, ...SOFT },
+  strawberry: { portion: g(90), prep: 'hull and halve #', simmer: 4, roast: 12, ...SOFT },
+  'mixed-berries raspberry blueberry blackberry': {
+    portion: g(65),
+    prep: 'rinse #',
+    simmer: 4,
+    roast: 12,
+    ...SOFT,
+  },
+  'blackcurrant redcurrant gooseberry cranberry': {
+    portion: g(65),
+    prep: 'pick over and rinse #',
+    simmer: 8,
+    roast: 15,
+    ...SOFT,
+  },
+  'frozen-berries frozen-raspberries frozen-blueberries frozen-strawberries': {
+    portion: g(70),
+    simmer: 6,
+    roast: 20,
+    mustBe: 'bubbling',
+  },
+  banana: {
+    portion: pcs(1),
+    prep: {
+      dice: 'peel and slice #',
+      slices: 'peel and slice #',
+      chunks: 'peel # and halve lengthways',
+      grated: 'peel and mash #',
+    },
+    fry: 3,
+    roast: 15,
+    ...SOFT,
+  },
+  mango: { portion: pcs(0.3), prep: 'stone, peel and dice #' },
+  pineapple: { portion: g(100), prep: 'peel, core and chop #', fry: 4, simmer: 5, roast: 20, done: 'golden' },
+  kiwi: { portion: pcs(1), prep: 'peel and slice #' },
+  'melon watermelon papaya': { portion: g(170), prep: 'peel, deseed and dice #' },
+  'dragon-fruit': { portion: g(100), prep: 'peel and dice #' },
+  'lychee loquat': { portion: g(70), prep: 'peel and stone #' },
+  pomegranate: { portion: pcs(0.25), prep: 'break open # and loosen the seeds' },
+  'passion-fruit': { portion: pcs(1), indivisible: true, prep: 'scoop the pulp from #' },
+  orange: { portion: pcs(0.75), prep: 'peel and slice #' },
+  grapefruit: { portion: pcs(0.4), prep: 'peel and segment #' },
+  clementine: { portion: pcs(1), indivisible: true, prep: 'peel and segment #' },
+  'tinned-pineapple tinned-peaches tinned-pears tinned-apricots': {
+    portion: g(90),
+    prep: 'drain and chop #',
+    fry: 3,
+    simmer: 3,
+    roast: 15,
+    done: 'hot through',
+  },
+  'fruit-salad fruit-cocktail apple-compote fruit-compote': { portion: g(100) },
+};

@@ -1,0 +1,59 @@
+import { FOODS, foodById, weigh, type Food } from '@zestover/core';
+import { DAIRY } from './dairy';
+import { FISH } from './fish';
+import { FLAVOURINGS } from './flavourings';
+import { FRUIT } from './fruit';
+import { splitIds, type Handling } from './handling';
+import { MEAT } from './meat';
+import { namesOf, type Name } from './names';
+import { READY_MADE } from './ready-made';
+import { STAPLES } from './staples';
+import { VEGETABLES } from './vegetables';
+
+/** A food of the catalogue that the cookbook knows how to cook. */
+export interface Ingredient {
+  food: Food;
+  handling: Handling;
+  /** The id that dishes ask for it by, besides its own. */
+  role: string;
+  /** The food and every wider food that it is a kind of. */
+  lineage: readonly Food[];
+  portionGrams: number;
+  isBasic: boolean;
+  called: Name;
+  titled: Name;
+}
+
+export const HANDLING = [VEGETABLES, FRUIT, MEAT, FISH, DAIRY, STAPLES, FLAVOURINGS, READY_MADE]
+  .flatMap((table) => Object.entries(table))
+  .flatMap(([ids, handling]) => splitIds(ids).map((id) => [id, handling] as const));
+
+const handlingById = new Map(HANDLING);
+
+function lineageOf(food: Food | undefined): Food[] {
+  return food ? [food, ...lineageOf(foodById(food.kindOf ?? ''))] : [];
+}
+
+/** A cut of meat, or a tinned or frozen kind, does not cook as the wider food does. */
+function cooksLike(food: Food, wider: Food): boolean {
+  return food === wider || (food.category !== 'meat' && food.aisle === wider.aisle);
+}
+
+function ingredientOf(food: Food): Ingredient[] {
+  const lineage = lineageOf(food);
+  const known = lineage.find((wider) => handlingById.has(wider.id));
+  const handling = known && cooksLike(food, known) && handlingById.get(known.id);
+  if (!handling) return [];
+  const role = handling.like ?? known.id;
+  const portionGrams = weigh(handling.portion, food.pieceGrams);
+  return [
+    { food, handling, role, lineage, portionGrams, isBasic: food.traits.includes('basic'), ...namesOf(food) },
+  ];
+}
+
+export const INGREDIENTS = new Map(FOODS.flatMap(ingredientOf).map((each) => [each.food.id, each]));
+
+/** Whether one is a kind of the other, so that a recipe could not tell them apart. */
+export function overlap(a: Ingredient, b: Ingredient): boolean {
+  return a.lineage.includes(b.food) || b.lineage.includes(a.food);
+}

@@ -1,5 +1,6 @@
 import type { Food } from '../food/food';
-import { isOr, type Mention } from '../food/matching/mentions';
+import { isKindOf } from '../food/matching/kinds';
+import { foodsOf, hiddenMentions, isOr, type Mention } from '../food/matching/mentions';
 import { covers, PhraseBook, type Span } from '../food/matching/phrase-book';
 import { lazy } from '../food/matching/remember';
 import { splitList, type Word } from '../food/matching/words';
@@ -56,6 +57,17 @@ function imitationContents({ category }: Food, lifts: readonly Content[]): Conte
   return isFlesh && lifts.includes('meat') ? ['soy', 'gluten', 'egg', ...DAIRY] : [];
 }
 
+/** These are the allergen itself, so "nut-free almond milk" and "gluten-free barley" are mistakes. */
+const SOURCES =
+  splitList(`nuts, pine-nuts, peanut, sesame-seeds, tahini, soya-beans, tofu, edamame, wheat, barley, rye,
+  spelt, kamut, seitan, bulgur, semolina, freekeh, celery, celeriac, mustard, egg, pork`);
+
+function undeniableContents(words: readonly Word[], mention: Mention): Content[] {
+  return foodsOf([mention, ...hiddenMentions(words, mention)])
+    .filter((food) => SOURCES.some((id) => isKindOf(food, id)))
+    .flatMap(contentsOf);
+}
+
 /** What each food holds, once a claim has lifted its own restriction from the one food that it touches. */
 export function applyClaims<Found extends Mention>(words: readonly Word[], mentions: readonly Found[]) {
   const claimAt = new Map<number, Claim>();
@@ -64,13 +76,15 @@ export function applyClaims<Found extends Mention>(words: readonly Word[], menti
   }
   const isJoined = (place: number) => words[place]?.afterBreak === false;
 
-  function liftedFrom({ from, to }: Mention): Content[] {
+  function liftedFrom(mention: Mention): Content[] {
+    const { from, to } = mention;
     const before = isJoined(from) ? claimAt.get(from - 1) : undefined;
     const after = isJoined(to) ? claimAt.get(to) : undefined;
     // "Regular or vegan butter" and "pâtes sans gluten ou non" leave the choice open.
     const leads = before?.meaning.side === 'either' && !isOr(words[before.from - 1]);
     const trails = after && !isOr(words[after.to]) && (after.meaning.side === 'after' || !words[after.to]);
-    return [...(leads ? before.meaning.lifts : []), ...(trails ? after.meaning.lifts : [])];
+    const lifts = [...(leads ? before.meaning.lifts : []), ...(trails ? after.meaning.lifts : [])];
+    return lifts.filter((content) => !undeniableContents(words, mention).includes(content));
   }
 
   return mentions

@@ -2,12 +2,12 @@ import { FOODS } from '../food/catalogue';
 import type { Category, Food } from '../food/food';
 import { foodNames } from '../food/matching/food-names';
 import { foodById, isKindOf } from '../food/matching/kinds';
-import { findMentions, foodsOf } from '../food/matching/mentions';
+import { findMentions, foodsOf, type Mention } from '../food/matching/mentions';
 import { covers, PhraseBook } from '../food/matching/phrase-book';
 import { lazy, remember } from '../food/matching/remember';
 import { isTypoOf, typosAllowed } from '../food/matching/typos';
 import { keyOf, splitList, splitWords, stemSet, type Word } from '../food/matching/words';
-import { SEAFOOD, type Content } from './contents';
+import { contentsOf, SEAFOOD, type Content } from './contents';
 import { FOOD_FAMILIES } from './food-families';
 import { asWritten, type Sighting } from './reading';
 import { unknownWords } from './recognition';
@@ -53,16 +53,22 @@ function wordsOfKey(key: string): Word[] {
 
 function meaningOf(words: readonly Word[]) {
   const mentions = findMentions(words);
-  // "Pine nuts" names one food, not the family of nuts.
-  const named = families()
-    .findIn(words)
-    .filter((family) => !mentions.some((mention) => covers(mention, family) && !covers(family, mention)));
-  const members = named.flatMap(({ meaning }) => findMentions(splitWords(meaning.members ?? '')));
-  const others = mentions.filter((mention) => !named.some((family) => covers(family, mention)));
-  return {
-    contents: named.flatMap(({ meaning }) => meaning.contents ?? []),
-    foods: foodsOf([...members, ...others]),
-  };
+  const contents: Content[] = [];
+  const members: Mention[] = [];
+  let others = mentions;
+  for (const family of families().findIn(words)) {
+    const { contents: ruledOut = [], members: names = '' } = family.meaning;
+    const longer = mentions.find((mention) => covers(mention, family) && !covers(family, mention));
+    if (longer) {
+      // An allergy to peanut butter is one to peanuts, but an allergy to coconut milk is none to milk.
+      contents.push(...contentsOf(longer.food).filter((content) => ruledOut.includes(content)));
+    } else {
+      contents.push(...ruledOut);
+      members.push(...findMentions(splitWords(names)));
+      others = others.filter((mention) => !covers(family, mention));
+    }
+  }
+  return { contents, foods: foodsOf([...members, ...others]) };
 }
 
 /** The ids of a food, its wider kinds and all that goes into them. */

@@ -19,6 +19,9 @@ export function unknownWords(words: readonly Word[], known: readonly Span[]): Wo
   return words.filter((_, place) => !isKnown[place]);
 }
 
+/** An emoji is no word, but may well be a peanut. */
+const PICTOGRAM = /[\u{1f300}-\u{1faff}]/u;
+
 /** Thai basil is a herb, but Thai chicken is a dish, and crispy cod is coated in something. */
 const DISH_WORDS =
   stemSet(`thai chinese indian korean japanese vietnamese mexican moroccan caribbean jamaican asian
@@ -36,6 +39,7 @@ function namesDish(words: readonly Word[], foods: readonly Food[]): boolean {
 export const isRecognised = remember((name): boolean => {
   const foods = readName(name).flatMap(({ food, isHint }) => (isHint ? [] : [food]));
   if (foods.length === 0 || foods.some((food) => food.traits.includes('varies'))) return false;
+  if (PICTOGRAM.test(name)) return false;
   const words = splitWords(name);
   return (
     unknownWords(words, findClaims(words)).length === 0 && !namesDish(words, foods) && !isHouseholdGood(name)

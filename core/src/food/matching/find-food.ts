@@ -2,7 +2,7 @@ import { HOUSEHOLD_GOODS } from '../catalogue';
 import type { Food } from '../food';
 import { isKindOf } from './kinds';
 import { findMentions, foodsOf, type Mention } from './mentions';
-import { covers, PhraseBook } from './phrase-book';
+import { PhraseBook, within } from './phrase-book';
 import { lazy, remember } from './remember';
 import { splitWords, stemSet, type Word } from './words';
 
@@ -12,11 +12,9 @@ const WITHOUT = stemSet('without no sans');
 
 const householdGoods = lazy(() => PhraseBook.listing(HOUSEHOLD_GOODS));
 
-/** A sponge is for washing up, but a sponge cake is food. */
+/** A household word counts unless it is part of a food's name. */
 function namesHouseholdGood(words: readonly Word[], mentions: readonly Mention[]): boolean {
-  return householdGoods()
-    .findIn(words)
-    .some((good) => !mentions.some((mention) => covers(mention, good)));
+  return !householdGoods().findIn(words).every(within(mentions));
 }
 
 function isAbsent(words: readonly Word[], { from, to }: Mention): boolean {

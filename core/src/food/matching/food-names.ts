@@ -7,7 +7,7 @@ import { FRENCH_LINKS, keyOf, splitWords, type Word } from './words';
 
 interface FoodName {
   food: Food;
-  spelling: string;
+  phrase: string;
   isFrench: boolean;
   /** A French name without its link words, which may as well be a list: "œuf saumon". */
   isAbridged?: boolean;
@@ -25,8 +25,11 @@ export const foodNames = lazy(() => {
   function add(food: Food, phrase: string, isFrench = false) {
     const words = splitWords(phrase);
     const key = keyOf(words);
-    const name = { food, spelling: spell(words), isFrench };
-    book.set(key, [...(book.get(key) ?? []), name]);
+    const name = { food, phrase, isFrench };
+    const namesakes = book.get(key);
+    if (namesakes) namesakes.push(name);
+    else book.set(key, [name]);
+    if (words.length < 3) return;
     const nouns = words.filter((word) => !FRENCH_LINKS.has(word.stem));
     if (nouns.length > 1 && nouns.length < words.length) withoutLinks.push([keyOf(nouns), name]);
   }
@@ -47,11 +50,13 @@ export function closestNames(names: readonly FoodName[], words: readonly Word[])
   if (names.every((name) => name.food === names[0]?.food)) return names;
   const spelling = spell(words);
   const folded = foldText(spelling);
-  const accented = spelling === folded ? [] : names;
+  const spelt = (test: (written: string) => boolean) =>
+    names.filter(({ phrase }) => test(spell(splitWords(phrase))));
   const closestFirst = [
-    accented.filter((name) => name.spelling === spelling),
-    accented.filter((name) => `${name.spelling}s` === spelling),
-    names.filter((name) => foldText(name.spelling) === folded),
+    ...(spelling === folded
+      ? []
+      : [spelt((name) => name === spelling), spelt((name) => `${name}s` === spelling)]),
+    spelt((name) => foldText(name) === folded),
   ];
   return closestFirst.find((closest) => closest.length > 0) ?? names;
 }

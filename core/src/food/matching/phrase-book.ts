@@ -10,10 +10,12 @@ export function covers(outer: Span, inner: Span): boolean {
   return outer.from <= inner.from && inner.to <= outer.to;
 }
 
-/** A quick test of whether one of the spans, given in reading order, covers another. */
+/** A quick test of whether one of the spans covers another. */
 export function within(spans: readonly Span[]): (inner: Span) => boolean {
   const ends = new Map<number, number>();
-  for (const { from, to } of spans) for (let place = from; place < to; place++) ends.set(place, to);
+  for (const { from, to } of spans) {
+    for (let place = from; place < to; place++) ends.set(place, Math.max(to, ends.get(place) ?? 0));
+  }
   return ({ from, to }) => to <= (ends.get(from) ?? 0);
 }
 

@@ -1,4 +1,5 @@
 import { foldText } from '../fold-text';
+import { remember } from './remember';
 
 export interface Word {
   /** Lower case, with its accents, which tell pâte from pâté. */
@@ -12,8 +13,9 @@ export interface Word {
   afterBreak: boolean;
 }
 
-const WORD = /[\p{L}\p{M}\u00ad\u200b-\u200d]+|\p{N}+|[&+/]/gu;
-const INVISIBLE = /[\u00ad\u200b-\u200d]/g;
+// Modifier letters are left out, since one of them is typed as an apostrophe.
+const WORD = /[\p{Ll}\p{Lu}\p{Lo}\p{M}\p{Cf}]+|\p{N}+|[&+/]/gu;
+const INVISIBLE = /\p{Cf}/gu;
 const PLAIN = /^[a-z0-9&+/]+$/;
 const BREAK = /[,;:.!?()[\]{}|•·…\n\r–—]|\s-|-\s/;
 
@@ -64,23 +66,27 @@ function stemOf(folded: string): string {
     .replace(/(..o|ch|sh|ss|x)e$/, '$1');
 }
 
+const readWord = remember((written) => {
+  const lower = written.toLowerCase();
+  if (PLAIN.test(lower)) return { spelling: lower, stem: stemOf(lower) };
+  const spelling = lower.replace(INVISIBLE, '').normalize('NFC');
+  return { spelling, stem: stemOf(foldText(spelling)) };
+});
+
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
-  let position = 0;
-  for (const { 0: written, index: start } of text.matchAll(WORD)) {
-    const lower = written.toLowerCase();
-    const isPlain = PLAIN.test(lower);
-    const spelling = isPlain ? lower : lower.replace(INVISIBLE, '').normalize('NFC');
-    const gap = text.slice(position, start);
-    position = start + written.length;
-    const previous = words[words.length - 1];
-    const isArticle = FRENCH_ARTICLES.has(spelling) && FRENCH_LINKS.has(previous?.stem ?? '');
-    // The s of "goat's" and of "egg(s)".
-    const isEnding = spelling === 's' && previous !== undefined;
-    if (isArticle || isEnding) continue;
-    const stem = stemOf(isPlain ? spelling : foldText(spelling));
-    if (stem)
-      words.push({ spelling, stem, start, end: position, afterBreak: gap !== ' ' && BREAK.test(gap) });
+  let end = 0;
+  for (const written of text.match(WORD) ?? []) {
+    const start = text.indexOf(written, end);
+    const gap = text.slice(end, start);
+    end = start + written.length;
+    const { spelling, stem } = readWord(written);
+    const afterBreak = gap !== '' && gap !== ' ' && BREAK.test(gap);
+    const previous = afterBreak ? undefined : words[words.length - 1];
+    // The s of "goat's" and the la of "à la crème" tell no two foods apart.
+    const isSilent =
+      previous && (spelling === 's' || (FRENCH_ARTICLES.has(spelling) && FRENCH_LINKS.has(previous.stem)));
+    if (stem && !isSilent) words.push({ spelling, stem, start, end, afterBreak });
   }
   return words;
 }

@@ -189,7 +189,8 @@ export const OILS = foodGroup(
       synonyms: 'chili oil, chile oil, huile piquante',
       madeWith: ['chilli'],
       picture: 'hot-pepper',
-      allergens: ['sesame', 'soy', 'peanut'],
+      allergens: ['sesame', 'soy'],
+      traits: ['condiment', 'varies'],
       per100g: [899, 0.2, 0, 0, 99.9, 12.9, 0, 0.01],
     },
     {

@@ -166,6 +166,8 @@ export const PLANT_YOGURTS_AND_CHEESES = foodGroup(
       synonyms: 'coconut yoghurt, coconut milk yogurt, coconut milk yoghurt',
       kindOf: 'plant-yogurt',
       madeWith: ['coconut'],
+      // May be a dairy yogurt of that flavour.
+      traits: ['varies'],
       per100g: [150, 1.4, 6.7, 3.2, 13, 12, 0, 0.04],
     },
     {
@@ -184,6 +186,8 @@ export const PLANT_YOGURTS_AND_CHEESES = foodGroup(
       kindOf: 'plant-yogurt',
       madeWith: ['almond'],
       allergens: ['tree-nut'],
+      // May be a dairy yogurt of that flavour.
+      traits: ['varies'],
       per100g: [150, 1.4, 6.7, 3.2, 13, 12, 0, 0.04],
     },
     {

@@ -1,7 +1,7 @@
 // Words that say nothing about what is in a food. Those that may hide an ingredient (marinated, stuffed,
 // seasoned, glazed, coated, mix, farci) are left out on purpose, so that the check does not vouch for them.
 
-const GRAMMAR = `a an the of and or with without in into on off at to for from by as if is are be it its their your my
+const GRAMMAR = `s a an the of and or with without in into on off at to for from by as if is are be it its their your my
   our you we any some few several all each every other another more less most about around approx approximately
   roughly plus such like eg etc not no non only very too well just preferably ideally optional optionally either
   both that this these when then also up down out over per needed desired required possible available using use

@@ -47,8 +47,7 @@ export const OBJECTS = stemSet('the them it each all');
 export const AFTER_ORDER = stemSet('until together in over for lightly briefly gently with');
 
 /** The food after one of these is only a comparison. */
-export const COMPARISONS =
-  splitList(`size of, consistency of, texture of, thickness of, colour of, color of, resemble,
+export const COMPARISONS = splitList(`size of, consistency of, thickness of, colour of, color of, resemble,
   resembling, look like, as thick as, as big as, taille d'un, taille d'une, grosseur d'un, grosseur d'une,
   consistance d'un, consistance d'une`);
 export const COMPARISON_FILLERS = stemSet('a an small large big thick thin fine coarse');

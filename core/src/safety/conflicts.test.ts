@@ -1,0 +1,166 @@
+import { describe, expect, it } from 'vitest';
+import { findConflicts, findNameConflicts, hasAllergy } from '.';
+
+const list = (names) => names.split(/;\s+/);
+const isCaught = (restriction) => (name) => findNameConflicts(name, { allergies: [restriction] }).length > 0;
+const texts = (recipe, restriction) =>
+  findConflicts(recipe, { allergies: [restriction] }).map(({ text }) => text);
+const recipeOf = (title, names, ...steps) => ({
+  title,
+  haveIngredients: list(names).map((name) => ({ name })),
+  steps,
+});
+
+describe('an ingredient', () => {
+  it.each([
+    [
+      'gluten',
+      'semolina; boulgour; épeautre; seitan; soy sauce; farine de blé; strozzapreti; breaded cod; roti; ale',
+    ],
+    [
+      'tree-nut',
+      'pesto; praliné; Nutella; almond milk; walnut bread; noix de muscade et noix concassées; amaretto',
+    ],
+    ['peanut', 'satay; huile d’arachide; mixed nuts; groundnut oil; PEANUTBUTTER; pea\u200bnuts'],
+    ['egg', 'un œuf; mayonnaise; meringue; fresh pasta; 2 jaunes; sandwich oeuf saumon'],
+    [
+      'milk',
+      'béchamel; ghee; Époisses; lactose-free milk; buttered peas; creamy mushrooms; lait à la noix de coco',
+    ],
+    ['fish', 'Worcestershire sauce; Caesar dressing; dashi; bar; lieu; lionfish; nước mắm'],
+    ['crustacean', 'gambas; Thai green curry paste; bisque; fruits de mer'],
+    ['mollusc', 'oyster sauce; noix de Saint-Jacques; calamari; moule'],
+    ['soy', 'miso; edamame; tamari; tofu'],
+    ['sesame', 'hummus; tahini; za’atar; halva'],
+    ['celery', 'vegetable stock; céleri-rave; mirepoix'],
+    ['mustard', 'vinaigrette; piccalilli; curry powder'],
+    ['sulphite', 'white wine; dried apricots; balsamic vinegar'],
+    ['lupin', 'farine de lupin; lupini'],
+    ['lactose', 'milk; ricotta; ice cream'],
+    ['vegetarian', 'gelatine; anchovies; parmesan; chicken stock; lardons; pepper steak; bones'],
+    ['vegan', 'honey; egg noodles; whey; prawns'],
+    ['pescatarian', 'duck fat; chorizo; beef stock'],
+    ['pork-free', 'guanciale; saindoux; sausages; marshmallows; mince'],
+    ['alcohol-free', 'mirin; kirsch; vin blanc; tiramisu'],
+    ['gluten-free', 'couscous; panko'],
+    ['dairy-free', 'paneer; milk chocolate'],
+  ])('conflicts with %s: %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual(list(names));
+  });
+
+  it.each([
+    [
+      'tree-nut',
+      'nutmeg; butternut; une noix de beurre; noix de coco; water chestnuts; chestnut mushrooms; doughnut',
+    ],
+    ['egg', 'eggplant; bœuf; œufs de saumon'],
+    ['milk', 'coconut milk; peanut butter; butter beans; cream of tartar; lait d’amande; cocoa butter'],
+    ['gluten', 'buckwheat; rice flour; farine de blé noir; corn tortillas; glutinous rice; sucre semoule'],
+    ['mollusc', 'oyster mushrooms; œuf à la coque'],
+    ['lactose', 'lactose-free milk; lactose-free yogurt; parmesan'],
+    [
+      'vegetarian',
+      'kidney beans; beef tomatoes; lamb’s lettuce; cauliflower steak; potiron rôti; goat’s cheese',
+    ],
+    ['pescatarian', 'swordfish steaks; lobster meat'],
+    ['pork-free', 'lamb mince; venison chops; chicken livers'],
+    ['alcohol-free', 'red wine vinegar; ginger beer'],
+  ])('only sounds like a conflict with %s: %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual([]);
+  });
+
+  it('counts each alternative, even one that shares its noun with the next', () => {
+    expect(isCaught('gluten')('soy or fish sauce')).toBe(true);
+    expect(isCaught('gluten')('plain or rice flour')).toBe(true);
+    expect(isCaught('milk')('regular or oat milk')).toBe(true);
+    expect(isCaught('milk')('almond, soy or oat milk')).toBe(false);
+  });
+});
+
+describe('a free-from claim', () => {
+  it.each([
+    ['gluten', 'gluten-free pasta; gluten free sausages; biscuits sans gluten'],
+    ['milk', 'vegan butter; dairy-free dark chocolate; vegan pesto'],
+    ['vegetarian', 'vegetarian parmesan; vegan fish sauce'],
+    ['tree-nut', 'nut-free pesto'],
+  ])('lifts %s from %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual([]);
+  });
+
+  it.each([
+    [
+      'gluten',
+      'gluten-free pasta or couscous; gluten-free, crackers; regular or gluten-free pasta; wheat-free bread',
+    ],
+    [
+      'gluten',
+      'soy sauce (gluten-free if needed); gluten-free sausages with breadcrumbs; gluten-free barley',
+    ],
+    [
+      'milk',
+      'gluten-free custard; vegan pesto and parmesan; regular or dairy-free custard; lactose-free cream',
+    ],
+    ['tree-nut', 'vegan pesto; vegan ricotta; nut-free almond milk; peanut-free praline'],
+    ['egg', 'egg free range'],
+  ])('leaves %s in %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual(list(names));
+  });
+});
+
+describe('a recipe', () => {
+  it('is read in its title, both lists and every step, and names each conflict once', () => {
+    const recipe = {
+      title: 'Chicken satay',
+      haveIngredients: [{ name: 'Eggs' }],
+      addIngredients: [{ name: 'roasted peanuts (optional)' }, { name: 'Eggs' }],
+      steps: ['Beat the egg.', 'Faites chauffer l’huile d’arachide.'],
+    };
+    expect(
+      findConflicts(recipe, { allergies: ['peanut', 'egg'], intolerances: ['egg'], diets: ['pescatarian'] }),
+    ).toEqual([
+      { restriction: 'peanut', text: 'roasted peanuts (optional)' },
+      { restriction: 'peanut', text: 'satay' },
+      { restriction: 'peanut', text: 'huile d’arachide' },
+      { restriction: 'egg', text: 'Eggs' },
+      { restriction: 'pescatarian', text: 'Chicken' },
+    ]);
+    expect(findConflicts(recipe, {})).toEqual([]);
+  });
+
+  it.each([
+    [
+      'vegetarian',
+      recipeOf('Carrot soup', 'carrots; vegetable stock', 'Add the hot stock and blend the soup.'),
+    ],
+    ['gluten', recipeOf('Tomato pasta', 'tomatoes; gluten-free pasta', 'Boil the pasta.')],
+    ['gluten', recipeOf('Pea fritters', 'peas; gram flour', 'Whisk to a smooth batter.')],
+    ['milk', recipeOf('Leek omelette', 'eggs; leeks; vegan butter', 'Melt the butter.')],
+    ['pork-free', recipeOf('Beef stew', 'stewing beef; onions', 'Brown the meat.')],
+    ['tree-nut', recipeOf('Brownies', 'dark chocolate; eggs; flour', 'Cut the brownies into squares.')],
+    ['milk', recipeOf('Grilled chicken', 'chicken', 'Butterfly the chicken. Cook until creamy white.')],
+  ])('may speak of its own ingredients for short (%s, %#)', (restriction, recipe) => {
+    expect(texts(recipe, restriction)).toEqual([]);
+  });
+
+  it.each([
+    ['milk', 'butter', recipeOf('Bites', 'peanut butter', 'Melt the butter.')],
+    ['milk', 'butter', recipeOf('Bites', 'vegan peanut butter', 'Melt the butter.')],
+    ['milk', 'milk', recipeOf('Dal', 'coconut milk', 'Pour in the milk.')],
+    ['milk', 'Beurrez', recipeOf('Pommes au four', 'pommes', 'Beurrez le plat.')],
+    ['gluten', 'noodles', recipeOf('Broccoli', 'rice noodles', 'Serve with noodles.')],
+    ['gluten', 'dough', recipeOf('Apples', 'apples', 'Roll out the dough.')],
+    ['gluten', 'pâtes', recipeOf('Poireaux', 'poireaux; farine de riz', 'Ajoutez les pâtes.')],
+    ['vegetarian', 'gravy', recipeOf('Carrots', 'carrots', 'Serve the carrots with gravy.')],
+    ['tree-nut', 'brownies', recipeOf('Pears', 'pears; sugar', 'Crumble brownies on top.')],
+    ['tree-nut', 'Pesto', recipeOf('Pesto rice', 'rice; basil', 'Stir.')],
+    ['egg', 'omelette', recipeOf('Leek omelette', 'leeks; oil', 'Fry.')],
+  ])('is caught for %s when only its words bring in %s', (restriction, text, recipe) => {
+    expect(texts(recipe, restriction)).toEqual([text]);
+  });
+});
+
+it('counts allergies and intolerances as an allergy, and diets not', () => {
+  expect(hasAllergy({ allergies: ['kiwi'] })).toBe(true);
+  expect(hasAllergy({ intolerances: ['lactose'] })).toBe(true);
+  expect(hasAllergy({ diets: ['vegan'], allergies: [] })).toBe(false);
+});

@@ -52,6 +52,20 @@ function isVerb(words: readonly Word[], { from, to }: Mention, followsFood: bool
   return isTimed || (opensOrder && PROSE.AFTER_ORDER.has(after));
 }
 
+/** Whether a word is food, where an accent or a plural decides: a moule is a tin, but moules are mussels. */
+function judgeSpelling(words: readonly Word[], place: number): boolean | undefined {
+  switch (words[place]?.spelling) {
+    case 'moules':
+    case 'coques':
+      return !/^(muffin|tartelette|cake|tarte|madeleine|souffle)$/.test(words[place + 2]?.stem ?? '');
+    case 'mais':
+    case 'rose':
+      return ['de', 'le', 'the'].includes(words[place - 1]?.stem ?? '');
+    default:
+      return undefined;
+  }
+}
+
 export function findMentionsInProse(text: string, words: readonly Word[]): ProseMention[] {
   const isOrdinary = within(notFood().findIn(words));
   const isMixture = within(mixtures().findIn(words));
@@ -59,10 +73,8 @@ export function findMentionsInProse(text: string, words: readonly Word[]): Prose
   return findMentions(words)
     .filter((mention, place, mentions) => {
       const { from, to } = mention;
-      // Without its accents, maïs is the French for "but". A moule is a tin, but moules may be mussels.
-      const spelling = to - from === 1 ? words[from]?.spelling : undefined;
-      if (spelling === 'mais') return words[from - 1]?.stem === 'de' || words[from - 1]?.stem === 'le';
-      if ((spelling === 'moules' || spelling === 'coques') && words[to]?.stem !== 'a') return true;
+      const verdict = to - from === 1 ? judgeSpelling(words, from) : undefined;
+      if (verdict !== undefined) return verdict;
       const isComparison = compared.has(from) || isLikeness(text, words[to]);
       return (
         !isOrdinary(mention) && !isComparison && !isVerb(words, mention, mentions[place - 1]?.to === from)

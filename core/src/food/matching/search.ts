@@ -21,7 +21,7 @@ interface TypedWord {
   stem: string;
 }
 
-const PENALTY = { notEveryday: 30, french: 12, synonym: 40, laterWord: 25, extraWord: 4, unfinished: 6 };
+const PENALTY = { notEveryday: 30, french: 28, synonym: 40, laterWord: 25, extraWord: 4, unfinished: 6 };
 const MOST_TYPED_WORDS = 8;
 /** "Sar" is a fish, but whoever types it is more likely on the way to sardines. */
 const SHORTEST_WHOLE_NAME = 5;

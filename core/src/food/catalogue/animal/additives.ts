@@ -7,6 +7,7 @@ export const ADDITIVES = foodGroup(
       name: 'gelatine',
       french: 'gélatine',
       synonyms: 'gelatin, gelatine leaf, aspic, collagen, collagène',
+      madeWith: ['pork', 'beef'],
       pieceGrams: 2,
       pack: [20, 'g'],
       dietClasses: ['meat', 'pork'],

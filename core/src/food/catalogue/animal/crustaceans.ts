@@ -34,7 +34,7 @@ export const CRUSTACEANS = foodGroup(
       plural: 'cooked prawns',
       french: 'crevette cuite',
       synonyms: 'cooked shrimp, cooked king prawn, cocktail shrimp',
-      kindOf: 'prawn',
+      madeWith: ['prawn'],
       pieceGrams: 6,
       allergens: ['crustacean', 'sulphite'],
       per100g: [92, 18.3, 2.6, 0.1, 1, 0.2, 0.1, 1.8],

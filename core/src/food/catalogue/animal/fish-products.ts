@@ -15,7 +15,7 @@ export const FISH_PRODUCTS = foodGroup(
       name: 'fish roe',
       french: 'œufs de poisson',
       synonyms: `roe, fish egg, lumpfish roe, lumpfish, cod roe, tobiko, masago, mentaiko, bottarga,
-        poutargue, boutargue, œufs de lump, œufs de lompe, œufs de cabillaud, avruga`,
+        poutargue, boutargue, œufs de lump, œufs de lompe, œufs de cabillaud, avruga, lompe`,
       per100g: [78, 10.4, 1, 0.2, 3.5, 1.3, 0.4, 4.56],
     },
     {

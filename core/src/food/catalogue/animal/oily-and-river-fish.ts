@@ -57,7 +57,8 @@ export const OILY_AND_RIVER_FISH = foodGroup(
     {
       name: 'yellowtail',
       french: 'sériole',
-      synonyms: 'hamachi, amberjack, kingfish, kampachi, trevally, hiramasa, kanpachi, kahawai',
+      synonyms: `hamachi, amberjack, kingfish, kampachi, trevally, hiramasa, kanpachi, kahawai, carangue,
+        crevalle`,
       per100g: [147, 19.6, 0, 0, 7.7, 1.8, 0, 0.14],
     },
     {

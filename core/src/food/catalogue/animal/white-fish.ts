@@ -92,7 +92,7 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'grenadier',
       french: 'grenadier',
-      synonyms: 'orange roughy, roughy, empereur, scabbard, sabre, sabre noir',
+      synonyms: 'orange roughy, roughy, empereur, scabbard, sabre, sabre noir, hairtail',
       per100g: [69, 15.4, 0, 0, 0.8, 0.1, 0, 0.24],
     },
     {
@@ -146,7 +146,7 @@ export const WHITE_FISH = foodGroup(
       french: 'bar',
       synonyms: `seabass, bass, striped bass, branzino, branzini, loup de mer, loup, barramundi, corvina,
         corbina, meagre, weakfish, croaker, drum, spot, spigola, ombrine, mulloway, snook, tripletail,
-        filet de maigre, filet de bar, pavé de bar, bar commun, bar rayé, bar de ligne`,
+        filet de maigre, filet de bar, pavé de bar, bar commun, bar rayé, bar de ligne, corb`,
       per100g: [86, 19.1, 0.9, 0, 0.7, 0.2, 0, 0.23],
       cooked: [151, 22.2, 1, 0, 6.5, 1.3, 0, 0.17],
     },

@@ -159,7 +159,7 @@ export const TINNED_VEGETABLES = foodGroup(
     {
       name: 'bamboo shoots',
       french: 'pousses de bambou',
-      synonyms: 'bamboo',
+      synonyms: 'bamboo, bambou',
       pieceGrams: 225,
       pack: [225, 'g'],
       openedDays: 5,

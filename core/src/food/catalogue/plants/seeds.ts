@@ -44,13 +44,13 @@ export const SEEDS = foodGroup(
     {
       name: 'linseed',
       french: 'graines de lin',
-      synonyms: 'flaxseed, flax seeds, flax, flaxseed meal, flax egg',
+      synonyms: 'flaxseed, flax seeds, flax, flaxseed meal, flax egg, lin',
       per100g: [528, 22.4, 6.5, 1.6, 40.3, 4.3, 24.4, 0.1],
     },
     {
       name: 'hemp seeds',
       french: 'graines de chanvre',
-      synonyms: 'hemp hearts, hempseed',
+      synonyms: 'hemp hearts, hempseed, hemp, chanvre',
       per100g: [617, 37.2, 5.4, 1.5, 48.8, 4.6, 4, 0.01],
     },
     {

@@ -69,10 +69,11 @@ export const HINTS_WHEN_ALONE = new Map([
     'meat',
     `bone carcass blood heart fat skin loin leg shoulder neck belly saddle rack joint roast flank skirt tenders
       brochette tartare carpaccio confit buffalo os carcasse sang carré fond rôti côte cuisse épaule jarret collier
-      poitrine aiguillette pilon manchon`,
+      poitrine aiguillette pilon manchon cœur langue ris rosette sheep horse brain game`,
   ),
   ...hints('fish', 'fillet darne julienne maigre'),
   ...hints('egg', 'whites jaunes'),
   ...hints('cheese', 'swiss jack fondue'),
+  ...hints('mixed-drink', 'cocktail punch spirits'),
   ...hints('pasta', 'shells elbows'),
 ]);

@@ -20,17 +20,18 @@ export function readNumber(typed: string): Reading {
   if (!/^[\d.,]+$/.test(digits) || !/\d/.test(digits)) return { problem: 'Use digits only, as in 1.5.' };
   if (digits.split(/[.,]/).length > 2) return { problem: 'Use only one decimal point or comma.' };
   const value = Number(digits.replace(',', '.'));
-  if (/^[1-9]\d{0,2},\d\d0$|^[1-9]\d{0,2}\.000$/.test(digits)) {
+  if (/^[1-9]\d{0,2}(,\d{3}|\.\d\d0)$/.test(digits)) {
     return { problem: `This could mean ${value} or ${digits.replace(/[.,]/, '')}. Type one of those.` };
   }
   return { value };
 }
 
-/** A form's text field that holds a number under the same rule as the API's. */
-export function typedNumber(rule: z.ZodNumber) {
+/** A form's text field that holds a number under the API's own rule. A blank is null, where allowed. */
+export function typedNumber<Value extends number | null>(rule: z.ZodType<Value>) {
   return z
     .string()
-    .transform((typed, context) => {
+    .transform((typed, context): unknown => {
+      if (typed.trim() === '' && rule.safeParse(null).success) return null;
       const reading = readNumber(typed);
       if ('value' in reading) return reading.value;
       context.addIssue(reading.problem);

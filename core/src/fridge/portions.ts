@@ -37,3 +37,8 @@ export function takeFromItem(
     },
   ];
 }
+
+/** The weight of some of an item, given in the item's own unit. */
+export function gramsOfItem(item: FridgeItem, quantity: number): number {
+  return roundTo((item.weightGrams * quantity) / item.quantity, 3);
+}

@@ -6,7 +6,7 @@ import { completeItem } from './items';
 
 type Purchase = Pick<Receipt, 'purchasedOn' | 'lines'>;
 
-export function hasEstimatedDate(line: ReceiptLine, purchasedOn: Day): boolean {
+function hasEstimatedDate(line: ReceiptLine, purchasedOn: Day): boolean {
   return line.estExpiresOn === estimateExpiry(line.category, purchasedOn);
 }
 
@@ -20,14 +20,14 @@ export function changeReceipt<Changed extends Purchase>(receipt: Changed, change
   return { ...receipt, purchasedOn, lines: change.lines ?? receipt.lines.map(redate) };
 }
 
+export function itemFromLine(line: ReceiptLine, purchasedOn: Day): FridgeItem {
+  const expirySource = hasEstimatedDate(line, purchasedOn) ? 'receipt' : 'user';
+  return completeItem(
+    { ...line, pricePaidEur: line.priceEur, expiresOn: line.estExpiresOn, expirySource },
+    purchasedOn,
+  );
+}
+
 export function tickedItems({ purchasedOn, lines }: Purchase): FridgeItem[] {
-  return lines
-    .filter((line) => line.included)
-    .map((line) => {
-      const expirySource = hasEstimatedDate(line, purchasedOn) ? 'receipt' : 'user';
-      return completeItem(
-        { ...line, pricePaidEur: line.priceEur, expiresOn: line.estExpiresOn, expirySource },
-        purchasedOn,
-      );
-    });
+  return lines.filter((line) => line.included).map((line) => itemFromLine(line, purchasedOn));
 }

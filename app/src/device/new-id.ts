@@ -1,0 +1,2 @@
+/** Hermes has no `crypto.randomUUID`. */
+export const newId = (): string => globalThis.expo.uuidv4();

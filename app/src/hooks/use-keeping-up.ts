@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useClock } from '../store/clock';
+import { useAccount } from './contexts';
+import { useOnline } from './use-online';
+
+/** Sends what waits and renews the whole cache on opening, returning and reconnecting. */
+export function useKeepingUp(): void {
+  const account = useAccount();
+  const isOnline = useOnline();
+  const { today, utcOffset, returns } = useClock();
+
+  useEffect(() => {
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    if (account.view('user')?.timeZone !== timeZone) account.edit('changeUser', { timeZone });
+  }, [account, utcOffset, returns]);
+
+  useEffect(() => {
+    if (!isOnline) return;
+    void account.queue.send();
+    void account.refresh();
+  }, [account, isOnline, today, returns]);
+}

@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { User } from '@zestover/core';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { asProblem, type Problem } from '../api/problem';
+import type { ResourceName, Resources } from '../api/resource';
+import { useAccount } from './contexts';
+
+export interface Loading<Data> {
+  /** Undefined until the phone has had it once. */
+  data: Data | undefined;
+  problem?: Problem;
+  reload(): Promise<unknown>;
+}
+
+/** What the phone knows now, waiting edits included, without asking the server. */
+export function useKnown<Name extends ResourceName>(name: Name): Resources[Name] | undefined {
+  const account = useAccount();
+  return useSyncExternalStore(account.subscribe, () => account.view(name));
+}
+
+/** The same, for a screen that is about this resource: it is read again when the screen comes into view. */
+export function useResource<Name extends ResourceName>(name: Name): Loading<Resources[Name]> {
+  const { queries, queryFor } = useAccount();
+  const { error, refetch } = useQuery(queryFor(name));
+  useFocusEffect(useCallback(() => void queries.prefetchQuery(queryFor(name)), [queries, queryFor, name]));
+  return { data: useKnown(name), problem: error ? asProblem(error) : undefined, reload: refetch };
+}
+
+export function useUser(): User {
+  const user = useKnown('user');
+  if (!user) throw new Error('A signed-in screen was drawn before its user was known.');
+  return user;
+}
+
+/** The props that let a list be pulled down to read it again. */
+export function usePullToReload(reload: () => Promise<unknown>) {
+  const [refreshing, setRefreshing] = useState(false);
+  return {
+    refreshing,
+    onRefresh() {
+      setRefreshing(true);
+      void reload().finally(() => setRefreshing(false));
+    },
+  };
+}

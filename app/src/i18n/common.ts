@@ -1,0 +1,56 @@
+import { counted } from './formats';
+
+export const commonWords = {
+  appName: 'Zestover',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  save: 'Save',
+  add: 'Add',
+  done: 'Done',
+  undo: 'Undo',
+  loading: 'Loading',
+  showOlder: 'Show older',
+  openSettings: 'Open settings',
+  clearSearch: 'Clear search',
+  pro: 'PRO',
+  remove: (name: string) => `Remove ${name}`,
+  less: (label: string) => `${label}: less`,
+  more: (label: string) => `${label}: more`,
+  dayEarlier: 'A day earlier',
+  dayLater: 'A day later',
+
+  needsInternet: 'Needs internet',
+  notLoadedYet: 'This has not reached your phone yet. Once it has, it opens without a signal too.',
+  notLoaded: "Couldn't load this",
+  tookTooLong: 'That took too long. Please try again.',
+  wentWrong: 'Something went wrong. Please try again.',
+  cancelled: 'Cancelled.',
+  signedOut: 'Please sign in again.',
+  storageFailed:
+    "Couldn't use this phone's storage. Free some space, and keep the app open until it has synced.",
+
+  yourPreferences: 'Your preferences',
+  yourReceipt: 'Your receipt',
+  yourShopping: 'Your shopping',
+  offline: 'Offline',
+  waiting: (count: number) => `${counted(count, 'change')} waiting to sync`,
+  setAside: (count: number) => `${counted(count, 'change')} could not be saved`,
+  dismiss: 'Dismiss',
+
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crashed: {
+    title: 'Something boiled over',
+    message: 'This screen stopped working. Your food and your edits are still here.',
+    action: 'Back to the fridge',
+  },
+  tabs: { Fridge: 'Fridge', Cook: 'Cook', Impact: 'Impact', Profile: 'Profile' },
+  tabBar: 'Main',
+  addOrScan: 'Add or scan',
+};

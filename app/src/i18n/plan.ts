@@ -1,0 +1,55 @@
+import type { Aisle } from '@zestover/core';
+import { counted, listed } from './formats';
+
+export const weekWords = {
+  title: 'Weekly menu',
+  hero: 'Your week of dinners',
+  heroDetail: 'What expires first is cooked first.',
+  planning: 'Planning your week…',
+  progress: (ready: number, days: number) => `${ready} of ${days} dinners planned`,
+  today: 'Today',
+  rescues: (names: string[]) => `Rescues ${listed(names, 3)}`,
+  gone: (names: string[]) => `No longer in your fridge: ${listed(names, 3)}`,
+  cooked: 'Cooked',
+  unplanned: 'Not planned yet',
+  redo: (weekday: string) => `Another dinner for ${weekday}`,
+  fillRest: 'Plan the other days',
+  plan: 'Plan my week',
+  locked: 'Seven dinners built around your fridge, with their shopping list, come with Pro.',
+  startAgain: 'Start a new week',
+  startAgainQuestion: {
+    title: 'Start a new week?',
+    message: 'These dinners are replaced by seven new ones from today, and the shopping list follows.',
+    confirm: 'New week',
+  },
+};
+
+export const shoppingWords = {
+  title: 'Shopping list',
+  addField: 'Add to the list',
+  example: 'Milk 1 l',
+  empty: 'Nothing to buy. Add something above, or let the weekly menu fill this list.',
+  share: 'Share the list',
+  locked: 'With Pro, your weekly menu writes this list for you, aisle by aisle.',
+  deleteRow: (name: string) => `Delete ${name}`,
+  deleted: (name: string) => `${name} deleted`,
+  unpack: (count: number) => `Move ${counted(count, 'item')} to the fridge`,
+  aisles: {
+    produce: 'Fruit and vegetables',
+    bakery: 'Bakery',
+    meat: 'Meat',
+    fish: 'Fish',
+    dairy: 'Dairy and eggs',
+    chilled: 'Chilled',
+    grains: 'Pasta, rice and grains',
+    tins: 'Tins and jars',
+    condiments: 'Oils and sauces',
+    spices: 'Herbs and spices',
+    baking: 'Baking',
+    snacks: 'Snacks',
+    drinks: 'Drinks',
+    frozen: 'Frozen',
+    household: 'Household',
+    other: 'Other',
+  } satisfies Record<Aisle, string>,
+};

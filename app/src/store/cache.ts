@@ -1,0 +1,71 @@
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { RESOURCE_NAMES } from '../api';
+import type { ResourceName, Resources } from '../api/resource';
+import type { Shelf } from './shelf';
+
+const FRESH_MS = 15_000;
+
+/** Characters of storage for each long list. Android allows 6 MB in all, and the edit queue must have room. */
+const ROOM: Partial<Record<ResourceName, number>> = {
+  fridge: 2_400_000,
+  recipes: 800_000,
+  shopping: 300_000,
+  dishScans: 150_000,
+};
+
+function withinRoom(name: ResourceName, data: unknown): unknown {
+  let room = ROOM[name] ?? Infinity;
+  return Array.isArray(data) ? data.filter((row) => (room -= JSON.stringify(row).length) > 0) : data;
+}
+
+/** react-query pairs rows by position, so removing one would redraw every row below it. */
+function keepUnchangedRows(before: unknown, after: unknown): unknown {
+  if (!Array.isArray(before) || !Array.isArray(after)) return replaceEqualDeep(before, after);
+  const known = new Map(before.map((row) => [row.id, row]));
+  const rows = after.map((row) => replaceEqualDeep(known.get(row.id), row));
+  return rows.length === before.length && rows.every((row, index) => row === before[index]) ? before : rows;
+}
+
+/** What the server last said, kept in react-query and mirrored to the phone's storage. */
+export function openCache(shelf: Shelf<Resources>) {
+  const queries = new QueryClient({
+    defaultOptions: {
+      // NetInfo can be wrong either way, so requests are always tried. Nothing expires by age.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        retry: false,
+        gcTime: Infinity,
+        staleTime: FRESH_MS,
+        structuralSharing: keepUnchangedRows,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  const get = <Name extends ResourceName>(name: Name) => queries.getQueryData<Resources[Name]>([name]);
+  const stored = new Map<unknown, unknown>();
+  for (const name of RESOURCE_NAMES) {
+    stored.set(name, queries.setQueryData([name], shelf.found(name), { updatedAt: 0 }));
+  }
+
+  queries.getQueryCache().subscribe(({ query }) => {
+    const name: ResourceName = query.queryKey[0];
+    const data: unknown = query.state.data;
+    if (!stored.has(name) || stored.get(name) === data) return;
+    stored.set(name, data);
+    shelf.save({ [name]: withinRoom(name, data) });
+  });
+
+  return {
+    queries,
+    get,
+    onChange: (listener: () => void) =>
+      queries.getQueryCache().subscribe((event) => {
+        if (event.type === 'updated' && event.action.type === 'success') listener();
+      }),
+    set<Name extends ResourceName>(name: Name, data: Resources[Name]) {
+      queries.setQueryData<unknown>([name], data);
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { layout, space } from '../styles/theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+  grow?: boolean;
+}
+
+export function Column({ gap, grow, centred, style, ...props }: Props & { centred?: boolean }) {
+  return (
+    <View
+      style={[gap && { gap: space[gap] }, grow && layout.fill, centred && layout.centred, style]}
+      {...props}
+    />
+  );
+}
+
+export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean; centred?: boolean }) {
+  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,85 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { enableScreens } from 'react-native-screens';
+import { useStore } from 'zustand';
+import { AccountContext, useSession } from '../hooks/contexts';
+import { useKeepingUp } from '../hooks/use-keeping-up';
+import { useUser } from '../hooks/use-resource';
+import { SignInScreen } from '../screens/Auth/SignInScreen';
+import { WizardScreen } from '../screens/Auth/WizardScreen';
+import { CommunityScreen } from '../screens/Community/CommunityScreen';
+import { SharedRecipeScreen } from '../screens/Community/SharedRecipeScreen';
+import { FavouritesScreen } from '../screens/Cook/FavouritesScreen';
+import { PickerScreen } from '../screens/Cook/PickerScreen';
+import { RecipeScreen } from '../screens/Cook/RecipeScreen';
+import { RecipeResultsScreen } from '../screens/Cook/RecipeResultsScreen';
+import { AddScreen } from '../screens/Fridge/AddScreen';
+import { UrgentScreen } from '../screens/Fridge/UrgentScreen';
+import { ShoppingScreen } from '../screens/Plan/ShoppingScreen';
+import { WeekScreen } from '../screens/Plan/WeekScreen';
+import { PaywallScreen } from '../screens/Profile/PaywallScreen';
+import { PreferencesScreen } from '../screens/Profile/PreferencesScreen';
+import { CameraScreen } from '../screens/Scan/CameraScreen';
+import { DetectionReviewScreen } from '../screens/Scan/DetectionReviewScreen';
+import { DishHistoryScreen } from '../screens/Scan/DishHistoryScreen';
+import { DishResultScreen } from '../screens/Scan/DishResultScreen';
+import { ReceiptReviewScreen } from '../screens/Scan/ReceiptReviewScreen';
+import { ItemSheetHost } from '../screens/Fridge/ItemSheetHost';
+import { layout } from '../styles/theme';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+// Already on for phones. In a browser it takes hidden screens out of the keyboard's reach.
+enableScreens();
+
+const signedOutQueries = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
+const Stack = createStackNavigator<Routes>();
+
+export function RootNavigator() {
+  const { status, account } = useStore(useSession().store);
+  if (status === 'opening') return null;
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={account?.queries ?? signedOutQueries}>
+        {account ? <SignedIn /> : <SignInScreen hasExpired={status === 'expired'} />}
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+function SignedIn() {
+  const { onboarded } = useUser();
+  useKeepingUp();
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Add" component={AddScreen} />
+            <Stack.Screen name="Urgent" component={UrgentScreen} />
+            <Stack.Screen name="Camera" component={CameraScreen} />
+            <Stack.Screen name="DetectionReview" component={DetectionReviewScreen} />
+            <Stack.Screen name="ReceiptReview" component={ReceiptReviewScreen} />
+            <Stack.Screen name="DishResult" component={DishResultScreen} />
+            <Stack.Screen name="DishHistory" component={DishHistoryScreen} />
+            <Stack.Screen name="Picker" component={PickerScreen} />
+            <Stack.Screen name="RecipeResults" component={RecipeResultsScreen} />
+            <Stack.Screen name="Recipe" component={RecipeScreen} />
+            <Stack.Screen name="Favourites" component={FavouritesScreen} />
+            <Stack.Screen name="Week" component={WeekScreen} />
+            <Stack.Screen name="Shopping" component={ShoppingScreen} />
+            <Stack.Screen name="Community" component={CommunityScreen} />
+            <Stack.Screen name="SharedRecipe" component={SharedRecipeScreen} />
+            <Stack.Screen name="Preferences" component={PreferencesScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Wizard" component={WizardScreen} />
+        )}
+      </Stack.Navigator>
+      <ItemSheetHost />
+    </NavigationContainer>
+  );
+}

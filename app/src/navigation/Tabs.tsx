@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useExpiryAlerts } from '../hooks/use-alerts';
+import { CookScreen } from '../screens/Cook/CookScreen';
+import { FridgeScreen } from '../screens/Fridge/FridgeScreen';
+import { ImpactScreen } from '../screens/Impact/ImpactScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { useArrivals } from '../store/arrivals';
+import { useRoutes, type TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  return (
+    <>
+      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Fridge" component={FridgeScreen} />
+        <Tab.Screen name="Cook" component={CookScreen} />
+        <Tab.Screen name="Impact" component={ImpactScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+      <AlertsAndLinks />
+    </>
+  );
+}
+
+/** A component of its own, so that a change in the fridge does not redraw the tabs. */
+function AlertsAndLinks() {
+  const routes = useRoutes();
+  const { sharedCode, tappedAlert } = useArrivals();
+  useExpiryAlerts();
+
+  useEffect(() => {
+    if (sharedCode) routes.navigate('SharedRecipe', { code: sharedCode });
+    else if (tappedAlert) routes.navigate('Urgent');
+    else return;
+    useArrivals.setState({ sharedCode: undefined, tappedAlert: false });
+  }, [routes, sharedCode, tappedAlert]);
+
+  return null;
+}

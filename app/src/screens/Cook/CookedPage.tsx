@@ -1,0 +1,69 @@
+import { leftoversOf, type Recipe, type Savings } from '@zestover/core';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { SheetPage } from '../../components/Sheet';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { commonWords } from '../../i18n/common';
+import { cookedWords, recipeWords } from '../../i18n/cook';
+import { useRoutes, type TabRoutes } from '../../navigation/routes';
+import { useToday } from '../../store/clock';
+import { useFridgeActions } from '../Fridge/use-fridge-actions';
+import { SavingsFigures } from '../Impact/SavingsFigures';
+
+export function CookedPage({
+  recipe,
+  savings,
+  onDone,
+}: {
+  recipe: Recipe;
+  savings: Savings;
+  onDone(): void;
+}) {
+  const routes = useRoutes();
+  const today = useToday();
+  const { add } = useFridgeActions();
+  const [servings, setServings] = useState(1);
+
+  function leaveFor(screen: keyof TabRoutes) {
+    onDone();
+    routes.popTo('Tabs', { screen });
+  }
+
+  function saveLeftovers() {
+    add([leftoversOf(recipe, servings, today)], cookedWords.leftoversSaved);
+    leaveFor('Fridge');
+  }
+
+  return (
+    <SheetPage
+      title={cookedWords.title}
+      actions={
+        <>
+          <Button look="plain" label={commonWords.done} onPress={() => leaveFor('Fridge')} />
+          <Button grow label={cookedWords.seeImpact} onPress={() => leaveFor('Impact')} />
+        </>
+      }
+    >
+      <Card look="wash">
+        {savings.savedGrams > 0 ? (
+          <SavingsFigures savings={{ ...savings, savedKg: savings.savedGrams / 1000 }} />
+        ) : (
+          <Text>{cookedWords.savedNothing}</Text>
+        )}
+      </Card>
+      <Section title={cookedWords.leftovers}>
+        <Stepper
+          label={cookedWords.leftoverServings}
+          max={recipe.servings}
+          textOf={recipeWords.servings}
+          value={servings}
+          onChange={setServings}
+        />
+        <Button look="plain" icon="file-tray" label={cookedWords.saveLeftovers} onPress={saveLeftovers} />
+      </Section>
+    </SheetPage>
+  );
+}

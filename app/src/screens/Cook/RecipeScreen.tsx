@@ -1,0 +1,117 @@
+import { cookMeal, localDay, type Recipe, type Savings } from '@zestover/core';
+import { useState } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { Body, Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { newId } from '../../device/new-id';
+import { useAccount, useDevice } from '../../hooks/contexts';
+import { toastProblem, useRequest } from '../../hooks/use-request';
+import { useKnown } from '../../hooks/use-resource';
+import { cookedWords, recipeWords } from '../../i18n/cook';
+import type { ScreenProps } from '../../navigation/routes';
+import { useToday } from '../../store/clock';
+import { AmountsUsedPage } from './AmountsUsedPage';
+import { CookedPage } from './CookedPage';
+import { RecipeImage } from './RecipeImage';
+import { RecipeText } from './RecipeText';
+import { useWarningFirst } from './RecipeWarnings';
+import { useLinkedRecipe, type Draw } from './use-recipe';
+
+/** The phone's own copy, which shows Favourite and Cooked at once. */
+function useLatest(opened: Recipe): Recipe {
+  const planned = useKnown('week')?.days.map((day) => day.recipe) ?? [];
+  const kept = useKnown('recipes') ?? [];
+  return [...planned, ...kept].find((recipe) => recipe?.id === opened.id) ?? opened;
+}
+
+export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
+  const account = useAccount();
+  const device = useDevice();
+  const today = useToday();
+  const recipe = useLatest(route.params.recipe);
+  const { id, title, favourite, lastCookedAt } = recipe;
+  const { linked, draws } = useLinkedRecipe(recipe);
+  const { afterWarning, ask, dialog } = useWarningFirst(recipe, cookedWords.anyway);
+  const [sheet, setSheet] = useState<{ savings?: Savings }>();
+  const closeSheet = () => setSheet(undefined);
+
+  const sharing = useRequest(
+    async () =>
+      device.share(
+        recipeWords.shareMessage(title, (await account.api('shareRecipe', { params: { id } })).url),
+      ),
+    { onDone: () => account.refresh(['community']), onProblem: toastProblem },
+  );
+
+  function cook(used: Draw[]) {
+    const uses = used.map(({ item, grams }) => ({ fridgeItemId: item.id, grams }));
+    const meal = { id: newId(), cookedAt: new Date().toISOString(), uses };
+    const { savings } = cookMeal(
+      used.map(({ item }) => item),
+      meal,
+      newId,
+    );
+    account.edit('cookRecipe', { id, title, meal, savings });
+    setSheet({ savings });
+  }
+
+  function onceSure(action: () => void) {
+    const wasCookedToday = lastCookedAt && localDay(new Date(lastCookedAt)) === today;
+    afterWarning(wasCookedToday ? () => ask({ ...cookedWords.again, look: 'mint' }, action) : action);
+  }
+
+  return (
+    <Screen
+      title={recipeWords.title}
+      actions={
+        <>
+          <IconButton
+            size={52}
+            icon={favourite ? 'heart' : 'heart-outline'}
+            look={favourite ? 'warning' : 'plain'}
+            role="checkbox"
+            aria-checked={favourite}
+            label={recipeWords.favourite}
+            onPress={() => account.edit('markFavourite', { recipe, favourite: !favourite })}
+          />
+          <IconButton
+            size={52}
+            icon="share-outline"
+            label={recipeWords.share}
+            busy={sharing.isRunning}
+            onPress={sharing.start}
+          />
+          <Button
+            grow
+            icon="checkmark-done"
+            label={cookedWords.cooked}
+            onPress={() => onceSure(() => cook(draws))}
+          />
+        </>
+      }
+    >
+      <Body>
+        <RecipeImage recipe={recipe} size="hero" />
+        <RecipeText linked={linked} draws={draws} />
+        {draws.length > 0 && (
+          <Button
+            look="plain"
+            icon="options"
+            label={cookedWords.adjust}
+            onPress={() => onceSure(() => setSheet({}))}
+          />
+        )}
+      </Body>
+      {sheet && (
+        <Sheet label={cookedWords.cooked} onClose={closeSheet}>
+          {sheet.savings ? (
+            <CookedPage recipe={recipe} savings={sheet.savings} onDone={closeSheet} />
+          ) : (
+            <AmountsUsedPage draws={draws} onCook={cook} />
+          )}
+        </Sheet>
+      )}
+      {dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import { SyncStatus } from '../../components/SyncStatus';
+import { TabTitle } from '../../components/TabTitle';
+import { Text } from '../../components/Text';
+import { useKnown } from '../../hooks/use-resource';
+import { fridgeWords } from '../../i18n/fridge';
+import { colours, corners, layout, space, type Colour } from '../../styles/theme';
+import { FridgeBanners } from './FridgeBanners';
+import { useFinishSoon } from './use-finish-soon';
+import { useWaysToAdd } from './use-ways-to-add';
+
+export const FridgeHeader = memo(function FridgeHeader() {
+  const { fridge, manual, receipt } = useWaysToAdd();
+  return (
+    <>
+      <TabTitle overline={fridgeWords.overline} title={fridgeWords.title} />
+      <SummaryPanel />
+      <Row style={styles.ways}>
+        {[fridge, manual, receipt].map(({ title, icon, onPress }) => (
+          <Card key={title} style={styles.way} onPress={onPress}>
+            <Icon name={icon} size={22} colour="mintText" />
+            <Text preset="tag" centred>
+              {title}
+            </Text>
+          </Card>
+        ))}
+      </Row>
+      <SyncStatus />
+      <FridgeBanners />
+    </>
+  );
+});
+
+function SummaryPanel() {
+  const count = useKnown('fridge')?.length;
+  const { urgent, finishSoon } = useFinishSoon();
+  return (
+    <Card row look="dark" style={styles.panel}>
+      <Row style={styles.counts}>
+        <Count count={count} label={fridgeWords.items(count)} colour="white" />
+        <View style={styles.divider} />
+        <Count
+          count={urgent?.length}
+          label={fridgeWords.dueSoon}
+          colour={urgent?.length ? 'coral' : 'white'}
+        />
+      </Row>
+      <Button small icon="flash" label={fridgeWords.finishSoon} onPress={finishSoon} />
+    </Card>
+  );
+}
+
+function Count({ count, label, colour }: { count?: number; label: string; colour: Colour }) {
+  return (
+    <Column centred accessible>
+      <Text preset="figure" colour={colour}>
+        {count ?? '–'}
+      </Text>
+      <Text preset="caption" colour="onPanel">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
+  counts: { flexGrow: 1, justifyContent: 'space-around' },
+  divider: { width: 1, height: 32, backgroundColor: colours.glint },
+  ways: { alignItems: 'stretch' },
+  way: {
+    ...layout.centred,
+    flex: 1,
+    gap: 2,
+    padding: space.sm,
+    paddingVertical: 10,
+    borderRadius: corners.row,
+  },
+});

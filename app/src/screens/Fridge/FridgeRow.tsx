@@ -1,0 +1,48 @@
+import type { FridgeItem } from '@zestover/core';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { FoodDisc, pictureOf } from '../../components/FoodPicture';
+import { Column } from '../../components/Stack';
+import { SwipeRow } from '../../components/SwipeRow';
+import { ExpiryBadge } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { fridgeWords } from '../../i18n/fridge';
+import { openItemSheet } from '../../store/item-sheet';
+import { corners, space } from '../../styles/theme';
+import { REMOVALS, useFridgeActions } from './use-fridge-actions';
+
+export const FridgeRow = memo(function FridgeRow({ item }: { item: FridgeItem }) {
+  const { remove } = useFridgeActions();
+  const actions = REMOVALS.map((removal) => ({ ...removal, onPress: () => remove(item, removal.status) }));
+  return (
+    <SwipeRow actions={actions} onPress={() => openItemSheet(item)}>
+      {(press) => (
+        <Card row testID="fridge-row" watermark={pictureOf(item)} style={styles.row} onPress={press}>
+          <ItemSummary item={item} />
+        </Card>
+      )}
+    </SwipeRow>
+  );
+});
+
+export function ItemSummary({ item }: { item: FridgeItem }) {
+  return (
+    <>
+      <FoodDisc picture={pictureOf(item)} />
+      <Column grow>
+        <Text preset="name" numberOfLines={2}>
+          {item.name}
+        </Text>
+        <Text preset="small" colour="body">
+          {fridgeWords.itemFacts(item)}
+        </Text>
+      </Column>
+      <ExpiryBadge expiresOn={item.expiresOn} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: corners.row, padding: space.md, paddingRight: space.lg },
+});

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  gramsOfItem,
+  quantityField,
+  roundTo,
+  typedNumber,
+  type FridgeItem,
+  type Portion,
+} from '@zestover/core';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { FormField } from '../../components/Field';
+import { SheetPage } from '../../components/Sheet';
+import { Row } from '../../components/Stack';
+import { amountText } from '../../i18n/formats';
+import { fridgeWords, itemWords } from '../../i18n/fridge';
+import { showToast } from '../../store/toast';
+import { useFridgeActions } from './use-fridge-actions';
+
+export function PortionPage({ item, onDone }: { item: FridgeItem; onDone(): void }) {
+  const { takePortion } = useFridgeActions();
+  const shareText = (share: number) => String(roundTo(item.quantity * share, 3));
+  const atMostAll = quantityField.max(item.quantity, itemWords.onlyHave(amountText(item)));
+  const form = useForm({
+    resolver: zodResolver(z.object({ quantity: typedNumber(atMostAll) })),
+    defaultValues: { quantity: shareText(0.5) },
+  });
+
+  const take = (status: Portion['status']) =>
+    form.handleSubmit(({ quantity }) => {
+      takePortion(item, { status, grams: gramsOfItem(item, quantity) });
+      showToast(fridgeWords.removed[status](itemWords.partOf(amountText({ ...item, quantity }), item.name)));
+      onDone();
+    });
+
+  return (
+    <SheetPage
+      title={itemWords.partTitle}
+      actions={
+        <>
+          <Button grow look="plain" label={fridgeWords.removals.wasted} onPress={take('wasted')} />
+          <Button grow label={fridgeWords.removals.eaten} onPress={take('eaten')} />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="quantity"
+        label={itemWords.amountOf(item)}
+        hint={itemWords.inFridge(amountText(item))}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+      <Row wrap>
+        {itemWords.shares.map(({ label, share }) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => form.setValue('quantity', shareText(share), { shouldValidate: true })}
+          />
+        ))}
+      </Row>
+    </SheetPage>
+  );
+}

@@ -1,0 +1,24 @@
+import { whenOnline } from '../../hooks/use-online';
+import { addWords } from '../../i18n/fridge';
+import { useRoutes, type ScanKind } from '../../navigation/routes';
+import { openItemSheet } from '../../store/item-sheet';
+
+export function useWaysToAdd() {
+  const routes = useRoutes();
+  const scan = (kind: ScanKind) => ({
+    ...addWords[kind],
+    onPress: () => whenOnline(() => routes.navigate('Camera', { kind })),
+  });
+
+  function addManually() {
+    routes.popTo('Tabs', { screen: 'Fridge' });
+    openItemSheet();
+  }
+
+  return {
+    fridge: { ...scan('fridge'), icon: 'camera', watermark: 'broccoli' },
+    receipt: { ...scan('receipt'), icon: 'receipt', watermark: 'shopping-cart' },
+    dish: { ...scan('dish'), icon: 'flame', watermark: 'shallow-pan-of-food' },
+    manual: { ...addWords.manual, icon: 'create', watermark: 'carrot', onPress: addManually },
+  } as const;
+}

@@ -6,17 +6,11 @@ import { bodyOf, validated } from '../../server/src/routes/input';
 import { answerWithRefusal } from '../../server/src/routes/refusals';
 import { visitorOf } from '../../server/src/services/caller';
 import { requireCaller } from '../../server/src/services/sessions';
+import type { DevStatus } from './dev-status';
 import type { LocalBilling } from './local-billing';
-import type { CodeMail } from './mail-inbox';
 
 const purchaseSchema = z.object({ plan: z.enum(PLANS) });
 const stateSchema = z.object({ status: z.enum([...SUBSCRIPTION_STATUSES, 'none']) });
-
-export interface DevStatus {
-  samplePhotos: boolean;
-  logins: string[];
-  mail: CodeMail[];
-}
 
 /** What the preview's panel of stand-ins calls. */
 export function devRouter(

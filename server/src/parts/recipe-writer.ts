@@ -1,13 +1,6 @@
-import type { Amount, DishKind, Preferences } from '@zestover/core';
+import type { FoodAtHome, Preferences, RecipeDraft } from '@zestover/core';
 
-/** A food at home that has passed the user's restrictions and its date. */
-export interface FoodAtHome {
-  name: string;
-  /** Missing when the cook only named the food: assume that there is enough. */
-  amount?: Amount & { grams: number };
-  /** Missing when the food is not a fridge item. */
-  daysLeft?: number;
-}
+export type { FoodAtHome, RecipeDraft };
 
 export interface RecipeBrief {
   /** What to build the recipes around, most urgent first. */
@@ -30,18 +23,6 @@ export interface WeekBrief {
   /** The days that need a dinner, counted from today, ascending. */
   days: readonly number[];
   avoid: readonly string[];
-}
-
-/** A writer only proposes. The caller checks the draft, scales it and links it to the fridge. */
-export interface RecipeDraft {
-  /** The same for every version of one dish. */
-  dish: string;
-  kind: DishKind;
-  title: string;
-  minutes: number;
-  servings: number;
-  ingredients: (Amount & { name: string })[];
-  steps: string[];
 }
 
 export interface RecipeWriter {

@@ -1,4 +1,5 @@
-import { weigh, type Amount } from '@zestover/core';
+import { weigh, type Amount, type Food } from '@zestover/core';
+import type { Slot } from '../dishes/dish';
 import type { Ingredient } from '../ingredients';
 import type { Portion } from '../ingredients/handling';
 import type { Lot } from './larder';
@@ -8,6 +9,8 @@ export interface Measured extends Amount {
 }
 
 const TEASPOONS_IN_TABLESPOON = 3;
+/** As shares of the amount that the dish asks for. */
+const WHOLE_PACK = { least: 0.8, most: 1.34 };
 
 /** The finest difference that a cook would measure at this size. */
 function stepOf({ quantity, unit }: Portion, indivisible = false): number {
@@ -40,6 +43,20 @@ export function measure(ingredient: Ingredient, portions: number, pieceGrams?: n
   };
   amount.grams = weigh(amount, pieceGrams ?? ingredient.food.pieceGrams);
   return amount;
+}
+
+export const packGrams = (food: Food) => weigh(food.pack, food.pieceGrams);
+
+/** What is bought for a dish is a whole pack or tin, where that is near enough. */
+export function measureToBuy(ingredient: Ingredient, portions: number, { exact }: Slot): Measured {
+  const amount = measure(ingredient, portions);
+  if (exact || (amount.unit !== 'g' && amount.unit !== 'ml')) return amount;
+  const grams = Math.round(amount.grams / packGrams(ingredient.food)) * packGrams(ingredient.food);
+  const isNear = grams >= amount.grams * WHOLE_PACK.least && grams <= amount.grams * WHOLE_PACK.most;
+  const { pack, pieceGrams } = ingredient.food;
+  return isNear
+    ? measureAll({ ingredient, grams, pieceGrams: pack.unit === 'pcs' ? pieceGrams : undefined })
+    : amount;
 }
 
 /** The whole of a lot, in pieces if that is how the cook counts it. */

@@ -1,7 +1,7 @@
 import type { ReadyDish } from '../dishes';
 import type { Slot } from '../dishes/dish';
 import { overlap, type Ingredient } from '../ingredients';
-import { measure, measureAll, portionsIn, type Measured } from './amounts';
+import { measure, measureAll, measureToBuy, portionsIn, type Measured } from './amounts';
 import type { Household } from './household';
 import type { Larder, Supply } from './larder';
 
@@ -9,6 +9,8 @@ import type { Larder, Supply } from './larder';
 const MOST_TO_FINISH = 1.5;
 /** With this much of the usual amount at home, nobody goes shopping. */
 const ENOUGH = 0.6;
+/** Nobody can buy more leftovers, so a dish makes do with this much. */
+const ENOUGH_LEFTOVERS = 0.4;
 /** Any less of a food would be lost in the dish. */
 const LEAST_SHARE = 0.2;
 /** A food makes room for another only if that is about as urgent. */
@@ -64,35 +66,46 @@ function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number): Help
   return helpings;
 }
 
+/** Makes up a slot with a second food where it has room for one, or else with more of the first. */
+function topUp(
+  supplies: readonly Supply[],
+  slot: Slot,
+  missing: number,
+  toBuy: Ingredient | undefined,
+): Helping[] {
+  const helpings = supplies.map((supply) => helpingFrom(supply, slot, Infinity));
+  if (toBuy && supplies.length < (slot.upTo ?? 1) && isNewTo(supplies, toBuy))
+    return [
+      ...helpings,
+      { slot, ingredient: toBuy, amount: measureToBuy(toBuy, missing, slot), supply: undefined },
+    ];
+
+  const [supply] = supplies;
+  if (!supply || supply.ingredient.handling.leftover) return helpings;
+  const amount = measure(supply.ingredient, portionsIn(supply) + missing, supply.pieceGrams);
+  return [{ slot, ingredient: supply.ingredient, amount, supply }, ...helpings.slice(1)];
+}
+
+function isNewTo(chosen: readonly { ingredient: Ingredient }[], ingredient: Ingredient): boolean {
+  return !chosen.some((each) => overlap(each.ingredient, ingredient));
+}
+
 function fillSlot(slot: Slot, larder: Larder, household: Household, taken: readonly Helping[]): Helping[] {
   const wanted = slot.portions * household.preferences.servings;
-  const isFree = (ingredient: Ingredient) => !taken.some((each) => overlap(each.ingredient, ingredient));
+  const isCountedOn = slot.essential || slot.worthBuying;
   const supplies: Supply[] = [];
   let atHome = 0;
   for (const supply of larder.get(slot) ?? []) {
     const { ingredient } = supply;
-    const isRepeat = supplies.some((each) => overlap(each.ingredient, ingredient));
-    if (isRepeat || !isFree(ingredient)) continue;
+    const isScrap =
+      isCountedOn && ingredient.handling.leftover && portionsIn(supply) < wanted * ENOUGH_LEFTOVERS;
+    if (isScrap || !isNewTo(supplies, ingredient) || !isNewTo(taken, ingredient)) continue;
     atHome += portionsIn(supply);
     if (supplies.push(supply) === (slot.upTo ?? 1)) break;
   }
-
-  const [first] = supplies;
-  const isShort = atHome < wanted * (slot.exact ? 1 : ENOUGH);
-  if (first && !(isShort && (slot.essential || slot.exact))) return shareOut(supplies, slot, wanted);
-
+  if (!isCountedOn || atHome >= wanted * (slot.exact ? 1 : ENOUGH)) return shareOut(supplies, slot, wanted);
   const toBuy = household.wouldBuy(slot);
-  const helpings = supplies.map((supply) => helpingFrom(supply, slot, Infinity));
-  const isNew = toBuy && isFree(toBuy) && !supplies.some((each) => overlap(each.ingredient, toBuy));
-  if (isNew && supplies.length < (slot.upTo ?? 1))
-    return [
-      ...helpings,
-      { slot, ingredient: toBuy, amount: measure(toBuy, wanted - atHome), supply: undefined },
-    ];
-
-  if (!first || first.ingredient.handling.leftover) return [];
-  const amount = measure(first.ingredient, portionsIn(first) + wanted - atHome, first.pieceGrams);
-  return [{ slot, ingredient: first.ingredient, amount, supply: first }, ...helpings.slice(1)];
+  return topUp(supplies, slot, wanted - atHome, toBuy && isNewTo(taken, toBuy) ? toBuy : undefined);
 }
 
 /** Chooses a food and an amount for each slot, unless the household cannot make the dish. */

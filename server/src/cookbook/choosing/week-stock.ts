@@ -1,5 +1,6 @@
-import { daysBetween, estimateExpiry, weigh, type Food } from '@zestover/core';
+import { daysBetween, estimateExpiry, type Food } from '@zestover/core';
 import type { WeekBrief } from '../../parts/recipe-writer';
+import { packGrams } from './amounts';
 import type { FilledDish } from './fill-dish';
 import type { Household } from './household';
 import { lotOf, type Lot, type ValuedLot } from './larder';
@@ -18,8 +19,6 @@ const CHANCE_PASSED_OVER = 0.7;
 const WORTH = { pastItsBest: 0.15, outlastingTheWeek: 0.1, restOfPack: 0.08 };
 const CRUMBS_GRAMS = 0.5;
 const ANY_DAY = '2000-01-01';
-
-const packGrams = (food: Food) => weigh(food.pack, food.pieceGrams);
 
 function daysOnceOpened(food: Food): number {
   const shelfLife = daysBetween(ANY_DAY, estimateExpiry(food.category, ANY_DAY));

@@ -108,7 +108,7 @@ export const EGG_DISHES = dishesOf('eggs', {
     ],
   },
   'scrambled-eggs': {
-    title: 'Softly stirred {some eggs} with {some topping}',
+    title: ['Scrambled {some eggs} with {some topping}', 'Softly set {some eggs} with {some topping}'],
     slots: {
       topping: star('smoked-salmon avocado ham prosciutto smoked-mackerel cress'),
       eggs: moreEggs,
@@ -135,7 +135,7 @@ export const EGG_DISHES = dishesOf('eggs', {
     ],
   },
   'ranch-eggs': {
-    title: 'Ranch-style {some eggs} with {some beans}',
+    title: 'Mexican {some eggs} with {some beans}',
     slots: {
       eggs,
       beans: need(DARK_BEANS, 0.8),

@@ -2,11 +2,25 @@ import { INGREDIENTS, type Ingredient } from '../ingredients';
 import { slotNamesIn } from '../writing/template';
 import { COMMON_SLOTS } from './common-slots';
 import type { Dish, Slot } from './dish';
+import { BOWLS } from './bowls';
+import { CURRIES } from './curries';
+import { DESSERTS } from './desserts';
 import { EGG_DISHES } from './eggs';
+import { FRITTERS, PANCAKES } from './fritters-and-pancakes';
+import { GRATINS } from './gratins';
+import { NOODLE_DISHES } from './noodles';
+import { PAN_DINNERS } from './pan-dinners';
 import { PASTA_DISHES } from './pasta';
+import { RICE_DISHES } from './rice';
+import { SALADS } from './salads';
+import { SIMPLE_SUPPERS } from './simple-suppers';
 import { SOUPS } from './soups';
+import { STEWS } from './stews';
 import { STIR_FRIES } from './stir-fries';
+import { TARTS, PIZZAS } from './tarts-and-pizzas';
+import { TOASTS } from './toasts';
 import { TRAYBAKES } from './traybakes';
+import { WRAP_DISHES } from './wraps';
 
 export interface ReadyDish extends Dish {
   /** In the order in which they are filled and listed. The first is the dish's main food. */
@@ -21,7 +35,29 @@ function withCommonSlots(dish: Dish): ReadyDish {
   return { ...dish, steps, slots, slotList: Object.values(slots) };
 }
 
-export const DISHES: readonly ReadyDish[] = [EGG_DISHES, PASTA_DISHES, SOUPS, STIR_FRIES, TRAYBAKES]
+export const DISHES: readonly ReadyDish[] = [
+  BOWLS,
+  CURRIES,
+  DESSERTS,
+  EGG_DISHES,
+  FRITTERS,
+  PANCAKES,
+  GRATINS,
+  NOODLE_DISHES,
+  PAN_DINNERS,
+  PASTA_DISHES,
+  RICE_DISHES,
+  SALADS,
+  SIMPLE_SUPPERS,
+  SOUPS,
+  STEWS,
+  STIR_FRIES,
+  TARTS,
+  PIZZAS,
+  TOASTS,
+  TRAYBAKES,
+  WRAP_DISHES,
+]
   .flat()
   .map(withCommonSlots);
 

@@ -54,7 +54,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   ragu: {
-    title: ['{pasta} with {mince} ragù', '{pasta} with slow-cooked {mince} sauce'],
+    title: ['{pasta} with {mince} ragù', '{pasta} with slow-cooked {some mince}'],
     slots: {
       mince: need(`${MINCE} cooked-lentils soya-mince sausage-meat`),
       veg: spare('carrot celery mushroom bell-pepper courgette soffritto', 0.8, { upTo: 2 }),
@@ -131,7 +131,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'leaf-pesto-pasta': {
-    title: ['{pasta} with {leaves} pesto', '{pasta} with {leaves} sauce'],
+    title: ['{pasta} with {leaves} pesto', '{pasta} with pounded {leaves}'],
     slots: {
       leaves: star('basil parsley rocket watercress spinach wild-garlic', 1.4, { upTo: 2 }),
       nuts: need(`sunflower-seeds ${NUTS} cashew`, 1.3),
@@ -207,7 +207,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'crumb-pasta': {
-    title: '{pasta} with {some veg} and crisp crumbs',
+    title: '{pasta} with {some veg} and crisp {bread}',
     slots: {
       veg: need('broccoli cauliflower kale chard turnip-tops brussels-sprout spring-greens', 1.3),
       bread: star(`${BREADS} breadcrumbs`, 0.5, { cut: 'grated' }),
@@ -219,7 +219,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
       `Bring a large pan of water to the boil. {boil pasta+veg}. ${DRAIN}`,
       'Meanwhile, fry {bread} in half of {oil} for 4 minutes, until crisp, and tip onto a plate.',
       'Warm the rest of {oil} in the same pan[ with {garlic+anchovy+chilli}] for 1 minute. Toss in {pasta+veg} with a splash of the water. Season with {bare anyLemon+salt}.',
-      'Serve topped with the crumbs[ and {anyParmesan}].',
+      'Serve topped with {bread}[ and {anyParmesan}].',
     ],
   },
   'melted-cheese-pasta': {

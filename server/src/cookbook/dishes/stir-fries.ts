@@ -42,7 +42,7 @@ export const STIR_FRIES = dishesOf('stir-fry', {
     ],
   },
   'sweet-and-sour': {
-    title: 'Sweet-sour {main} with {fruit}',
+    title: ['Sweet and sour {some main} with {fruit}', '{main} and {fruit} stir-fry'],
     slots: {
       fruit: star('pineapple tinned-pineapple', 0.9),
       main: need(`${CHICKEN} tofu pork-loin prawn`),

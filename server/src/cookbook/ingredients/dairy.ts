@@ -46,8 +46,8 @@ const MILKS: HandlingTable = {
   'clotted-cream whipped-cream': { portion: g(40) },
   'yogurt labneh fromage-blanc quark petit-suisse': { like: 'yogurt', portion: g(60) },
   'plant-yogurt fruit-yogurt': { portion: g(60) },
-  'coconut-milk': { portion: ml(140) },
-  'coconut-cream': { like: 'coconut-milk', portion: ml(90) },
+  'coconut-milk': { portion: ml(100) },
+  'coconut-cream': { like: 'coconut-milk', portion: ml(60) },
 };
 
 const EGGS_AND_FATS: HandlingTable = {

@@ -14,7 +14,9 @@ export const FISH: HandlingTable = {
   'smoked-haddock': { fry: 5, sear: 4, simmer: 6, roast: 14, ...FILLET },
   'sole lemon-sole plaice dab sea-bass sea-bream red-mullet john-dory skate': {
     like: 'sea-bass',
+    fry: 4,
     sear: 3,
+    simmer: 4,
     roast: 12,
     ...FILLET,
   },

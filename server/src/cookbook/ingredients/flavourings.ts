@@ -18,9 +18,9 @@ const FRESH: HandlingTable = {
 };
 
 const SPICES: HandlingTable = {
-  'salt black-pepper nutmeg saffron': { portion: pinch(0.5) },
-  'chilli-flakes chilli-powder turmeric cinnamon five-spice': { portion: tsp(0.25) },
-  'cumin paprika ground-coriander mixed-herbs oregano dried-thyme dried-rosemary caraway-seeds': {
+  'salt black-pepper saffron': { portion: pinch(0.5) },
+  'chilli-flakes chilli-powder cinnamon five-spice': { portion: tsp(0.25) },
+  'cumin paprika mixed-herbs oregano dried-thyme dried-rosemary': {
     portion: tsp(0.5),
   },
   'garam-masala ras-el-hanout cajun-seasoning fajita-seasoning za-atar baking-powder': { portion: tsp(1) },
@@ -32,11 +32,11 @@ const JARS_AND_BOTTLES: HandlingTable = {
   'sesame-oil mustard horseradish-sauce hot-sauce vinegar balsamic-vinegar rice-vinegar': { portion: tsp(1) },
   'soy-sauce coconut-aminos oyster-sauce miso curry-paste thai-curry-paste mayonnaise vegan-mayonnaise aioli':
     { portion: tbsp(1) },
-  'tahini chutney tartare-sauce ketchup tapenade sweet-chilli-sauce jam': { portion: tbsp(1) },
+  'tahini chutney tartare-sauce ketchup tapenade sweet-chilli-sauce': { portion: tbsp(1) },
   'fish-sauce tomato-puree harissa chipotle-paste gochujang capers honey maple-syrup sugar nduja': {
     portion: tbsp(0.5),
   },
-  'peanut-butter caesar-dressing ranch-dressing vinaigrette salad-dressing garlic-sauce burger-sauce': {
+  'peanut-butter caesar-dressing ranch-dressing garlic-sauce burger-sauce': {
     portion: tbsp(1.5),
   },
   'pesto teriyaki-sauce hoisin-sauce black-bean-sauce barbecue-sauce': { portion: tbsp(2) },

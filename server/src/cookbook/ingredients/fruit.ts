@@ -42,6 +42,7 @@ export const FRUIT: HandlingTable = {
     ...SOFT,
   },
   'frozen-berries frozen-raspberries frozen-blueberries frozen-strawberries': {
+    like: 'frozen-berries',
     portion: g(70),
     simmer: 6,
     roast: 20,

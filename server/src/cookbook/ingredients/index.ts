@@ -5,13 +5,13 @@ import { FLAVOURINGS } from './flavourings';
 import { FRUIT } from './fruit';
 import { splitIds, type Handling } from './handling';
 import { MEAT } from './meat';
-import { namesOf, type Name } from './names';
+import { namesOf, type Names } from './names';
 import { READY_MADE } from './ready-made';
 import { STAPLES } from './staples';
 import { VEGETABLES } from './vegetables';
 
 /** A food of the catalogue that the cookbook knows how to cook. */
-export interface Ingredient {
+export interface Ingredient extends Names {
   food: Food;
   handling: Handling;
   /** The id that dishes ask for it by, besides its own. */
@@ -20,8 +20,6 @@ export interface Ingredient {
   lineage: readonly Food[];
   portionGrams: number;
   isBasic: boolean;
-  called: Name;
-  titled: Name;
 }
 
 export const HANDLING = [VEGETABLES, FRUIT, MEAT, FISH, DAIRY, STAPLES, FLAVOURINGS, READY_MADE]

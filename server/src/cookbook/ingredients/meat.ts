@@ -50,7 +50,10 @@ const POULTRY: HandlingTable = {
     ...ON_THE_BONE,
   },
   'chicken-wing': { portion: g(280), roast: 40, ...ON_THE_BONE },
-  'whole-chicken guinea-fowl capon turkey-leg': { like: 'whole-chicken', ...joint(20, 45, ON_THE_BONE) },
+  'whole-chicken guinea-fowl capon turkey-leg goose': {
+    like: 'whole-chicken',
+    ...joint(20, 45, ON_THE_BONE),
+  },
   'poussin pheasant': { like: 'poussin', portion: g(400), roast: 55, ...ON_THE_BONE },
   'quail pigeon game-bird': { like: 'poussin', portion: g(320), roast: 35, ...ON_THE_BONE },
   'duck-breast duck': {
@@ -149,7 +152,7 @@ const MINCE_AND_SAUSAGES: HandlingTable = {
     ...COOKED_THROUGH,
   },
   'beef-burger': { portion: pcs(1), indivisible: true, sear: 6, ...COOKED_THROUGH },
-  'meatball kofta': { portion: g(150), fry: 14, simmer: 15, roast: 22, ...COOKED_THROUGH },
+  'meatball kofta': { like: 'meatball', portion: g(150), fry: 14, simmer: 15, roast: 22, ...COOKED_THROUGH },
   'sausage chipolata toulouse-sausage italian-sausage bratwurst chicken-sausage': {
     like: 'sausage',
     portion: g(140),
@@ -222,7 +225,7 @@ const CURED_AND_COOKED: HandlingTable = {
     fry: 2,
     done: 'crisp',
   },
-  'salami pepperoni saucisson mortadella': {
+  'salami pepperoni saucisson mortadella charcuterie': {
     like: 'salami',
     portion: g(35),
     prep: 'thinly slice #',
@@ -232,6 +235,7 @@ const CURED_AND_COOKED: HandlingTable = {
   'corned-beef luncheon-meat pastrami': { portion: g(90), prep: 'chop #', ...REHEATED },
   'cooked-chicken cooked-turkey': { like: 'cooked-chicken', portion: g(110), prep: 'shred #', ...REHEATED },
   'cooked-pork duck-confit': { portion: g(110), prep: 'shred #', ...REHEATED },
+  'char-siu': { like: 'cooked-pork', portion: g(100), prep: 'slice #', ...REHEATED },
   'roast-beef': { portion: g(100), prep: 'cut # into strips', ...REHEATED },
 };
 

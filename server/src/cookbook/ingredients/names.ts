@@ -1,9 +1,15 @@
 import type { Food } from '@zestover/core';
 import { splitIds } from './handling';
 
-export interface Name {
+interface Name {
   one: string;
   several: string;
+}
+
+export interface Names {
+  counted?: Name;
+  called: Name;
+  titled: Name;
 }
 
 /** Each name is written `singular/plural` where the two differ. */
@@ -15,6 +21,9 @@ function namesById(table: Record<string, string>): Map<string, Name> {
     }),
   );
 }
+
+/** Where a list would mislead by counting the catalogue's name: 2 garlic. */
+const WHEN_COUNTED = namesById({ 'garlic clove/garlic cloves': 'garlic' });
 
 /** What a food is called once a step has named it in full. */
 const IN_LATER_STEPS = namesById({
@@ -38,7 +47,7 @@ const IN_LATER_STEPS = namesById({
   pasta: 'cooked-pasta',
   'lemon juice': 'lemon',
   'lime juice': 'lime',
-  'corn kernels': 'corn-on-the-cob',
+  kernels: 'corn-on-the-cob',
 });
 
 /** Where a title differs from that. The singular goes before a noun: pea soup. */
@@ -55,10 +64,17 @@ const IN_TITLES = namesById({
   salmon: 'tinned-salmon',
   mackerel: 'tinned-mackerel',
   fish: 'white-fish',
+  avocado: 'avocado',
+  yogurt: 'yogurt',
+  falafel: 'falafel',
+  steak: 'steak',
+  'smoked sausage': 'smoked-sausage',
+  beetroot: 'beetroot',
   pineapple: 'pineapple tinned-pineapple',
   'sardine/sardines': 'tinned-sardines',
   'pepper/peppers': 'bell-pepper',
-  'tomato/tomatoes': 'cherry-tomato plum-tomato beef-tomato tinned-tomatoes passata tomato-sauce pasta-sauce',
+  'tomato/tomatoes':
+    'cherry-tomato plum-tomato beef-tomato tinned-tomatoes passata tomato-sauce pasta-sauce vodka-sauce puttanesca',
   'pea/peas': 'peas frozen-peas tinned-peas',
   'sugar snap/sugar snaps': 'sugar-snap-peas',
   'bean/beans': 'beans',
@@ -76,7 +92,7 @@ const IN_TITLES = namesById({
   'pear/pears': 'tinned-pears',
   'apricot/apricots': 'tinned-apricots',
   'herb/herbs': 'herbs',
-  'green leaf/green leaves': 'salad-leaves',
+  'mixed leaf/mixed leaves': 'salad-leaves',
 });
 
 /** Foods that the catalogue names only in the plural. */
@@ -84,11 +100,15 @@ const PLURAL_ONLY = /(?<=bean|pea|lentil|noodle|sprout|nut|seed|chive|caper|rais
 /** A food this large is served by the spoonful: with cabbage, not with cabbages. */
 const UNCOUNTED_FROM_GRAMS = 280;
 
-export function namesOf({ id, name, plural = name, pieceGrams }: Food): { called: Name; titled: Name } {
+export function namesOf({ id, name, plural = name, pieceGrams }: Food): Names {
   const short = IN_LATER_STEPS.get(id);
   const inTitle = {
     one: name.replace(PLURAL_ONLY, ''),
     several: pieceGrams < UNCOUNTED_FROM_GRAMS ? plural : name,
   };
-  return { called: short ?? { one: name, several: plural }, titled: IN_TITLES.get(id) ?? short ?? inTitle };
+  return {
+    counted: WHEN_COUNTED.get(id),
+    called: short ?? { one: name, several: plural },
+    titled: IN_TITLES.get(id) ?? short ?? inTitle,
+  };
 }

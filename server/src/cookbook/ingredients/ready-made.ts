@@ -1,4 +1,4 @@
-import { g, ml, type Handling, type HandlingTable } from './handling';
+import { g, ml, pcs, type Handling, type HandlingTable } from './handling';
 
 const IN_THE_MIDDLE = 'until piping hot in the middle';
 
@@ -6,7 +6,6 @@ function baked(like: string, grams: number, minutes: number): Handling {
   return {
     like,
     portion: g(grams),
-    leftover: true,
     cook: `bake # for ${minutes} minutes or as the pack says, ${IN_THE_MIDDLE}`,
   };
 }
@@ -21,10 +20,10 @@ function warmed(like: string, portion: Handling['portion']): Handling {
 }
 
 const TO_HEAT: HandlingTable = {
-  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla':
+  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla scotch-egg burrito welsh-rarebit':
     baked('quiche', 180, 20),
   'pizza flammekueche': baked('pizza', 230, 12),
-  'lasagne vegetable-lasagne moussaka macaroni-cheese gratin potato-gratin tartiflette stuffed-tomatoes':
+  'lasagne vegetable-lasagne moussaka macaroni-cheese gratin potato-gratin tartiflette stuffed-tomatoes cannelloni':
     baked('lasagne', 320, 35),
   'cottage-pie fish-pie meat-pie meatloaf toad-in-the-hole quenelle': baked('cottage-pie', 280, 35),
   'fishcake fish-finger scampi': baked('fishcake', 140, 18),
@@ -33,11 +32,19 @@ const TO_HEAT: HandlingTable = {
     ...baked('schnitzel', 140, 30),
     cook: 'bake # for 30 minutes or as the pack says, until cooked through with no pink left',
   },
+  'chips hash-brown': {
+    ...baked('chips', 170, 22),
+    cook: 'bake # for 22 minutes or as the pack says, until crisp',
+  },
+  'meat-skewer yakitori': {
+    ...baked('meat-skewer', 150, 20),
+    cook: 'bake # for 20 minutes, turning once, until cooked through with no pink left',
+  },
   falafel: baked('falafel', 100, 12),
   'samosa onion-bhaji': baked('samosa', 80, 15),
   'spring-roll': baked('spring-roll', 100, 15),
   'stew beef-bourguignon coq-au-vin blanquette pot-au-feu': warmed('stew', g(300)),
-  'curry korma tikka-masala butter-chicken thai-curry massaman-curry mafe dal chilli-con-carne tagine':
+  'curry korma tikka-masala butter-chicken thai-curry massaman-curry mafe dal chilli-con-carne tagine bulgogi':
     warmed('curry', g(280)),
   'cassoulet choucroute-garnie couscous-royal paella jambalaya risotto biryani kedgeree spaghetti-bolognese carbonara':
     warmed('cassoulet', g(320)),
@@ -53,7 +60,7 @@ const TO_HEAT: HandlingTable = {
     ...warmed('soup', ml(320)),
     cook: 'heat # in a saucepan for 6 minutes, stirring now and then, until piping hot',
   },
-  'miso-soup noodle-soup gazpacho ajo-blanco': { portion: ml(320), leftover: true },
+  'miso-soup gazpacho ajo-blanco': { portion: ml(320), leftover: true },
   'gyoza dumpling': {
     like: 'gyoza',
     portion: g(120),
@@ -69,13 +76,54 @@ const TO_HEAT: HandlingTable = {
   'baked-beans': { portion: g(200), cook: 'heat # in a small pan for 4 minutes, until bubbling' },
 };
 
+const PIPING_HOT = { mustBe: 'piping hot' };
+
+const MEAT_FREE: HandlingTable = {
+  'quorn plant-based-pieces': {
+    like: 'tofu',
+    portion: g(110),
+    fry: 7,
+    sear: 4,
+    simmer: 10,
+    roast: 15,
+    ...PIPING_HOT,
+  },
+  'soya-mince vegetarian-mince': { like: 'soya-mince', portion: g(100), fry: 5, simmer: 10, ...PIPING_HOT },
+  'vegetarian-sausage vegan-sausage': {
+    like: 'sausage',
+    portion: g(120),
+    prep: { dice: 'cut # into short lengths' },
+    fry: 9,
+    sear: 5,
+    simmer: 10,
+    roast: 20,
+    ...PIPING_HOT,
+  },
+  'veggie-ball': { like: 'meatball', portion: g(130), fry: 9, simmer: 12, roast: 15, ...PIPING_HOT },
+  'veggie-burger vegan-burger': {
+    like: 'beef-burger',
+    portion: pcs(1),
+    indivisible: true,
+    sear: 5,
+    ...PIPING_HOT,
+  },
+  'plant-based-slices': {
+    like: 'sliced-chicken',
+    portion: g(50),
+    prep: { dice: 'cut # into strips' },
+    fry: 2,
+    simmer: 2,
+    ...PIPING_HOT,
+  },
+};
+
 const TO_EAT_COLD: HandlingTable = {
   'hummus baba-ganoush muhammara ajvar': { like: 'hummus', portion: g(70) },
   'tzatziki raita': { like: 'tzatziki', portion: g(60) },
   'guacamole salsa taramasalata dip': { portion: g(60) },
   'coleslaw celeriac-remoulade waldorf-salad': { like: 'coleslaw', portion: g(100), leftover: true },
   'egg-mayonnaise tuna-mayonnaise pimento-cheese': { like: 'egg-mayonnaise', portion: g(90), leftover: true },
-  'potato-salad piemontaise pasta-salad tabbouleh greek-salad': {
+  'potato-salad piemontaise pasta-salad tabbouleh stuffed-vine-leaves': {
     like: 'potato-salad',
     portion: g(170),
     leftover: true,
@@ -85,4 +133,4 @@ const TO_EAT_COLD: HandlingTable = {
   'cake madeleine gingerbread': { like: 'cake', portion: g(60), leftover: true, prep: 'break # into pieces' },
 };
 
-export const READY_MADE = { ...TO_HEAT, ...TO_EAT_COLD };
+export const READY_MADE = { ...TO_HEAT, ...MEAT_FREE, ...TO_EAT_COLD };

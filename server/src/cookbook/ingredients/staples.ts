@@ -20,7 +20,7 @@ const LOAF = {
   dice: 'tear # into bite-sized pieces',
   chunks: 'tear # into chunks',
   slices: 'slice # if need be',
-  grated: 'chop # into coarse crumbs',
+  grated: 'chop # very finely',
 };
 
 const PASTA: HandlingTable = {
@@ -30,7 +30,7 @@ const PASTA: HandlingTable = {
   vermicelli: boiled(90, 5, 'spaghetti'),
   'fresh-pasta': boiled(130, 3, 'spaghetti'),
   'orzo soup-pasta': boiled(80, 9, 'orzo'),
-  'ravioli tortellini': boiled(140, 4, 'ravioli'),
+  'ravioli tortellini cheese-ravioli spinach-and-ricotta-tortellini': boiled(140, 4, 'ravioli'),
   'gnocchi spatzle': { ...boiled(200, 3, 'gnocchi'), fry: 8, roast: 25, done: 'golden' },
   'lasagne-sheet': { portion: pcs(3), indivisible: true },
   'cooked-pasta': { portion: g(200), ...REHEATED },
@@ -54,13 +54,13 @@ const GRAINS: HandlingTable = {
   'pearl-barley spelt freekeh': boiled(65, 30, 'pearl-barley'),
   polenta: { portion: g(55) },
   oats: { portion: g(30) },
-  'flour gram-flour buckwheat-flour rice-flour': { portion: g(30) },
+  'flour gram-flour buckwheat-flour': { portion: g(30) },
 };
 
-/** Dried beans and chickpeas need a night's soaking, so they have no line here. */
+/** Beans are weighed as their tin is. Dried beans and chickpeas need a night's soaking, so they have no line here. */
 const PULSES: HandlingTable = {
   'beans chickpeas white-beans kidney-beans black-beans': {
-    portion: g(120),
+    portion: g(200),
     prep: 'drain and rinse #',
     fry: 4,
     simmer: 8,
@@ -69,7 +69,7 @@ const PULSES: HandlingTable = {
   },
   'borlotti-beans flageolet-beans': {
     like: 'white-beans',
-    portion: g(120),
+    portion: g(200),
     prep: 'drain and rinse #',
     fry: 4,
     simmer: 8,
@@ -96,11 +96,11 @@ const PULSES: HandlingTable = {
     done: 'golden',
   },
   'silken-tofu': { portion: g(130), prep: 'drain # and cut into cubes', simmer: 3, done: 'hot through' },
-  'soya-mince': { portion: g(100), fry: 5, simmer: 10, mustBe: 'piping hot' },
 };
 
 const BREADS: HandlingTable = {
   'bread brioche challah raisin-bread': { portion: g(70), prep: LOAF },
+  'fougasse cornbread': { like: 'bread', portion: g(70), prep: LOAF },
   'sandwich-bread': { like: 'bread', portion: g(70), prep: { ...LOAF, slices: undefined } },
   'bread-roll bagel english-muffin burger-bun hot-dog-bun': {
     portion: pcs(1),

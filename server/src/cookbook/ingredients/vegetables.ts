@@ -55,8 +55,9 @@ const ROOTS: HandlingTable = {
     simmer: 15,
     roast: 30,
   },
-  'yam plantain': { portion: g(150), prep: PEELED, simmer: 25, roast: 40 },
+  'yam plantain taro': { like: 'yam', portion: g(150), prep: PEELED, simmer: 25, roast: 40 },
   'cooked-potato roast-potato': {
+    like: 'cooked-potato',
     portion: g(150),
     leftover: true,
     prep: { ...cuts(), slices: 'slice #', grated: 'crush # with a fork' },
@@ -77,7 +78,7 @@ const ROOTS: HandlingTable = {
   beetroot: { portion: g(110), prep: PEELED, simmer: 30, roast: 45 },
   'cooked-beetroot': { portion: g(100), prep: cuts(), simmer: 8, roast: 15, done: HOT },
   radish: { portion: g(50), prep: SLICED, fry: 4 },
-  daikon: { portion: g(80), prep: PEELED, fry: 6, simmer: 10 },
+  'daikon jicama': { like: 'daikon', portion: g(80), prep: PEELED, fry: 6, simmer: 10 },
   squash: { portion: g(150), prep: cuts('peel, deseed'), fry: 12, simmer: 15, roast: 35 },
 };
 
@@ -113,6 +114,13 @@ const CABBAGES: HandlingTable = {
 
 const LEAVES: HandlingTable = {
   spinach: { portion: g(70), prep: 'rinse #', fry: 2, simmer: 2, done: 'wilted' },
+  'water-spinach amaranth-leaves': {
+    like: 'chard',
+    portion: g(80),
+    prep: 'rinse and shred #',
+    fry: 3,
+    simmer: 3,
+  },
   'frozen-spinach': { portion: g(70), fry: 6, simmer: 5, done: HOT },
   'chard beet-greens escarole': { portion: g(90), prep: 'rinse and shred #', fry: 5, simmer: 5 },
   'sorrel wild-garlic': { portion: g(25), prep: 'rinse and shred #', fry: 1, simmer: 1, done: 'wilted' },
@@ -161,7 +169,14 @@ const FRUITING: HandlingTable = {
     simmer: 8,
     roast: 25,
   },
-  'marrow chayote': { portion: g(150), prep: cuts('peel, deseed'), fry: 8, simmer: 12, roast: 30 },
+  'marrow chayote bottle-gourd': {
+    like: 'marrow',
+    portion: g(150),
+    prep: cuts('peel, deseed'),
+    fry: 8,
+    simmer: 12,
+    roast: 30,
+  },
   aubergine: { portion: pcs(0.5), prep: TRIMMED, fry: 12, simmer: 20, roast: 30, done: 'soft right through' },
   okra: { portion: g(90), prep: 'trim and halve #', fry: 8, simmer: 12, roast: 20 },
   cucumber: { portion: pcs(0.3), prep: cuts() },
@@ -179,7 +194,7 @@ const STALKS_AND_PODS: HandlingTable = {
   'green-beans': { portion: g(90), prep: 'trim # and cut into short lengths', fry: 9, simmer: 6, roast: 15 },
   asparagus: { portion: g(100), prep: 'trim # and cut into short lengths', fry: 5, simmer: 4, roast: 12 },
   'frozen-green-beans': { like: 'green-beans', portion: g(90), fry: 7, simmer: 6, roast: 15 },
-  'frozen-vegetables': { portion: g(100), fry: 7, simmer: 6 },
+  'frozen-vegetables mixed-vegetables': { like: 'frozen-vegetables', portion: g(100), fry: 7, simmer: 6 },
   'peas frozen-peas': { like: 'peas', portion: g(70), fry: 4, simmer: 3 },
   'broad-beans edamame': { portion: g(70), fry: 6, simmer: 5 },
   'mangetout baby-corn': { portion: g(75), prep: 'halve #', fry: 4, simmer: 3 },
@@ -196,6 +211,8 @@ const STALKS_AND_PODS: HandlingTable = {
     simmer: 15,
     roast: 30,
   },
+  artichoke: { portion: pcs(1), indivisible: true, prep: 'snap the stalk off #', simmer: 35 },
+  enoki: { portion: g(60), prep: 'trim # and pull apart', fry: 6, simmer: 5, mustBe: 'piping hot' },
   samphire: { portion: g(40), prep: 'rinse #', fry: 3, simmer: 2 },
   mushroom: {
     portion: g(100),

@@ -8,13 +8,16 @@ export function listOf(words: readonly string[]): string {
 }
 
 function isSeveral({ amount, ingredient }: Helping): boolean {
-  return amount.unit === 'pcs' ? amount.quantity > 1 : amount.grams > ingredient.food.pieceGrams * ONE_PIECE;
+  const { pieceGrams, category } = ingredient.food;
+  if (amount.unit === 'pcs') return amount.quantity > 1;
+  return amount.unit === 'g' && category !== 'dairy' && amount.grams > pieceGrams * ONE_PIECE;
 }
 
 /** As the list of ingredients has it, and the first step to use it. */
 export function fullName(helping: Helping): string {
-  const { name, plural = name } = helping.ingredient.food;
-  return isSeveral(helping) ? plural : name;
+  const { food, counted } = helping.ingredient;
+  const { one = food.name, several = food.plural ?? one } = (helping.amount.unit === 'pcs' && counted) || {};
+  return isSeveral(helping) ? several : one;
 }
 
 /** As later steps have it: the chicken breasts become the chicken. */

@@ -48,7 +48,9 @@ function writeSteps(filled: FilledDish): string[] {
     if (helpings.length === 0) return undefined;
     if (verb === 'if') return '';
     if (verb === 'bare') return listOf(helpings.map(nameOf));
-    if (verb === 'cook') {
+    if (verb === 'precook' && helpings.every(({ ingredient }) => ingredient.handling.leftover))
+      return undefined;
+    if (verb === 'cook' || verb === 'precook') {
       const sentences = helpings.flatMap(
         (each) => each.ingredient.handling.cook?.replace('#', name([each])) ?? [],
       );

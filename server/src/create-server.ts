@@ -4,6 +4,7 @@ import { logRequests } from './log';
 import type { ServerParts } from './parts/server-parts';
 import { contractRouter } from './routes/contract-router';
 import { answerWithRefusal, refuseUnknownPath } from './routes/refusals';
+import { sharePageRouter } from './routes/share-page-router';
 import { webRouter } from './routes/web-router';
 
 const safeHeaders = helmet({
@@ -26,7 +27,8 @@ export function createServer(parts: ServerParts): Express {
   const server = express();
   server.set('trust proxy', parts.trustedProxies);
   server.set('etag', false);
-  server.use(logRequests(parts.log), safeHeaders, contractRouter(parts), webRouter(parts));
+  server.use(logRequests(parts.log), safeHeaders);
+  server.use(contractRouter(parts), webRouter(parts), sharePageRouter(parts));
   server.use(refuseUnknownPath, answerWithRefusal(parts.log));
   return server;
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
+import type { Socket } from 'node:net';
 import type { ServerParts } from './parts/server-parts';
 import { visitorOf } from './services/caller';
 import { MINUTE, SECOND } from './services/durations';
@@ -28,8 +29,29 @@ export async function listen(port: number, host?: string): Promise<Server> {
   }
 }
 
+function prepareToDrain(server: Server) {
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+
+  function hangUpIdle() {
+    server.closeIdleConnections();
+    // Browsers and proxies open connections ahead of need, and Node does not count those as idle.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
+  return async function drain(patience: number): Promise<void> {
+    server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+    const idleCheck = setInterval(hangUpIdle, IDLE_CHECK_EVERY);
+    const lastCall = setTimeout(() => server.closeAllConnections(), patience);
+    await once(server.close(), 'close');
+    clearInterval(idleCheck);
+    clearTimeout(lastCall);
+  };
+}
+
 /** Sweeps while the server runs. The function that it returns lets requests finish, and then closes the parts. */
 export function keepRunning(server: Server, parts: ServerParts): () => Promise<void> {
+  const drain = prepareToDrain(server);
   const sweep = () =>
     sweepExpired(visitorOf(parts)).catch((err: unknown) => parts.log.warn({ err }, 'A sweep failed'));
   let sweeping = sweep();
@@ -37,11 +59,7 @@ export function keepRunning(server: Server, parts: ServerParts): () => Promise<v
 
   return async () => {
     clearInterval(sweeper);
-    const hangUpIdle = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_EVERY);
-    const hangUpAll = setTimeout(() => server.closeAllConnections(), parts.deadlineMs + DRAIN_PAST_DEADLINE);
-    await once(server.close(), 'close');
-    clearInterval(hangUpIdle);
-    clearTimeout(hangUpAll);
+    await drain(parts.deadlineMs + DRAIN_PAST_DEADLINE);
     await Promise.all([sweeping, parts.receiptReader.close()]);
     await parts.database.destroy();
   };

@@ -8,8 +8,10 @@ import {
 } from './ai';
 import { cookbookWriter } from './cookbook';
 import { createOidcProvider } from './identity/oidc-provider';
+import { illustrate } from './images/illustration';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import type { ServerParts } from './parts/server-parts';
+import { createOcrReceiptReader } from './receipts';
 import type { Settings } from './settings';
 
 /** Until a store's billing is put behind the interface, nobody is a subscriber. */
@@ -19,9 +21,6 @@ const NO_BILLING: Billing = {
   restore: async () => null,
   status: async () => null,
 };
-
-const illustrate = () => Promise.reject(new Refusal('no-model', 'This server is not set up for this.'));
-const createOcrReceiptReader = () => ({ read: illustrate, close: async () => undefined });
 
 function modelServer(baseUrl?: string, apiKey?: string, model?: string): ModelServer | undefined {
   return baseUrl && model ? { baseUrl, apiKey, model } : undefined;

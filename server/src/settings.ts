@@ -98,9 +98,9 @@ export function readSettings(environment: Environment): Settings {
   requireIf(IMAGE_MODEL, IMAGE_BASE_URL, "Set IMAGE_BASE_URL to your image server's address.");
   requireIf(IMAGE_BASE_URL, IMAGE_MODEL, 'Set IMAGE_MODEL to a model that IMAGE_BASE_URL serves.');
   requireIf(
-    settings.ANDROID_CERT_SHA256,
-    settings.ANDROID_PACKAGE,
-    "Set ANDROID_PACKAGE to the app's package name.",
+    settings.ANDROID_PACKAGE ?? settings.ANDROID_CERT_SHA256,
+    settings.ANDROID_PACKAGE && settings.ANDROID_CERT_SHA256,
+    'Set both ANDROID_PACKAGE and ANDROID_CERT_SHA256, or neither.',
   );
 
   const providerIds = Object.keys(environment).flatMap(

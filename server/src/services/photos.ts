@@ -23,7 +23,7 @@ export async function deleteWithPhoto(
   id: string,
 ): Promise<undefined> {
   await inTurn(caller, async ({ db, user }) => {
-    await db.delete(table as EntitySchema<HistoryRow>, { userId: user.id, id });
-    await db.delete(Photos, { userId: user.id, id });
+    const { affected } = await db.delete(table as EntitySchema<HistoryRow>, { userId: user.id, id });
+    if (affected) await db.delete(Photos, { userId: user.id, id });
   });
 }

@@ -31,5 +31,6 @@ export async function sweepExpired({ db, now }: Visitor): Promise<void> {
     await db.delete(table as EntitySchema<{ expiresAt: string }>, { expiresAt: LessThan(now.toISOString()) });
   }
   await db.delete(ScanSlots, { resetsAt: LessThan(instantAfter(now, -SCANS_KEPT)) });
-  await db.delete(RateCounters, { expire: LessThan(now.getTime()) });
+  // The rate limiter reads the system's clock.
+  await db.delete(RateCounters, { expire: LessThan(Date.now()) });
 }

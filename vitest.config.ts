@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{core,server,dev,test}/**/*.test.ts'],
+    globalSetup: ['test/server/template-database.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { completeItem } from '../fridge';
+import { linkDraft, scaleDraft, screenRequest } from '.';
+
+const TODAY = '2027-04-06';
+const stocked = (name, rest = {}) => completeItem({ id: name, name, ...rest }, TODAY);
+const kitchenOf = (...items) => ({ items, restrictions: {}, day: TODAY });
+const screen = (ingredients, kitchen) => screenRequest({ ingredients, without: [] }, kitchen);
+const draftOf = (...ingredients) => ({
+  dish: 'd',
+  kind: 'other',
+  title: 'Supper',
+  minutes: 9,
+  servings: 2,
+  ingredients,
+  steps: [],
+});
+
+test('listed items come soonest first, then foods that were only named', () => {
+  const kitchen = kitchenOf(stocked('cheddar'), stocked('Saumon'), stocked('rice'));
+  expect(screen([{ name: 'leek' }, { name: 'cheese' }, { name: 'salmon' }], kitchen)).toMatchObject({
+    listed: [{ name: 'Saumon', daysLeft: 2 }, { name: 'cheddar', daysLeft: 7 }, { name: 'leek' }],
+    stock: [{ name: 'rice' }],
+    leftOut: [],
+  });
+});
+
+test('a fresh pack is cooked, and the old one beside it is not', () => {
+  const kitchen = kitchenOf(stocked('ham', { id: 'old', expiresOn: '2027-04-01' }), stocked('ham'));
+  expect(screen([{ name: 'ham' }], kitchen)).toMatchObject({
+    listed: [{ daysLeft: 3 }],
+    stock: [],
+    leftOut: [],
+  });
+});
+
+test('a leftover dish is never offered to a writer', () => {
+  const curry = stocked('Chicken curry', { leftoverOf: ['chicken', 'rice'] });
+  expect(screen([{ name: curry.name, fridgeItemId: curry.id }], kitchenOf(curry))).toMatchObject({
+    listed: [],
+    stock: [],
+    leftOut: [{ name: 'Chicken curry', reason: 'unused' }],
+  });
+});
+
+test('two eggs in a photo cover two of the five that a recipe wants', () => {
+  const eggs = (quantity) => ({ name: 'eggs', quantity, unit: 'pcs' });
+  const recipe = linkDraft(draftOf(eggs(5)), kitchenOf(), screen([eggs(2)], kitchenOf()));
+  expect([recipe.haveIngredients, recipe.addIngredients]).toEqual([[eggs(2)], [eggs(3)]]);
+});
+
+test('scaling gives amounts that can be measured', () => {
+  const draft = draftOf(
+    { name: 'rice', quantity: 125, unit: 'g' },
+    { name: 'milk', quantity: 0.25, unit: 'l' },
+  );
+  expect(scaleDraft(draft, 3)).toMatchObject({
+    servings: 3,
+    ingredients: [{ quantity: 188 }, { quantity: 0.38 }],
+  });
+});

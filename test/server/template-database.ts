@@ -1,0 +1,20 @@
+import type { TestProject } from 'vitest/node';
+import { connectDatabase, migrate } from '../../server/src/database';
+import { createDatabase } from './databases';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    template: { name: string } | { failure: string };
+  }
+}
+
+/** Migrates once per run. Without PostgreSQL, only the tests that need it fail, and they say why. */
+export default async function setUp(project: TestProject) {
+  const template = await createDatabase().catch((error: Error) => error);
+  if (template instanceof Error) return project.provide('template', { failure: template.message });
+
+  const database = await connectDatabase(template.url);
+  await migrate(database).finally(() => database.destroy());
+  project.provide('template', { name: template.name });
+  return template.drop;
+}

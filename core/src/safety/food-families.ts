@@ -1,6 +1,6 @@
 import { DAIRY, RULED_OUT_BY_DIET, SEAFOOD, type Content } from './contents';
 
-export interface FoodFamily {
+interface FoodFamily {
   /** What people call it, in English and French. */
   words: string;
   contents?: readonly Content[];
@@ -76,6 +76,7 @@ export const FOOD_FAMILIES: readonly FoodFamily[] = [
     members: 'mixed seeds, chia, linseed, hemp seeds, poppy seeds',
   },
   { words: 'bean, haricot', members: 'beans, green beans, broad beans, soya beans' },
+  { words: 'radish, radis', members: 'radish, daikon' },
   { words: 'melon', members: 'melon, watermelon' },
   { words: 'onion, oignon', members: 'onion, shallot' },
   { words: 'spicy, capsaicin', members: 'chilli' },

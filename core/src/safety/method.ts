@@ -36,7 +36,7 @@ const HOMEMADE = new Map([
   ),
   ...essentials('gratin chowder ice-cream sundae chocolate-truffle', DAIRY),
   ...essentials('lasagne cannelloni ravioli', ['gluten', ...DAIRY]),
-  ...essentials('brownie cookie muffin waffle biscotti trifle cheesecake carrot-cake', [
+  ...essentials('brownie cookie muffin waffle biscotti trifle cheesecake carrot-cake banana-bread', [
     'gluten',
     'egg',
     ...DAIRY,

@@ -9,7 +9,7 @@ import type { Content } from './contents';
 import { applyClaims } from './free-from';
 
 /** A food that a text brings into the recipe. */
-export interface Sighting {
+export interface Sighting extends Span {
   food: Food;
   contents: readonly Content[];
   /** The foods that single words of its name stand for, such as the peach of "peach jam". */
@@ -43,6 +43,8 @@ function refersBack(words: readonly Word[], { from, isMixture }: ProseMention): 
 
 function sight(text: string, words: readonly Word[], mentions: readonly ProseMention[]): Sighting[] {
   return applyClaims(words, mentions).map((mention) => ({
+    from: mention.from,
+    to: mention.to,
     food: mention.food,
     contents: mention.contents,
     namesakes: foodsOf(hiddenMentions(words, mention)),

@@ -16,6 +16,9 @@ describe('what the check vouches for', () => {
     'gluten-free sausages',
     'Tabasco sauce',
     'Thai basil',
+    'venison sausages',
+    'strawberry yogurt',
+    'chicken, in bite-size pieces',
   ])('%s', (name) => {
     expect(isRecognised(name)).toBe(true);
   });
@@ -32,6 +35,10 @@ describe('what the check vouches for', () => {
     'marinated chicken',
     'Thai chicken',
     'crispy cod',
+    'mustard sauce',
+    'tuna salad',
+    'poulet au citron',
+    'oat bar',
     'creamy leeks',
     'leftover curry',
     'finely chopped',

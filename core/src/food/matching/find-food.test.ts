@@ -28,6 +28,8 @@ describe('the food that a name means', () => {
     ['juice of 1 lemon', 'lemon'],
     ['halibut steaks', 'halibut'],
     ['dark chocolate bar', 'dark-chocolate'],
+    ['2 bars entiers', 'sea-bass'],
+    ['chantilly cake', 'cake'],
     ['Cheese, cheddar', 'cheddar'],
     ['goats cheese', 'goat-s-cheese'],
     ['chicken, beef or vegetable stock', 'chicken-stock'],
@@ -57,10 +59,13 @@ describe('the food that a name means', () => {
     ]);
   });
 
-  it.each(['', '  ', '???', 'zorblax', 'the green one', 'constructor'])('"%s" is no food', (name) => {
-    expect(findFood(name)).toBeUndefined();
-    expect(isHouseholdGood(name)).toBe(false);
-  });
+  it.each(['', '  ', '???', 'zorblax', 'nutty bars', 'the green one', 'constructor'])(
+    '"%s" is no food',
+    (name) => {
+      expect(findFood(name)).toBeUndefined();
+      expect(isHouseholdGood(name)).toBe(false);
+    },
+  );
 
   it.each(['bleach', 'lemon washing-up liquid', 'chicken cat food', 'GEL DOUCHE AMANDE'])(
     '%s is a household good',

@@ -44,7 +44,9 @@ export const findFood = remember((name): Food | undefined => {
   const named = mentions.filter((mention) => !mention.isHint && !isAbsent(words, mention));
   const run = firstRun(words, named);
   // The noun comes first in French and last in English: yaourt fraise, strawberry yogurt.
-  const head = run.some((mention) => mention.isFrench) ? run[0] : run[run.length - 1];
+  const languages = run.map(({ language }) => language);
+  const isFrench = languages.includes('french') && !languages.includes('english');
+  const head = isFrench ? run[0] : run[run.length - 1];
   if (!head) return undefined;
   const narrower = named.find(({ food }) => food !== head.food && isKindOf(food, head.food.id));
   return (narrower ?? head).food;

@@ -5,10 +5,13 @@ import { PhraseBook } from './phrase-book';
 import { lazy } from './remember';
 import { FRENCH_LINKS, keyOf, splitWords, type Word } from './words';
 
+/** Known for a food's main names where they differ, and not for its synonyms. */
+export type Language = 'english' | 'french';
+
 interface FoodName {
   food: Food;
   phrase: string;
-  isFrench: boolean;
+  language?: Language;
   /** A French name without its link words, which may as well be a list: "œuf saumon". */
   isAbridged?: boolean;
 }
@@ -22,10 +25,10 @@ export const foodNames = lazy(() => {
   const book = new PhraseBook<FoodName[]>();
   const withoutLinks: [key: string, name: FoodName][] = [];
 
-  function add(food: Food, phrase: string, isFrench = false) {
+  function add(food: Food, phrase: string, language?: Language) {
     const words = splitWords(phrase);
     const key = keyOf(words);
-    const name = { food, phrase, isFrench };
+    const name = { food, phrase, language };
     const namesakes = book.get(key);
     if (namesakes) namesakes.push(name);
     else book.set(key, [name]);
@@ -34,13 +37,14 @@ export const foodNames = lazy(() => {
     if (nouns.length > 1 && nouns.length < words.length) withoutLinks.push([keyOf(nouns), name]);
   }
 
-  for (const food of FOODS) add(food, food.name);
-  for (const food of FOODS) if (food.plural) add(food, food.plural);
-  for (const food of FOODS) add(food, food.french, true);
+  const english = ({ name, french }: Food) => (name === french ? undefined : 'english');
+  for (const food of FOODS) add(food, food.name, english(food));
+  for (const food of FOODS) if (food.plural) add(food, food.plural, english(food));
+  for (const food of FOODS) add(food, food.french, 'french');
   for (const food of FOODS) for (const synonym of food.synonyms) add(food, synonym);
   // Tills print "HUILE OLIVE" for huile d'olive.
   for (const [key, name] of withoutLinks) {
-    if (!book.get(key)) book.set(key, [{ ...name, isFrench: true, isAbridged: true }]);
+    if (!book.get(key)) book.set(key, [{ ...name, language: 'french', isAbridged: true }]);
   }
   return book;
 });

@@ -1,13 +1,13 @@
 import type { Food } from '../food';
-import { closestNames, foodNames } from './food-names';
+import { closestNames, foodNames, type Language } from './food-names';
 import { foodById, isKindOf } from './kinds';
 import { within, type Span } from './phrase-book';
-import { CUTS, FALSE_FRIENDS, HINTS, ROOTS, SAUCE_FORMS, SHAPES } from './vocabulary/ambiguous-words';
-import { keyOf, type Word } from './words';
+import { BEFORE_FRENCH_BAR, CUTS, FALSE_FRIENDS, HINTS, ROOTS, SHAPES } from './vocabulary/ambiguous-words';
+import { isNumber, keyOf, type Word } from './words';
 
 export interface Mention extends Span {
   food: Food;
-  isFrench?: boolean;
+  language?: Language;
   /** The text may hold this food, but does not name it outright: the butter of "buttered peas". */
   isHint?: boolean;
 }
@@ -20,7 +20,7 @@ function mentionsOf(phrase: readonly Word[], span: Span): Mention[] {
   const names = closestNames(foodNames().get(keyOf(phrase)) ?? [], phrase);
   return names
     .filter((name, place) => names.findIndex((other) => other.food === name.food) === place)
-    .map(({ food, isFrench }, place) => ({ ...span, food, isFrench, isHint: place > 0 }));
+    .map(({ food, language }, place) => ({ ...span, food, language, isHint: place > 0 }));
 }
 
 const MOST_ALTERNATIVES = 4;
@@ -52,7 +52,7 @@ function withSharedNoun(words: readonly Word[], place: number, phrase: Span, isF
   return [];
 }
 
-/** The second word of "tuna steak", "feta cheese" or "pesto sauce" adds no food to the first. */
+/** The second word of "tuna steak", "feta cheese" or "harissa paste" adds no food to the first. */
 function onlyDescribes(words: readonly Word[], mention: Mention, neighbour: Mention | undefined): boolean {
   if (!neighbour || neighbour.food === mention.food || mention.to - mention.from > 1) return false;
   const follows = neighbour.to === mention.from && !words[mention.from]?.afterBreak;
@@ -62,11 +62,18 @@ function onlyDescribes(words: readonly Word[], mention: Mention, neighbour: Ment
   if (!follows && !introduces) return false;
 
   const stem = words[mention.from]?.stem ?? '';
-  const { category, traits } = neighbour.food;
+  const { name, category, traits } = neighbour.food;
   if (SHAPES.has(stem)) return follows || link?.stem === 'of';
   if (CUTS.has(stem)) return category === 'meat' || category === 'fish';
-  if (SAUCE_FORMS.has(stem)) return follows && traits.includes('condiment') && category === 'other';
+  if (stem === 'sauce') return follows && name.endsWith(' sauce');
+  if (stem === 'paste') return follows && traits.includes('condiment') && category === 'other';
   return follows && isKindOf(neighbour.food, mention.food.id);
+}
+
+function isFalseFriend(words: readonly Word[], place: number): boolean {
+  const [before, word] = [words[place - 1], words[place]];
+  if (word?.stem !== 'bar') return FALSE_FRIENDS.has(word?.spelling ?? '');
+  return before !== undefined && !word.afterBreak && !isNumber(before) && !BEFORE_FRENCH_BAR.has(before.stem);
 }
 
 function hintsIn(words: readonly Word[], isNamed: (span: Span) => boolean): Mention[] {
@@ -90,7 +97,7 @@ export function hiddenMentions(words: readonly Word[], { from, to }: Span): Ment
 export function findMentions(words: readonly Word[]): Mention[] {
   const phrases = foodNames()
     .findIn(words)
-    .filter(({ from, to }) => to - from > 1 || !FALSE_FRIENDS.has(words[from]?.spelling ?? ''));
+    .filter(({ from, to }) => to - from > 1 || !isFalseFriend(words, from));
 
   const isNamed = within(phrases);
   const shared = phrases.flatMap((phrase) =>

@@ -50,7 +50,7 @@ export const MOLLUSCS = foodGroup(
       plural: 'scallops',
       french: 'noix de Saint-Jacques',
       synonyms: `Saint-Jacques, St-Jacques, noix de St-Jacques, coquille Saint-Jacques,
-        coquille St-Jacques, pétoncle, noix de pétoncle, pecten, queenie, hotate, capesante`,
+        coquille St-Jacques, pétoncle, noix de pétoncle, pecten, queenie, hotate, capesante, bay scallop`,
       pieceGrams: 25,
       pack: [200, 'g'],
       per100g: [84, 17.9, 1.1, 0, 0.8, 0.1, 0, 0.34],

@@ -118,7 +118,7 @@ export const SAUSAGES = foodGroup(
       plural: 'frankfurters',
       french: 'saucisse de Francfort',
       synonyms: `wiener, frank, hot dog sausage, knack, knacki, knackwurst, knockwurst, bockwurst,
-        saucisse de Strasbourg, saveloy, cervelas`,
+        saucisse de Strasbourg, saveloy, cervelas, viennas, vienna sausage`,
       kindOf: 'sausage',
       aisle: 'chilled',
       pieceGrams: 52,

@@ -143,9 +143,9 @@ export const WHITE_FISH = foodGroup(
     },
     {
       name: 'sea bass',
-      french: 'bar',
-      synonyms: `seabass, bass, striped bass, branzino, branzini, loup de mer, loup, barramundi, corvina,
-        corbina, meagre, weakfish, croaker, drum, spot, spigola, ombrine, mulloway, snook, tripletail,
+      french: 'loup de mer',
+      synonyms: `seabass, bass, striped bass, branzino, branzini, bar, loup, barramundi, corvina, corbina,
+        meagre, weakfish, croaker, drum, spot, spigola, ombrine, mulloway, snook, tripletail,
         filet de maigre, filet de bar, pavé de bar, bar commun, bar rayé, bar de ligne, corb`,
       per100g: [86, 19.1, 0.9, 0, 0.7, 0.2, 0, 0.23],
       cooked: [151, 22.2, 1, 0, 6.5, 1.3, 0, 0.17],

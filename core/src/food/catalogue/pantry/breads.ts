@@ -22,7 +22,7 @@ export const LOAVES = foodGroup(
     {
       name: 'white bread',
       french: 'pain blanc',
-      synonyms: 'white loaf, bloomer, farmhouse loaf, Italian bread',
+      synonyms: 'white loaf, bloomer, farmhouse loaf, Italian bread, Vienna bread, Vienna loaf',
       kindOf: 'bread',
       pieceGrams: 29,
       per100g: [257, 7.3, 48.7, 2.6, 2.8, 0.4, 3.8, 1.32],
@@ -30,8 +30,8 @@ export const LOAVES = foodGroup(
     {
       name: 'sandwich bread',
       french: 'pain de mie',
-      synonyms: `sliced bread, sandwich loaf, sliced loaf, sliced white, Pullman loaf,
-        toastie loaf, pain mie`,
+      synonyms: `sliced bread, sandwich loaf, sliced loaf, sliced white, Pullman loaf, toastie loaf,
+        pain mie, Hovis, Warburtons, Kingsmill, Harrys`,
       kindOf: 'bread',
       pieceGrams: 29,
       allergens: ['gluten', 'soy', 'milk'],

@@ -63,7 +63,7 @@ export const CEREALS = foodGroup(
     {
       name: 'puffed rice',
       french: 'riz soufflé',
-      synonyms: 'Rice Krispies, rice pops, crisped rice, rice cereal',
+      synonyms: 'Rice Krispies, rice pops, crisped rice, rice cereal, rice snaps',
       kindOf: 'breakfast-cereal',
       madeWith: ['rice'],
       pieceGrams: 375,

@@ -7,7 +7,7 @@ export const WATERS = foodGroup(
       name: 'water',
       french: 'eau',
       synonyms: `tap water, ice, ice cube, crushed ice, ice water, cooking water, eau du robinet,
-        eau de cuisson, glaçon, glace pilée`,
+        eau de cuisson, glaçon, glace pilée, pasta water, pasta cooking water`,
       traits: ['basic'],
       per100g: [0, 0, 0, 0, 0, 0, 0, 0.01],
     },

@@ -40,7 +40,7 @@ export const SUGARS = foodGroup(
     {
       name: 'icing sugar',
       french: 'sucre glace',
-      synonyms: "powdered sugar, confectioners' sugar, confectioner's sugar",
+      synonyms: "powdered sugar, confectioners' sugar, confectioner's sugar, confectioners' icing sugar",
       per100g: [399, 0, 99.7, 99.7, 0, 0, 0, 0.01],
     },
     {

@@ -71,6 +71,17 @@ export const ROOTS = foodGroup(
       cooked: [42, 1.4, 7.1, 6.7, 0.4, 0.1, 2.5, 0.23],
     },
     {
+      name: 'cooked beetroot',
+      french: 'betterave cuite',
+      synonyms: 'cooked beet, roasted beet, roasted beetroot, betterave rouge cuite',
+      madeWith: ['beetroot'],
+      picture: 'roasted-sweet-potato',
+      pieceGrams: 50,
+      pack: [250, 'g'],
+      openedDays: 3,
+      per100g: [42, 1.4, 7.1, 6.7, 0.4, 0.1, 2.5, 0.23],
+    },
+    {
       name: 'radish',
       plural: 'radishes',
       french: 'radis',

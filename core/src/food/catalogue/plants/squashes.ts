@@ -63,7 +63,7 @@ export const SUMMER_VEGETABLES = foodGroup(
       name: 'avocado',
       plural: 'avocados',
       french: 'avocat',
-      synonyms: 'Hass, avocado pear',
+      synonyms: 'Hass, avocado pear, Haas',
       category: 'fruit',
       picture: 'avocado',
       pieceGrams: 136,

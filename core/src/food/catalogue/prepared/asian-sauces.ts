@@ -72,7 +72,7 @@ export const ASIAN_SAUCES = foodGroup(
     {
       name: 'ponzu',
       french: 'ponzu',
-      synonyms: 'mentsuyu, tsuyu, eel sauce, unagi sauce',
+      synonyms: 'mentsuyu, tsuyu, eel sauce, unagi sauce, ponzu sauce',
       madeWith: ['soy-sauce', 'lemon'],
       pack: [150, 'ml'],
       allergens: ['gluten', 'fish', 'soy'],

@@ -107,6 +107,15 @@ export const CAKES = foodGroup(
       per100g: [397, 4.8, 49.1, 31.7, 19.9, 5.2, 1.3, 0.92],
     },
     {
+      name: 'banana bread',
+      french: 'cake à la banane',
+      synonyms: 'banana loaf, banana cake',
+      kindOf: 'cake',
+      madeWith: ['banana', 'walnut'],
+      allergens: ['gluten', 'egg', 'milk', 'tree-nut'],
+      per100g: [382, 3, 69, 52, 10, 6, 2, 0.13],
+    },
+    {
       name: 'madeleine',
       plural: 'madeleines',
       french: 'madeleine',

@@ -21,6 +21,7 @@ export const CHILLI_AND_BEAN_PASTES = foodGroup(
     {
       name: 'sriracha',
       french: 'sriracha',
+      synonyms: 'sriracha sauce',
       kindOf: 'hot-sauce',
       madeWith: ['chilli', 'garlic'],
       pieceGrams: 5,

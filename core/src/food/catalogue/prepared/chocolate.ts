@@ -14,7 +14,8 @@ export const CHOCOLATE = foodGroup(
     {
       name: 'chocolate',
       french: 'chocolat',
-      synonyms: 'tablette de chocolat, carré de chocolat, schokolade, cadbury, milka, lindt',
+      synonyms: `tablette de chocolat, carré de chocolat, schokolade, cadbury, milka, lindt, milky bar,
+        milkybar`,
       madeWith: ['cocoa-powder'],
       per100g: [521, 6, 53, 46.3, 29.6, 19, 8.3, 0.04],
     },

@@ -66,7 +66,7 @@ export const CHUTNEYS_AND_DRESSINGS = foodGroup(
       name: 'vinaigrette',
       french: 'vinaigrette',
       synonyms: `french dressing, italian dressing, balsamic dressing, balsamic vinaigrette,
-        italian salad dressing`,
+        italian salad dressing, vinaigrette dressing`,
       madeWith: ['vinegar', 'shallot', 'garlic'],
       pack: [250, 'ml'],
       allergens: ['mustard', 'sulphite'],

@@ -64,7 +64,7 @@ export const COOKING_SAUCES = foodGroup(
       name: 'pesto',
       french: 'pesto',
       synonyms: `basil pesto, green pesto, pesto genovese, pesto alla genovese, pesto verde, sauce pesto,
-        pistou`,
+        pistou, pesto sauce`,
       madeWith: ['basil', 'pine-nuts', 'cashew', 'parmesan', 'garlic'],
       picture: 'herb',
       pack: [190, 'g'],
@@ -88,7 +88,7 @@ export const COOKING_SAUCES = foodGroup(
     {
       name: 'romesco',
       french: 'romesco',
-      synonyms: 'picada',
+      synonyms: 'picada, romesco sauce',
       madeWith: ['almond', 'hazelnut', 'bell-pepper', 'tomato', 'garlic'],
       allergens: ['gluten', 'tree-nut', 'sulphite'],
       traits: ['condiment'],
@@ -97,6 +97,7 @@ export const COOKING_SAUCES = foodGroup(
     {
       name: 'chimichurri',
       french: 'chimichurri',
+      synonyms: 'chimichurri sauce',
       madeWith: ['parsley', 'garlic', 'oregano', 'chilli'],
       picture: 'herb',
       allergens: ['sulphite'],
@@ -171,7 +172,7 @@ export const COOKING_SAUCES = foodGroup(
     {
       name: 'mole',
       french: 'mole',
-      synonyms: 'mole poblano, pipián',
+      synonyms: 'mole poblano, pipián, mole sauce',
       madeWith: ['chilli', 'almond', 'peanut', 'chocolate', 'tomato', 'garlic', 'onion'],
       pieceGrams: 200,
       allergens: ['gluten', 'peanut', 'soy', 'milk', 'tree-nut', 'sesame'],

@@ -201,7 +201,7 @@ export const FRIED_FOODS_AND_DUMPLINGS = foodGroup(
       plural: 'hash browns',
       french: 'rösti',
       synonyms: `hashbrown, hash brown potatoes, tater tot, latke, potato waffle,
-        galette de pommes de terre`,
+        galette de pommes de terre, potato tot`,
       madeWith: ['potato', 'onion'],
       aisle: 'frozen',
       picture: 'potato',

@@ -50,7 +50,7 @@ export const SNACKS = foodGroup(
     {
       name: 'crisps',
       french: 'chips de pommes de terre',
-      synonyms: 'potato chips, potato crisps, kettle chips, pringles',
+      synonyms: 'potato chips, potato crisps, kettle chips, pringles, ruffles',
       madeWith: ['potato'],
       picture: 'potato',
       pack: [150, 'g'],

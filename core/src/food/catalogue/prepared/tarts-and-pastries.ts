@@ -188,7 +188,7 @@ export const TARTS_AND_PASTRIES = foodGroup(
       name: 'waffle',
       plural: 'waffles',
       french: 'gaufre',
-      synonyms: 'stroopwafel',
+      synonyms: 'stroopwafel, eggo',
       picture: 'waffle',
       pieceGrams: 50,
       pack: [6, 'pcs'],

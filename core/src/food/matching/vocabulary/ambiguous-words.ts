@@ -6,14 +6,15 @@ export const FALSE_FRIENDS = new Set(
     farinés, moulé, moulés, pêché, pêchés, fruité, fruités, râpé, râpés, vanillé, vanillés, mâché, caillé, rôti, rôtis`),
 );
 
+/** "Un beau bar" is a sea bass, and "a nutty bar" is not. */
+export const BEFORE_FRENCH_BAR = stemSet('un le les de à et ou avec deux beau gros petit');
+
 /** Meat when alone, but only a cut beside an animal's name. */
 export const CUTS = stemSet(`steak mince meat rib chop escalope cutlet breast thigh wing drumstick shank
   tenderloin viande côtelette rôti`);
 
-/** Only a shape or a piece beside another food's name: a chocolate bar, cloves of garlic. */
-export const SHAPES = stemSet('bar clove seed berry fruit greens vegetable herb spice grain');
-
-export const SAUCE_FORMS = stemSet('sauce paste dressing dip spread');
+/** Only a shape or a piece beside another food's name: fenugreek seeds, cloves of garlic. */
+export const SHAPES = stemSet('clove seed berry fruit greens vegetable herb spice grain');
 
 function hints(foodId: string, words: string) {
   return [...stemSet(words)].map((stem) => [stem, foodId] as const);

@@ -94,7 +94,7 @@ const SHOPS_AND_BRANDS = `tesco sainsbury asda morrisons waitrose aldi lidl coop
   signature carrefour auchan leclerc intermarché monoprix franprix casino picard u repère marque heinz kraft
   danone yoplait président lactel candia elle vire galbani arla müller fage yeo valley anchor herta fleury
   michon bonduelle cassegrain panzani barilla lustucru cecco mutti napolina tilda amora knorr ducros
-  schwartz mccormick morton diamond kosher hovis warburtons kingsmill quaker kellogg alpro bjorg`;
+  schwartz mccormick morton diamond kosher quaker kellogg alpro bjorg`;
 
 export const DESCRIBING_WORDS = [
   GRAMMAR,

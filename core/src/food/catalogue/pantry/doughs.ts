@@ -78,7 +78,7 @@ export const DOUGHS = foodGroup(
     {
       name: 'brick pastry',
       french: 'feuille de brick',
-      synonyms: 'brik pastry, warka',
+      synonyms: 'brik pastry, warka, brik',
       pieceGrams: 17,
       pack: [10, 'pcs'],
       allergens: ['gluten'],

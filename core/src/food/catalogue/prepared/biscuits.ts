@@ -155,7 +155,7 @@ export const BISCUITS = foodGroup(
       name: 'florentine biscuit',
       plural: 'florentine biscuits',
       french: 'florentin',
-      synonyms: 'florentine cookie',
+      synonyms: 'florentine cookie, chocolate florentine',
       kindOf: 'biscuit',
       madeWith: ['almond', 'chocolate'],
       allergens: ['gluten', 'soy', 'milk', 'tree-nut'],

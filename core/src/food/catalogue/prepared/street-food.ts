@@ -160,6 +160,7 @@ export const STREET_FOOD = foodGroup(
       madeWith: ['sweetcorn', 'tomato', 'onion', 'chilli'],
       picture: 'taco',
       pieceGrams: 100,
+      allergens: ['gluten'],
       traits: ['varies'],
       per100g: [158, 12.7, 16, 2.2, 4.5, 2, 1.4, 0.89],
     },

@@ -45,7 +45,7 @@ export const HINTS = new Map([
 /** Parts of a word that give away a food which the catalogue lacks: lionfish, currywurst, "peanutbutter". */
 export const ROOTS: readonly (readonly [root: RegExp, foodId: string])[] = [
   [/peanut|cacahu|arachid/, 'peanut'],
-  [/almond|walnut|hazelnut|cashew|pecan|pistach|pralin/, 'nuts'],
+  [/almond|walnut|hazelnut|cashew|pecan|pistac|pralin|noisett/, 'nuts'],
   [/sesam/, 'sesame-seeds'],
   [/shrimp|prawn|lobster|^crab(?!apple)/, 'shellfish'],
   [/^(?!selfish).+fish$/, 'fish'],

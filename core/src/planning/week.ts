@@ -1,7 +1,8 @@
 import type { FridgeItem } from '../contract/fridge-item';
 import type { PlannedDay, WeekPlan } from '../contract/plan';
 import type { StockUse } from '../contract/recipe';
-import { linkToFridge, type Kitchen } from '../cooking/linking';
+import { foodKey, linkToFridge, type Kitchen } from '../cooking/linking';
+import { foodById } from '../food/matching';
 import { addDays, type Day } from '../fridge/days';
 import { inFridge } from '../fridge/expiry';
 import { takeFromItem } from '../fridge/portions';
@@ -56,11 +57,23 @@ export function stockLeftBy(dinners: readonly LinkedDay[], items: readonly Fridg
   });
 }
 
+/** Sets aside in one pass what no dinner could use, since linking reads every item for every ingredient. */
+function ofUseTo(days: readonly PlannedDay[], items: readonly FridgeItem[]): FridgeItem[] {
+  const ingredients = days.flatMap(({ recipe }) =>
+    recipe ? [...recipe.haveIngredients, ...recipe.addIngredients] : [],
+  );
+  const wanted = new Set(ingredients.map(({ name }) => foodKey(name)));
+  const isWanted = (key?: string): boolean =>
+    key !== undefined && (wanted.has(key) || isWanted(foodById(key)?.kindOf));
+  return items.filter((item) => item.leftoverOf || isWanted(foodKey(item.name)));
+}
+
 /**
  * Shares the fridge out day by day, never the same gram twice. Each dinner first keeps what it was planned
  * with, so that redoing one day takes nothing from another. Past and cooked dinners take nothing.
  */
-export function linkWeek(days: readonly PlannedDay[], kitchen: WeekKitchen): LinkedDay[] {
+export function linkWeek(days: readonly PlannedDay[], whole: WeekKitchen): LinkedDay[] {
+  const kitchen = { ...whole, items: ofUseTo(days, whole.items) };
   const { items, today } = kitchen;
   const lastDate = days.at(-1)?.date ?? today;
   const week = days.map((day): LinkedDay => ({ ...day, uses: [], rescues: [], gone: [] }));

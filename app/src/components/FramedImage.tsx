@@ -28,7 +28,7 @@ export function FramedImage({ size, uri, placeholder, tag }: Props) {
 const styles = StyleSheet.create({
   frame: { ...layout.centred, overflow: 'hidden', backgroundColor: colours.mintWash },
   thumbnail: { width: 64, height: 64, borderRadius: corners.row },
-  card: { aspectRatio: 2.2, width: '100%', borderRadius: corners.row },
+  card: { aspectRatio: 2.5, width: '100%', borderRadius: corners.row },
   hero: { aspectRatio: 1.6, width: '100%', borderRadius: corners.hero },
   tag: { position: 'absolute', top: space.md, right: space.md },
 });

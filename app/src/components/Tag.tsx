@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colours.hairline,
     backgroundColor: colours.white,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
   },
 });

@@ -92,7 +92,10 @@ export function searchFoods(query: string, limit = 8): Food[] {
   const typed = readQuery(query);
   const named = findFood(query);
   let foods = rankFoods(typed, begins);
-  for (const typos of [1, 2]) if (foods.length === 0) foods = rankFoods(typed, nearlyBegins(typos));
+  const mostTypos = Math.max(...typed.map(({ text }) => typosAllowed(text)));
+  for (let typos = 1; foods.length === 0 && typos <= mostTypos; typos++) {
+    foods = rankFoods(typed, nearlyBegins(typos));
+  }
   if (!named) return foods.slice(0, limit);
   const isWholeName =
     foodNames().get(keyOf(splitWords(query))) !== undefined && query.trim().length >= SHORTEST_WHOLE_NAME;

@@ -35,7 +35,7 @@ export const BEEF = foodGroup(
       synonyms: 'viande de bœuf, viande bovine, bull, taureau, ox, wagyu, charolais, génisse, rindfleisch',
       kindOf: 'meat',
       per100g: [116, 23.1, 0.6, 0, 2.3, 0.8, 0, 0.08],
-      cooked: [240, 32.1, 0, 0, 12.4, 5.7, 0, 0.15],
+      cooked: [170, 26.3, 0, 0, 7.2, 2.8, 0, 0.21],
     },
     {
       name: 'minced beef',
@@ -73,7 +73,7 @@ export const BEEF = foodGroup(
       pieceGrams: 200,
       pack: [2, 'pcs'],
       per100g: [229, 18.7, 0.1, 0, 17.2, 6.9, 0, 0.15],
-      cooked: [128, 27.6, 0, 0, 1.9, 1, 0, 0.16],
+      cooked: [170, 26.3, 0, 0, 7.2, 2.8, 0, 0.21],
     },
     {
       name: 'beef fillet',

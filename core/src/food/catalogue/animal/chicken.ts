@@ -25,7 +25,7 @@ export const CHICKEN = foodGroup(
       synonyms: 'poule, hen, coq, pollo, hähnchen',
       kindOf: 'poultry',
       per100g: [109, 20.9, 0, 0, 2.9, 0.7, 0, 0.19],
-      cooked: [204, 28.9, 0, 0, 9.9, 3.1, 0, 0.4],
+      cooked: [167, 27.3, 0, 0, 6.4, 2.1, 0, 0.25],
     },
     {
       name: 'whole chicken',
@@ -107,7 +107,7 @@ export const CHICKEN = foodGroup(
       pieceGrams: 120,
       pack: [200, 'g'],
       openedDays: 3,
-      per100g: [204, 28.9, 0, 0, 9.9, 3.1, 0, 0.4],
+      per100g: [167, 27.3, 0, 0, 6.4, 2.1, 0, 0.25],
     },
     {
       name: 'poussin',

@@ -48,7 +48,7 @@ export const HAMS = foodGroup(
       pack: [250, 'g'],
       openedDays: 7,
       per100g: [303, 15.6, 0.8, 0.8, 26.1, 9.4, 1, 2.41],
-      cooked: [277, 14.7, 4.8, 0.9, 22.1, 8.2, 0, 2.59],
+      cooked: [324, 23.8, 2, 0, 24.5, 12.6, 0, 3.8],
     },
     {
       name: 'lardons',
@@ -58,7 +58,7 @@ export const HAMS = foodGroup(
       pieceGrams: 100,
       pack: [200, 'g'],
       per100g: [272, 16.7, 0.3, 0.3, 22.6, 8, 0.3, 2.63],
-      cooked: [277, 14.7, 4.8, 0.9, 22.1, 8.2, 0, 2.59],
+      cooked: [324, 23.8, 2, 0, 24.5, 12.6, 0, 3.8],
     },
     {
       name: 'pancetta',

@@ -17,7 +17,7 @@ export const PORK = foodGroup(
       synonyms: 'pig, hog, cochon, suckling pig, cochon de lait, porcelet, sauté de porc, schweinefleisch',
       kindOf: 'meat',
       per100g: [153, 22.3, 0.5, 0, 6.9, 2.8, 0, 0.1],
-      cooked: [163, 30.5, 0.7, 0, 4.3, 1.3, 0, 0.08],
+      cooked: [207, 29.4, 0.2, 0, 9.9, 3.7, 0, 0.12],
     },
     {
       name: 'minced pork',
@@ -153,7 +153,7 @@ export const PORK = foodGroup(
       pieceGrams: 30,
       pack: [150, 'g'],
       openedDays: 3,
-      per100g: [163, 30.5, 0.7, 0, 4.3, 1.3, 0, 0.08],
+      per100g: [207, 29.4, 0.2, 0, 9.9, 3.7, 0, 0.12],
     },
     {
       name: 'gammon',

@@ -85,6 +85,17 @@ export const CURRIES_AND_RICE_DISHES = foodGroup(
       per100g: [63, 3.2, 7.6, 1, 1.9, 0.9, 1.6, 0.52],
     },
     {
+      name: 'pilaf',
+      french: 'riz pilaf',
+      synonyms: 'pilau, pilau rice, pilaf rice, pulao',
+      madeWith: ['rice', 'onion'],
+      picture: 'cooked-rice',
+      allergens: ['milk', 'celery'],
+      dietClasses: ['lactose'],
+      traits: ['varies'],
+      per100g: [120, 2.9, 18.4, 0.8, 3.8, 2, 0.2, 0.76],
+    },
+    {
       name: 'biryani',
       french: 'biryani',
       synonyms: 'biriyani',

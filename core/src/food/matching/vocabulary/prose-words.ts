@@ -34,7 +34,7 @@ export const MIXTURES =
   fritter, icing, frosting, caramel, pudding, mousse, spice mix, spice blend, spice rub, dry rub, masala, tomato sauce,
   sauce tomate, garlic sauce, curry sauce, pepper sauce, green sauce, mint sauce, tomato soup, vegetable soup,
   soupe de légumes, mushroom soup, lentil soup, pumpkin soup, chicken soup, noodle soup, chicken noodle soup,
-  leek and potato soup, potato salad, fricassee, goulash`);
+  leek and potato soup, potato salad, fricassee, goulash, pilaf, pilau, pilau rice`);
 
 /** Verbs, unless they are plural or something marks them as a noun: "wrap in foil", but "in a wrap". */
 export const USUALLY_VERBS = stemSet('roll wrap chop mince crumble pickle mash');

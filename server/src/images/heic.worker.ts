@@ -1,7 +1,7 @@
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
 import { LIMITS } from '@zestover/core';
-import { workOnPhotos } from './photo-worker';
+import { workOnPhotos } from './photo-work';
 
 async function toJpeg(buffer: Buffer): Promise<Buffer | null> {
   const images = await decodeHeic.all({ buffer });

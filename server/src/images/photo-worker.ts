@@ -12,6 +12,9 @@ interface WorkerOptions {
   idleMs: number;
 }
 
+// Left alone, glibc keeps freed memory for every thread, a few hundred megabytes in all.
+const WORKER_ENVIRONMENT = { MALLOC_ARENA_MAX: '2', ORT_DISABLE_TELEMETRY: '1' };
+
 interface Job<Result> {
   photo: Buffer;
   resolve(result: Result): void;
@@ -67,7 +70,7 @@ export class PhotoWorker<Result> {
       cwd: dirname(beside),
       execArgv: extname(beside) === '.ts' ? ['--import', 'tsx'] : [],
       // It decodes what strangers upload, so it gets none of the server's settings.
-      env: { ORT_DISABLE_TELEMETRY: '1' },
+      env: WORKER_ENVIRONMENT,
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
@@ -101,12 +104,4 @@ export class PhotoWorker<Result> {
     this.child = undefined;
     this.running = undefined;
   }
-}
-
-/** The child's side. If `work` throws, the process ends and is replaced. */
-export function workOnPhotos(work: (photo: Buffer) => Promise<unknown>): void {
-  process.on('message', async (photo: Buffer) => process.send?.({ result: await work(photo) }));
-  process.on('disconnect', () => process.exit());
-  // A signal to the whole process group must leave the server time to finish its requests.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 }

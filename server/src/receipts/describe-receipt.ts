@@ -1,36 +1,93 @@
 import { randomUUID } from 'node:crypto';
-import { estimateExpiry, findFood, isHouseholdGood, LIMITS, roundTo, weigh, type Day } from '@zestover/core';
+import { estimateExpiry, findFood, LIMITS, priceField, roundTo, type Day } from '@zestover/core';
 import type { ReceiptReading } from '../parts/photo-readers';
-import type { PrintedReceipt } from './printed-receipt';
+import { nameProduct } from './naming/name-product';
+import { readPackSize } from './naming/pack-size';
+import { categoryOf, isFood, taxTellsFood } from './naming/sort-product';
+import { spellOut } from './naming/spell-out';
+import { vocabularyFor, type Vocabulary } from './naming/vocabulary';
+import { weighProduct } from './naming/weigh-product';
+import type { PrintedLine, PrintedReceipt } from './printed-receipt';
 import { decidePurchaseDay } from './purchase-day';
+
+const UNNAMED = 'Unnamed product';
+/** Leaves room in a name for a model's words beside the label's. */
+const LONGEST_TEXT = LIMITS.nameLength / 3;
+
+function tidy(text: string | null | undefined, length = LONGEST_TEXT): string {
+  return (text ?? '')
+    .slice(0, length)
+    .replace(/[\s\p{C}]+/gu, ' ')
+    .trim();
+}
+
+const asPrice = (amount: number | null) => priceField.safeParse(amount).data ?? null;
+
+function nameAndWeigh(line: PrintedLine, vocabulary: Vocabulary) {
+  const [label, proposed] = [tidy(line.label), tidy(line.name)];
+  const size = readPackSize(label);
+  const spelt = spellOut(size.words, vocabulary) || label.toLowerCase();
+  const food = findFood(proposed) ?? findFood(spelt);
+  const amount = weighProduct(line, size, food);
+  const isSeveral =
+    food?.aisle === 'produce'
+      ? amount.weightGrams > 1.5 * food.pieceGrams
+      : amount.unit === 'pcs' && amount.quantity > 1;
+  const words = nameProduct({ spelt, proposed, isSeveral, isFrench: vocabulary.isFrench }) || UNNAMED;
+  const name = tidy(
+    words.replace(/^./u, (first) => first.toUpperCase()),
+    LIMITS.nameLength,
+  );
+  return { ...line, label: label || name, name, amount };
+}
+
+function addsUp({ lines, extras = 0 }: PrintedReceipt, total: number): boolean {
+  const sum = lines.reduce(
+    (paid, { price, discount = 0 }) => paid + (price ?? 0) - Math.abs(discount),
+    extras,
+  );
+  return roundTo(sum - total, 2) === 0;
+}
 
 /** Names, categorises, weighs and dates what any reader found on a receipt. */
 export function describeReceipt(printed: PrintedReceipt, today: Day): ReceiptReading {
-  const { purchasedOn, dateDoubt } = decidePurchaseDay(printed.date, printed.currency, today);
-  const currency = printed.currency ?? 'EUR';
-  const paid = printed.lines.reduce((sum, line) => sum + (line.price ?? 0) - (line.discount ?? 0), 0);
-  const lines = printed.lines.slice(0, LIMITS.receiptLines).map((line) => {
-    const name = line.name ?? line.label.charAt(0) + line.label.slice(1).toLowerCase();
-    const food = findFood(name);
-    const category = food?.category ?? 'other';
-    const amount = line.grams
-      ? { quantity: line.grams, unit: 'g' as const }
-      : { quantity: line.count ?? 1, unit: 'pcs' as const };
+  const printedCurrency = /^[a-z]{3}$/i.exec(printed.currency ?? '')?.[0].toUpperCase() ?? null;
+  const currency = printedCurrency ?? 'EUR';
+  const { purchasedOn, dateDoubt } = decidePurchaseDay(printed.date, printedCurrency, today);
+  const total = asPrice(printed.total);
+
+  const bought = printed.lines.filter(({ price }) => !price || price > 0).slice(0, LIMITS.receiptLines);
+  const vocabulary = vocabularyFor(
+    bought.map(({ label }) => tidy(label)),
+    currency,
+  );
+  const named = bought.map((line) => nameAndWeigh(line, vocabulary));
+  const trustsTax = taxTellsFood(named);
+
+  const lines = named.map((line) => {
+    const included = line.name !== UNNAMED && isFood(line, trustsTax);
+    const category = included ? categoryOf(line) : 'other';
+    const price = asPrice(line.price);
+    const paid = price === null ? null : Math.max(0, price - Math.abs(line.discount ?? 0));
     return {
       id: randomUUID(),
-      name,
+      name: line.name,
       printed: line.label,
-      ...amount,
-      weightGrams: weigh(amount, food?.pieceGrams),
+      ...line.amount,
       category,
-      price: line.price,
-      priceEur:
-        currency === 'EUR' && line.price !== null ? roundTo(line.price - (line.discount ?? 0), 2) : null,
+      price,
+      priceEur: currency === 'EUR' ? asPrice(paid) : null,
       estExpiresOn: estimateExpiry(category, purchasedOn),
-      included: line.isFood ?? !isHouseholdGood(name),
+      included,
     };
   });
-  const { store, total, extras = 0 } = printed;
-  const addsUp = total === null ? null : Math.abs(paid + extras - total) < 0.015;
-  return { store, purchasedOn, dateDoubt, currency, total, addsUp, lines };
+  return {
+    store: tidy(printed.store) || null,
+    purchasedOn,
+    dateDoubt,
+    currency,
+    total,
+    addsUp: total === null ? null : addsUp(printed, total),
+    lines,
+  };
 }

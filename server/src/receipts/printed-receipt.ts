@@ -12,6 +12,8 @@ export interface PrintedLine {
   grams?: number;
   /** The heading that the line stands under: `CREMERIE`, `HOUSEHOLD`. */
   section?: string;
+  /** What its tax code suggests. Sweets and drinks are often taxed like other goods. */
+  taxedAs?: 'food' | 'other';
   /** A model's plain English for the label. */
   name?: string;
   /** A model's opinion. */

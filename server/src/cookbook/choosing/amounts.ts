@@ -1,75 +1,87 @@
-import { weigh, type Amount, type Food } from '@zestover/core';
+import { weigh, type Food } from '@zestover/core';
 import type { Slot } from '../dishes/dish';
 import type { Ingredient } from '../ingredients';
 import type { Portion } from '../ingredients/handling';
 import type { Lot } from './larder';
 
-export interface Measured extends Amount {
+export interface Measured extends Portion {
   grams: number;
 }
 
 const TEASPOONS_IN_TABLESPOON = 3;
-/** As shares of the amount that the dish asks for. */
-const WHOLE_PACK = { least: 0.8, most: 1.34 };
+/** A dish takes whole packs that come to these shares of its amount. */
+const WHOLE_PACKS = { least: 0.75, most: 1.25 };
+/** Pieces of this size are counted if the cook counts them: sausages and courgettes, but not prawns or pumpkins. */
+const HANDY_PIECE_GRAMS = { least: 40, most: 310 };
+
+export const packGrams = (food: Food) => weigh(food.pack, food.pieceGrams);
 
 /** The finest difference that a cook would measure at this size. */
-function stepOf({ quantity, unit }: Portion, indivisible = false): number {
-  if (unit === 'pinch' || indivisible) return 1;
+function stepOf(quantity: number, unit: Portion['unit']): number {
+  if (unit === 'pinch') return 1;
   if (unit === 'pcs' || unit === 'tsp' || unit === 'tbsp') {
     if (quantity < 0.375) return 0.25;
     return quantity < (unit === 'pcs' ? 1 : 2) ? 0.5 : 1;
   }
+  if (quantity < 5) return 1;
   if (quantity < 30) return 5;
   if (quantity < 100) return 10;
-  return quantity < 300 ? 25 : 50;
+  if (quantity < 300) return 25;
+  return quantity < 1000 ? 50 : 100;
 }
 
-function inHandySpoons({ quantity, unit }: Portion): Portion {
-  if (unit === 'tsp' && quantity >= TEASPOONS_IN_TABLESPOON)
-    return { quantity: quantity / TEASPOONS_IN_TABLESPOON, unit: 'tbsp' };
-  if (unit === 'tbsp' && quantity < 0.8) return { quantity: quantity * TEASPOONS_IN_TABLESPOON, unit: 'tsp' };
-  return { quantity, unit };
+function tidy(quantity: number, unit: Portion['unit'], { handling, food }: Ingredient): number {
+  const isWhole = unit === 'pcs' && (handling.indivisible || food.category === 'meat');
+  const step = isWhole ? 1 : stepOf(quantity, unit);
+  return Math.max(1, Math.round(quantity / step)) * step;
 }
 
 /** So many portions, rounded as a recipe would give them. */
 export function measure(ingredient: Ingredient, portions: number, pieceGrams?: number): Measured {
-  const { portion, indivisible } = ingredient.handling;
-  const exact = inHandySpoons({ quantity: portion.quantity * portions, unit: portion.unit });
-  const step = stepOf(exact, indivisible);
-  const amount = {
-    quantity: Math.max(1, Math.round(exact.quantity / step)) * step,
-    unit: exact.unit,
-    grams: 0,
-  };
+  let { quantity, unit } = ingredient.handling.portion;
+  quantity *= portions;
+  const isHandy = pieceGrams && pieceGrams >= HANDY_PIECE_GRAMS.least && pieceGrams <= HANDY_PIECE_GRAMS.most;
+  if (unit === 'g' && isHandy && ingredient.food.plural) [quantity, unit] = [quantity / pieceGrams, 'pcs'];
+  else if (unit === 'tsp' && quantity > 2.4) [quantity, unit] = [quantity / TEASPOONS_IN_TABLESPOON, 'tbsp'];
+  else if (unit === 'tbsp' && quantity < 0.8) [quantity, unit] = [quantity * TEASPOONS_IN_TABLESPOON, 'tsp'];
+  const amount = { quantity: tidy(quantity, unit, ingredient), unit, grams: 0 };
   amount.grams = weigh(amount, pieceGrams ?? ingredient.food.pieceGrams);
   return amount;
 }
 
-export const packGrams = (food: Food) => weigh(food.pack, food.pieceGrams);
-
 /** What is bought for a dish is a whole pack or tin, where that is near enough. */
 export function measureToBuy(ingredient: Ingredient, portions: number, { exact }: Slot): Measured {
-  const amount = measure(ingredient, portions);
-  if (exact || (amount.unit !== 'g' && amount.unit !== 'ml')) return amount;
-  const grams = Math.round(amount.grams / packGrams(ingredient.food)) * packGrams(ingredient.food);
-  const isNear = grams >= amount.grams * WHOLE_PACK.least && grams <= amount.grams * WHOLE_PACK.most;
-  const { pack, pieceGrams } = ingredient.food;
-  return isNear
-    ? measureAll({ ingredient, grams, pieceGrams: pack.unit === 'pcs' ? pieceGrams : undefined })
-    : amount;
+  const { food } = ingredient;
+  const amount = measure(ingredient, portions, food.pack.unit === 'pcs' ? food.pieceGrams : undefined);
+  const isLoose = food.aisle === 'produce' && food.pack.unit === 'pcs';
+  if (exact || isLoose || (amount.unit !== 'g' && amount.unit !== 'ml')) return amount;
+  const grams = Math.round(amount.grams / packGrams(food)) * packGrams(food);
+  const isNear = grams >= amount.grams * WHOLE_PACKS.least && grams <= amount.grams * WHOLE_PACKS.most;
+  return isNear ? { quantity: grams, unit: amount.unit, grams } : amount;
 }
 
 /** The whole of a lot, in pieces if that is how the cook counts it. */
 export function measureAll({ ingredient, grams, pieceGrams }: Lot): Measured {
   const { food } = ingredient;
-  const { portion, indivisible, roastPerKg } = ingredient.handling;
-  if (pieceGrams && (food.plural || portion.unit === 'pcs') && Number.isInteger((4 * grams) / pieceGrams))
-    return { quantity: grams / pieceGrams, unit: 'pcs', grams };
-  if (indivisible && !roastPerKg) {
-    return { quantity: Math.max(1, Math.round(grams / (pieceGrams ?? food.pieceGrams))), unit: 'pcs', grams };
-  }
+  const { portion } = ingredient.handling;
+  const quarters = (4 * grams) / (pieceGrams ?? NaN);
+  if (
+    (food.plural || portion.unit === 'pcs') &&
+    quarters > 0.9 &&
+    Math.abs(quarters - Math.round(quarters)) < 0.01
+  )
+    return { quantity: Math.round(quarters) / 4, unit: 'pcs', grams };
+  if (ingredient.role === 'egg')
+    return { quantity: Math.max(1, Math.floor(grams / (pieceGrams ?? food.pieceGrams))), unit: 'pcs', grams };
   const isPoured = portion.unit === 'ml' || food.pack.unit === 'ml' || food.pack.unit === 'l';
   return { quantity: Math.max(1, Math.round(grams)), unit: isPoured ? 'ml' : 'g', grams };
+}
+
+/** The whole of a lot, and a round amount more to buy. */
+export function measureWithMore(lot: Lot, portions: number): Measured {
+  const { quantity, unit, grams } = measureAll(lot);
+  const more = tidy((quantity * portions) / portionsIn(lot), unit, lot.ingredient);
+  return { quantity: quantity + more, unit, grams: (grams * (quantity + more)) / quantity };
 }
 
 export function portionsIn({ ingredient, grams, pieceGrams }: Lot): number {

@@ -1,14 +1,14 @@
 import type { ReadyDish } from '../dishes';
 import type { Slot } from '../dishes/dish';
 import { overlap, type Ingredient } from '../ingredients';
-import { measure, measureAll, measureToBuy, portionsIn, type Measured } from './amounts';
+import { measure, measureAll, measureToBuy, measureWithMore, portionsIn, type Measured } from './amounts';
 import type { Household } from './household';
 import type { Larder, Supply } from './larder';
 
 /** A slot takes up to this much of its usual amount to finish a pack. */
 const MOST_TO_FINISH = 1.5;
 /** With this much of the usual amount at home, nobody goes shopping. */
-const ENOUGH = 0.6;
+const ENOUGH = { exact: 0.9, essential: 0.6, optional: 0.5 };
 /** Nobody can buy more leftovers, so a dish makes do with this much. */
 const ENOUGH_LEFTOVERS = 0.4;
 /** Any less of a food would be lost in the dish. */
@@ -28,10 +28,6 @@ export interface Helping {
 export interface FilledDish {
   dish: ReadyDish;
   helpings: Helping[];
-}
-
-export function mustBeBought({ amount, supply }: Helping): boolean {
-  return !supply || amount.grams > supply.grams;
 }
 
 function helpingFrom(supply: Supply, slot: Slot, portions: number): Helping {
@@ -82,8 +78,13 @@ function topUp(
 
   const [supply] = supplies;
   if (!supply || supply.ingredient.handling.leftover) return helpings;
-  const amount = measure(supply.ingredient, portionsIn(supply) + missing, supply.pieceGrams);
+  const amount = measureWithMore(supply, missing);
   return [{ slot, ingredient: supply.ingredient, amount, supply }, ...helpings.slice(1)];
+}
+
+function enoughFor({ exact, essential }: Slot): number {
+  if (exact) return ENOUGH.exact;
+  return essential ? ENOUGH.essential : ENOUGH.optional;
 }
 
 function isNewTo(chosen: readonly { ingredient: Ingredient }[], ingredient: Ingredient): boolean {
@@ -103,7 +104,7 @@ function fillSlot(slot: Slot, larder: Larder, household: Household, taken: reado
     atHome += portionsIn(supply);
     if (supplies.push(supply) === (slot.upTo ?? 1)) break;
   }
-  if (!isCountedOn || atHome >= wanted * (slot.exact ? 1 : ENOUGH)) return shareOut(supplies, slot, wanted);
+  if (!isCountedOn || atHome >= wanted * enoughFor(slot)) return shareOut(supplies, slot, wanted);
   const toBuy = household.wouldBuy(slot);
   return topUp(supplies, slot, wanted - atHome, toBuy && isNewTo(taken, toBuy) ? toBuy : undefined);
 }

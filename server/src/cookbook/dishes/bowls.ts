@@ -135,9 +135,9 @@ export const BOWLS = dishesOf('bowl', {
   'tropical-bowl': {
     title: 'Spiced {some main} with {fruit} salsa',
     slots: {
-      fruit: star('mango pineapple kiwi papaya peach', 1.4),
+      fruit: need('mango pineapple kiwi papaya peach', 1.4),
       main: need(`${CHICKEN} black-beans prawn salmon white-fish pork-loin halloumi tofu`),
-      fresh: spare('avocado cucumber bell-pepper', 0.8),
+      fresh: spare('avocado cucumber bell-pepper passion-fruit pomegranate', 0.8),
       rice: need(RICE),
     },
     steps: [

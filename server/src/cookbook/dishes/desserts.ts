@@ -69,7 +69,7 @@ export const DESSERTS = dishesOf('dessert', {
   },
   'banana-pancakes': {
     title: ['{banana} pancakes', '{banana} fritters'],
-    untimedMinutes: 6,
+    minutesPerServing: 3,
     slots: {
       banana: star('banana', 1, { cut: 'grated' }),
       flour: need(FLOURS, 1.7, EXACT),

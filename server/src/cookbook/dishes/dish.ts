@@ -26,7 +26,7 @@ export interface Dish {
   /** In °C. */
   oven?: number;
   /** Work that no step gives a time for, such as further batches. */
-  untimedMinutes?: number;
+  minutesPerServing?: number;
   slots: Record<string, Slot>;
   steps: readonly string[];
 }

@@ -12,13 +12,13 @@ import {
 } from './families';
 
 const eggs = need('egg', 2);
-const moreEggs = need('egg', 2.5);
+const moreEggs = need('egg', 2.25);
 const toast = need(`${BREADS} bagel english-muffin crumpet`, 1, { cut: 'slices' });
 const cheese = spare(`cheddar ${SALTY_CHEESE} parmesan mozzarella ricotta`);
 
 export const EGG_DISHES = dishesOf('eggs', {
   frittata: {
-    title: ['{veg+meat+cheese} frittata', 'Grilled {some eggs} with {some veg}'],
+    title: ['{meat+veg+cheese} frittata', 'Grilled {some eggs} with {some veg}'],
     slots: {
       veg: need(
         `courgette bell-pepper leek mushroom asparagus broccoli peas cherry-tomato spring-onion artichoke-heart roasted-pepper broad-beans padron-pepper ${LEAFY_GREENS}`,
@@ -40,6 +40,7 @@ export const EGG_DISHES = dishesOf('eggs', {
   },
   omelette: {
     title: ['{filling+cheese} omelette', 'Folded {some eggs} with {some filling+cheese}'],
+    minutesPerServing: 2,
     slots: {
       eggs: moreEggs,
       filling: need(`mushroom ham spinach ${TOMATOES} bacon spring-onion asparagus sorrel wild-garlic`, 0.9, {
@@ -124,7 +125,7 @@ export const EGG_DISHES = dishesOf('eggs', {
   'spiced-scramble': {
     title: 'Spiced {main} scramble with {some veg}',
     slots: {
-      main: need('egg', 2.5),
+      main: need('egg', 2.25),
       veg: need(`${TOMATOES} bell-pepper spinach peas`, 1.2, { upTo: 2 }),
       bread: need(`${BREADS} naan flatbread`, 1, { cut: 'whole' }),
     },

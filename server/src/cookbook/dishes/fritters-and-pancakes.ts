@@ -23,7 +23,7 @@ const SERVE = 'Serve hot[, with {salad+dip}].';
 export const FRITTERS = dishesOf('fritters', {
   'grated-fritters': {
     title: '{veg+cheese} fritters',
-    untimedMinutes: 8,
+    minutesPerServing: 3,
     slots: {
       veg: star('courgette carrot parsnip beetroot sweet-potato celeriac kohlrabi squash marrow', 1.6, {
         upTo: 2,
@@ -43,7 +43,7 @@ export const FRITTERS = dishesOf('fritters', {
   },
   'corn-fritters': {
     title: '{veg} fritters[ with {some side}]',
-    untimedMinutes: 6,
+    minutesPerServing: 3,
     slots: {
       veg: star(`${CORN} peas`, 1.8, { upTo: 2 }),
       egg,
@@ -60,7 +60,7 @@ export const FRITTERS = dishesOf('fritters', {
   },
   pakoras: {
     title: 'Spiced {veg} fritters',
-    untimedMinutes: 8,
+    minutesPerServing: 3,
     slots: {
       veg: need('onion red-onion carrot cabbage spinach courgette potato kale', 1.8, { upTo: 3, ...GRATED }),
       flour: need('gram-flour', 2, EXACT),
@@ -77,7 +77,7 @@ export const FRITTERS = dishesOf('fritters', {
   },
   fishcakes: {
     title: ['{fish} fishcakes', '{fish} and {potato} patties'],
-    untimedMinutes: 5,
+    minutesPerServing: 2,
     slots: {
       fish: star(
         'tinned-tuna tinned-salmon smoked-mackerel smoked-salmon crab tinned-sardines tinned-mackerel',
@@ -129,7 +129,7 @@ export const FRITTERS = dishesOf('fritters', {
   },
   'bean-patties': {
     title: '{beans}[ and {one veg}] patties',
-    untimedMinutes: 5,
+    minutesPerServing: 2,
     slots: {
       beans: need(`chickpeas ${DARK_BEANS} white-beans`, 1.2),
       veg: spare('carrot beetroot cooked-beetroot', 0.5, GRATED),
@@ -150,7 +150,7 @@ export const FRITTERS = dishesOf('fritters', {
 export const PANCAKES = dishesOf('pancakes', {
   'filled-pancakes': {
     title: ['{filling+cheese} pancakes', 'Thin griddle folds with {some filling}'],
-    untimedMinutes: 10,
+    minutesPerServing: 4,
     slots: {
       milk: need(MILKS, 1.5, EXACT),
       filling: need('mushroom ham spinach leek bacon asparagus sliced-chicken', 1.4, { upTo: 2 }),
@@ -203,7 +203,7 @@ export const PANCAKES = dishesOf('pancakes', {
   },
   'soft-cheese-pancakes': {
     title: ['{base} pancakes with {some topping}', '{base} fritters with {some topping}'],
-    untimedMinutes: 8,
+    minutesPerServing: 3,
     slots: {
       base: star('ricotta cottage-cheese buttermilk yogurt', 1.3),
       topping: need(`smoked-salmon avocado ham ${TOMATOES}`),
@@ -219,7 +219,7 @@ export const PANCAKES = dishesOf('pancakes', {
   },
   galettes: {
     title: '{some pancakes} with {some filling+cheese}',
-    untimedMinutes: 8,
+    minutesPerServing: 3,
     slots: {
       pancakes: star('buckwheat-pancake pancake'),
       filling: need('ham mushroom spinach leek bacon', 1.2, { upTo: 2 }),

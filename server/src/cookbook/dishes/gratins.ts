@@ -25,7 +25,7 @@ const WHITE_SAUCE = {
 };
 const MAKE_SAUCE =
   'Heat {butter} in a saucepan and stir in {flour} for 1 minute. Whisk in {milk} little by little and simmer for 4 minutes, until thick.';
-const SERVE = 'Serve[ with {anyLeaves}| hot].';
+const SERVE = 'Serve with {anyLeaves}.';
 
 export const GRATINS = dishesOf('gratin', {
   'vegetable-gratin': {

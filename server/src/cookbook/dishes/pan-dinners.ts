@@ -33,13 +33,27 @@ export const PAN_DINNERS = dishesOf('pan', {
     slots: {
       fish: need(`${FISH_FILLETS} mackerel tuna scallop smoked-haddock`, 1, WHOLE),
       potato,
-      side: need(`${GREEN_VEG} spinach samphire leek courgette carrot fennel`, 1.3, { upTo: 2 }),
+      side: need(`${GREEN_VEG} spinach samphire carrot`, 1.3, { upTo: 2 }),
       capers: spare('capers'),
     },
     steps: [
       BOIL_SIDES,
       `Season {fish} with {seasoning}. ${HEAT_PAN} {sear fish}.`,
       'Take off the heat[ and add {lemon+capers+anyDill} to the pan]. Serve with {potato+side}, spooning over the juices.',
+    ],
+  },
+  'fish-on-soft-vegetables': {
+    title: '{some fish} on soft {some veg}[ with {rice}]',
+    slots: {
+      fish: star(`${FISH_FILLETS} smoked-haddock`, 1, WHOLE),
+      veg: need(`leek courgette fennel bell-pepper spinach ${TOMATOES}`, 1.6, { upTo: 2, cut: 'slices' }),
+      cream: spare(CREAMS),
+    },
+    steps: [
+      'Heat {fat} in a wide, lidded pan over a medium heat. {fry anyOnion+veg}. Season with {seasoning}.',
+      'Meanwhile, {cook rice}.',
+      'Stir [{anyWine+cream} and ]a splash of water into the wide pan and lower the heat. {simmer fish}.',
+      'Finish with {anyLemon+anyDill}. Serve[ with {rice}| at once].',
     ],
   },
   'steak-and-potatoes': {
@@ -102,7 +116,7 @@ export const PAN_DINNERS = dishesOf('pan', {
       'Bring a large pan of water to the boil. {boil potato+roots}. Drain and mash[ with {milk}]. Season with {seasoning}.',
       'Meanwhile, heat {fat} in a frying pan over a medium heat. {sear meat}. Keep warm.',
       'Fry {onions} in the same pan for 10 minutes, until golden, then loosen with [{anyMustard} and ]a good splash of water.',
-      'Meanwhile, bring a small pan of water to the boil{if greens}. {boil greens}.',
+      'Meanwhile, bring a small pan of water to the boil{if greens}. {boil greens}. Drain{if greens}.',
       'Serve {meat+greens} with the mash and spoon over {onions}.',
     ],
   },
@@ -144,7 +158,7 @@ export const PAN_DINNERS = dishesOf('pan', {
   },
   meatballs: {
     title: ['{mince} meatballs in {tomatoes} sauce', 'Little balls of {mince} in {tomatoes} sauce'],
-    untimedMinutes: 5,
+    minutesPerServing: 2,
     slots: {
       mince: star(`${MINCE} sausage-meat`),
       bread: spare(`${BREADS} breadcrumbs`, 0.3, { cut: 'grated' }),

@@ -101,7 +101,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'mushroom-pasta': {
-    title: '{meat+veg} {pasta}',
+    title: '{pasta} with {some meat+veg} in {cream}',
     slots: {
       veg: need('mushroom leek', 1.3, { upTo: 2 }),
       meat: spare(`${CHICKEN} bacon ham cooked-chicken`, 0.8),
@@ -117,7 +117,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'pesto-pasta': {
-    title: '{pesto} {pasta} with {some veg}',
+    title: '{pasta} with {pesto} and {some veg}',
     slots: {
       pesto: star('pesto', 1.2),
       veg: need(`${GREEN_VEG} spinach`, 1.2, { upTo: 2 }),
@@ -148,7 +148,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'salmon-pasta': {
-    title: '{fish}[ and {one veg}] {pasta}',
+    title: '{pasta} with {some fish+veg}',
     slots: {
       fish: star('smoked-salmon salmon smoked-mackerel tinned-salmon', 0.9),
       veg: nice(`${GREEN_VEG} spinach watercress`),
@@ -162,7 +162,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'harbour-pasta': {
-    title: '{pasta} with {some fish}[, {tomatoes} and {some olives}| and {tomatoes}]',
+    title: '{pasta} with {some fish}[, {some tomatoes} and {some olives}| and {some tomatoes}]',
     slots: {
       fish: need('tinned-tuna tinned-sardines tinned-mackerel tuna'),
       pasta: longPasta,
@@ -191,7 +191,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'sausage-pasta': {
-    title: '{sausage} and {one veg} {pasta}',
+    title: '{pasta} with {sausage} and {some veg}',
     slots: {
       sausage: star('sausage sausage-meat chorizo bacon meatball salami', 0.9),
       veg: need(`bell-pepper fennel courgette mushroom ${LEAFY_GREENS}`),
@@ -238,7 +238,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
     ],
   },
   'baked-feta-pasta': {
-    title: 'Baked {cheese} and {tomatoes} {pasta}',
+    title: '{pasta} with baked {cheese} and {some tomatoes}',
     oven: 200,
     slots: {
       tomatoes: star(TOMATOES, 1.7, { cut: 'chunks' }),

@@ -65,7 +65,7 @@ export const RICE_DISHES = dishesOf('rice', {
     steps: [
       COOL_RICE,
       'Heat {wokOil} in a wok over a high heat. {stir-fry main+veg}.',
-      'Add {rice+anyGarlic+anyGinger} and toss for 5 minutes, until piping hot right through.',
+      'Add {rice+garlic+anyGinger} and toss for 5 minutes, until piping hot right through.',
       'Push everything aside, crack in {eggs} and scramble for 1 minute, until set. Toss with {soy+anySpringOnion+anySesame} and serve at once.',
     ],
   },

@@ -29,16 +29,17 @@ const WITH_BREAD = 'Serve[ with {bread}| at once].';
 
 export const SALADS = dishesOf('salad', {
   'village-salad': {
-    title: '{veg} salad with {main}',
+    title: '{one tomatoes} and {one veg} salad with {some main}',
     slots: {
-      veg: star(`${TOMATOES} cucumber bell-pepper`, 2.4, { upTo: 3, cut: 'chunks' }),
+      tomatoes: need(TOMATOES, 1.2, { upTo: 2, cut: 'chunks' }),
+      veg: need('cucumber bell-pepper', 1.3, { upTo: 2, cut: 'chunks' }),
       main: need('feta chickpeas', 1.3),
       leaves: spare('lettuce', 0.7),
       bread: nice(`${BREADS} flatbread`, 1, { cut: 'whole' }),
     },
     steps: [
       'Whisk {moreOil+acid+oregano+pepper} in a large bowl.',
-      'Add {veg+anyRawOnion+anyOlives}, toss and leave for 5 minutes to draw out the juices.',
+      'Add {tomatoes+veg+anyRawOnion+anyOlives}, toss and leave for 5 minutes to draw out the juices.',
       `Fold in {leaves}. Top with {main+anyMint}. ${WITH_BREAD}`,
     ],
   },
@@ -100,7 +101,7 @@ export const SALADS = dishesOf('salad', {
     steps: [
       'Fry {bread} in half of {moreOil} for 4 minutes, until crisp. Tip onto a plate.',
       'Heat the rest of {moreOil} in the same pan. {fry main}.',
-      'In a large bowl, loosen {dressing+anchovy+anyLemon+anyMustard} with a spoonful of water. Season with {seasoning}. Toss in {leaves}.',
+      'In a large bowl, whisk {dressing+anchovy+acid+mustard} with a spoonful of water. Season with {seasoning}. Toss in {leaves}.',
       'Top with {main+bread+anyParmesan} and serve at once.',
     ],
   },
@@ -123,7 +124,7 @@ export const SALADS = dishesOf('salad', {
     slots: {
       fruit: need('pear apple grape fig persimmon', 1.3, { upTo: 2, ...SLICED }),
       leaves: need(`${SALAD_LEAVES} chicory radicchio`, 1.2, { upTo: 2 }),
-      cheese: need('blue-cheese goat-s-cheese brie feta cheddar parmesan', 1.2),
+      cheese: need('blue-cheese goat-s-cheese brie feta cheddar parmesan', 1.2, SLICED),
       nuts: nice(`${NUTS} pumpkin-seeds`),
       celery: spare('celery fennel', 0.6),
       ham: spare('prosciutto'),
@@ -272,7 +273,7 @@ export const SALADS = dishesOf('salad', {
       main: need('ham chickpeas cooked-chicken sliced-chicken sliced-turkey roast-beef prosciutto salami'),
       veg: nice(`${TOMATOES} ${SALAD_VEG} sweetcorn`, 1.5, { upTo: 3 }),
       eggs: spare(BOILED_EGGS),
-      cheese: spare('cheddar blue-cheese feta cottage-cheese'),
+      cheese: spare('cheddar blue-cheese feta cottage-cheese', 1, SLICED),
       shoots: spare('cress pea-shoots alfalfa-sprouts croutons'),
     },
     steps: [

@@ -36,7 +36,7 @@ export const STIR_FRIES = dishesOf('stir-fry', {
     steps: [
       COOK_RICE,
       'Toast {nuts} in a dry wok for 2 minutes, then tip out.',
-      'Heat {wokOil} in the wok over a high heat. {stir-fry veg}.',
+      'Heat {wokOil} in [the{if nuts}|a] wok over a high heat. {stir-fry veg}.',
       'Add {garlic+anyGinger+chilli+soy} with a splash of water and toss for 1 minute.',
       'Serve[ over {rice}| at once][, scattered with {nuts+anySpringOnion}].',
     ],

@@ -1,5 +1,14 @@
 import { dishesOf, need, nice, spare, star } from './dish';
-import { CHICKEN, CREAMS, LEAFY_GREENS, PASTRIES, SALTY_CHEESE, SAUCE_CREAMS, TOMATOES } from './families';
+import {
+  CHICKEN,
+  CREAMS,
+  LEAFY_GREENS,
+  ONIONS,
+  PASTRIES,
+  SALTY_CHEESE,
+  SAUCE_CREAMS,
+  TOMATOES,
+} from './families';
 
 const SLICED = { cut: 'slices' } as const;
 const pastry = need(PASTRIES);
@@ -27,7 +36,7 @@ export const TARTS = dishesOf('tart', {
         { upTo: 2 },
       ),
       meat: spare('bacon ham smoked-salmon salmon tinned-tuna', 0.7),
-      pastry: need(`shortcrust-pastry ${PASTRIES}`),
+      pastry: need(`shortcrust-pastry ${PASTRIES}`, 0.7),
       eggs: need('egg', 1, { exact: true }),
       cream: need(`${CREAMS} milk`, 1.2),
       cheese: spare(`cheddar ${SALTY_CHEESE}`, 0.8),
@@ -63,11 +72,12 @@ export const TARTS = dishesOf('tart', {
     slots: {
       fruit: star('pear apple fig grape cooked-beetroot', 1.2, SLICED),
       cheese: need('goat-s-cheese blue-cheese brie reblochon'),
+      onion: need(`${ONIONS} leek`, 1, SLICED),
       pastry,
     },
     steps: [
-      'Fry {slicedOnion} gently in {oil} for 10 minutes, until golden.',
-      'Unroll {pastry} onto a lined baking tray. Cover with {slicedOnion+fruit+cheese+thyme}, leaving a border[, and brush the border with what is left of {oil}].',
+      'Fry {onion} gently in {oil} for 10 minutes, until golden.',
+      'Unroll {pastry} onto a lined baking tray. Cover with {onion+fruit+cheese+thyme}, leaving a border.',
       `Bake for 25 minutes, until deep golden. Scatter with {anyNuts}. ${SERVE}`,
     ],
   },
@@ -107,7 +117,7 @@ export const TARTS = dishesOf('tart', {
 
 export const PIZZAS = dishesOf('pizza', {
   pizza: {
-    title: ['{meat+veg} pizza', '{base} baked with {some meat+veg}'],
+    title: ['{meat+veg} pizza', '{meat+veg} flatbread', '{base} baked with {some meat+veg}'],
     oven: 240,
     slots: { base: need('pizza-dough'), ...PIZZA },
     steps: [

@@ -124,8 +124,7 @@ export const TOASTS = dishesOf('toast', {
     },
     steps: [
       'Toast {bread} lightly and cover with {spread}.',
-      'Layer on {crunch+main}. Finish with {shoots+anyDill+anyLemon+pepper}.',
-      'Serve open[, with {sideSalad}].',
+      'Layer on {crunch+main}. Finish with {shoots+anyDill+anyLemon+pepper}. Serve with {sideSalad}.',
     ],
   },
   'ricotta-toast': {

@@ -187,7 +187,7 @@ export const TRAYBAKES = dishesOf('traybake', {
       'Put {dripping+thyme+salt+pepper} in a large roasting tin.',
       '{roast joint+potato+roots+wedges}.',
       'Rest {joint} on a board for 15 minutes, keeping the tin warm.',
-      'Meanwhile, bring a pan of water to the boil{if greens}. {boil greens}.',
+      'Meanwhile, bring a pan of water to the boil{if greens}. {boil greens}. Drain{if greens}.',
       'Carve, and serve with the juices from the tin. Cool what is left and put it in the fridge promptly.',
     ],
   },

@@ -85,7 +85,7 @@ export const WRAP_DISHES = dishesOf('wrap', {
   },
   quesadillas: {
     title: ['{main+veg} quesadillas', 'Crisp folded {some wraps} with {some main+veg}'],
-    untimedMinutes: 6,
+    minutesPerServing: 3,
     slots: {
       wraps,
       veg: need(`bell-pepper mushroom spinach courgette spring-onion ${CORN}`, 1, { upTo: 2 }),
@@ -131,7 +131,7 @@ export const WRAP_DISHES = dishesOf('wrap', {
   },
   koftas: {
     title: ['{mince} koftas with {one salad} salad', 'Spiced {mince} with {one salad} salad'],
-    untimedMinutes: 5,
+    minutesPerServing: 2,
     slots: {
       mince: star('minced-lamb minced-beef minced-turkey minced-chicken'),
       salad,

@@ -2,10 +2,10 @@ import { g, ml, pcs, type HandlingTable } from './handling';
 
 const CHEESES: HandlingTable = {
   // Any firm cheese without a line of its own is handled as cheddar is.
-  cheese: { like: 'cheddar', portion: g(35), prep: 'grate #' },
+  cheese: { like: 'cheddar', portion: g(35), prep: { dice: 'grate #', slices: 'thinly slice #' } },
   'grated-cheese': { like: 'cheddar', portion: g(35) },
   'processed-cheese': { like: 'cheddar', portion: g(35), prep: 'tear up #' },
-  'vegan-cheese': { portion: g(35), prep: 'grate #' },
+  'vegan-cheese': { portion: g(35), hardToFind: true, prep: 'grate #' },
   'parmesan grana-padano pecorino hard-cheese': { like: 'parmesan', portion: g(18), prep: 'finely grate #' },
   'mozzarella burrata': { like: 'mozzarella', portion: g(60), prep: 'drain and tear #' },
   'feta queso-fresco cotija ricotta-salata wensleydale': { like: 'feta', portion: g(50), prep: 'crumble #' },

@@ -18,6 +18,11 @@ export interface Handling extends Timings {
   roastPerKg?: number;
   /** Raw meat or fish. */
   isRaw?: boolean;
+  /** Comes to no harm if it goes in early. */
+  forgiving?: boolean;
+  /** Too hard to soften in oil alone. */
+  needsSteam?: boolean;
+  hardToFind?: boolean;
   /** Never halved, as an egg is not. */
   indivisible?: boolean;
   /** Used up when it is at home, but never worth buying. */

@@ -51,7 +51,11 @@ function ingredientOf(food: Food): Ingredient[] {
 
 export const INGREDIENTS = new Map(FOODS.flatMap(ingredientOf).map((each) => [each.food.id, each]));
 
-/** Whether one is a kind of the other, so that a recipe could not tell them apart. */
+/** Whether a dish has no use for both: one is a kind of the other, or they are two cheeses for one job. */
 export function overlap(a: Ingredient, b: Ingredient): boolean {
-  return a.lineage.includes(b.food) || b.lineage.includes(a.food);
+  return (
+    (a.role === b.role && a.food.aisle !== 'produce') ||
+    a.lineage.includes(b.food) ||
+    b.lineage.includes(a.food)
+  );
 }

@@ -40,7 +40,10 @@ const IN_LATER_STEPS = namesById({
   lettuce: 'romaine-lettuce iceberg-lettuce little-gem-lettuce',
   squash: 'butternut-squash red-kuri-squash acorn-squash',
   broccoli: 'tenderstem-broccoli frozen-broccoli',
-  beetroot: 'cooked-beetroot',
+  beetroot: 'beetroot cooked-beetroot',
+  steak: 'steak',
+  bread: 'sandwich-bread white-bread wholemeal-bread seeded-bread country-bread',
+  'sausage/sausages': 'toulouse-sausage italian-sausage',
   spinach: 'frozen-spinach',
   rice: 'cooked-rice microwave-rice basmati-rice jasmine-rice risotto-rice short-grain-rice',
   quinoa: 'cooked-quinoa',
@@ -65,11 +68,9 @@ const IN_TITLES = namesById({
   mackerel: 'tinned-mackerel',
   fish: 'white-fish',
   avocado: 'avocado',
-  yogurt: 'yogurt',
   falafel: 'falafel',
-  steak: 'steak',
   'smoked sausage': 'smoked-sausage',
-  beetroot: 'beetroot',
+  baguette: 'baguette',
   pineapple: 'pineapple tinned-pineapple',
   'sardine/sardines': 'tinned-sardines',
   'pepper/peppers': 'bell-pepper',
@@ -100,11 +101,16 @@ const PLURAL_ONLY = /(?<=bean|pea|lentil|noodle|sprout|nut|seed|chive|caper|rais
 /** A food this large is served by the spoonful: with cabbage, not with cabbages. */
 const UNCOUNTED_FROM_GRAMS = 280;
 
-export function namesOf({ id, name, plural = name, pieceGrams }: Food): Names {
+export function isSpokenOfInPieces({ id, category, pieceGrams }: Food): boolean {
+  return pieceGrams < UNCOUNTED_FROM_GRAMS && category !== 'dairy' && !id.endsWith('beetroot');
+}
+
+export function namesOf(food: Food): Names {
+  const { id, name, plural = name } = food;
   const short = IN_LATER_STEPS.get(id);
   const inTitle = {
     one: name.replace(PLURAL_ONLY, ''),
-    several: pieceGrams < UNCOUNTED_FROM_GRAMS ? plural : name,
+    several: isSpokenOfInPieces(food) || id.endsWith('egg') ? plural : name,
   };
   return {
     counted: WHEN_COUNTED.get(id),

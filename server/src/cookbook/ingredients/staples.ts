@@ -5,6 +5,7 @@ function boiled(grams: number, simmer: number, like?: string): Handling {
     like,
     portion: g(grams),
     simmer,
+    done: 'just tender',
     cook: `boil # in plenty of water for ${simmer} minutes, until just tender, then drain`,
   };
 }
@@ -52,15 +53,16 @@ const GRAINS: HandlingTable = {
   'bulgur giant-couscous': boiled(65, 10, 'bulgur'),
   'quinoa buckwheat millet': boiled(65, 15, 'quinoa'),
   'pearl-barley spelt freekeh': boiled(65, 30, 'pearl-barley'),
-  polenta: { portion: g(55) },
+  polenta: { portion: g(55), hardToFind: true },
   oats: { portion: g(30) },
-  'flour gram-flour buckwheat-flour': { portion: g(30) },
+  flour: { portion: g(30) },
+  'gram-flour buckwheat-flour': { portion: g(30), hardToFind: true },
 };
 
 /** Beans are weighed as their tin is. Dried beans and chickpeas need a night's soaking, so they have no line here. */
 const PULSES: HandlingTable = {
   'beans chickpeas white-beans kidney-beans black-beans': {
-    portion: g(200),
+    portion: g(170),
     prep: 'drain and rinse #',
     fry: 4,
     simmer: 8,
@@ -69,7 +71,7 @@ const PULSES: HandlingTable = {
   },
   'borlotti-beans flageolet-beans': {
     like: 'white-beans',
-    portion: g(200),
+    portion: g(170),
     prep: 'drain and rinse #',
     fry: 4,
     simmer: 8,
@@ -99,9 +101,13 @@ const PULSES: HandlingTable = {
 };
 
 const BREADS: HandlingTable = {
-  'bread brioche challah raisin-bread': { portion: g(70), prep: LOAF },
-  'fougasse cornbread': { like: 'bread', portion: g(70), prep: LOAF },
-  'sandwich-bread': { like: 'bread', portion: g(70), prep: { ...LOAF, slices: undefined } },
+  'bread brioche challah raisin-bread': { portion: g(65), prep: LOAF },
+  'baguette ciabatta focaccia fougasse cornbread': {
+    like: 'bread',
+    portion: g(65),
+    prep: { ...LOAF, slices: 'slice #' },
+  },
+  'sandwich-bread': { like: 'bread', portion: g(65), prep: { ...LOAF, slices: undefined } },
   'bread-roll bagel english-muffin burger-bun hot-dog-bun': {
     portion: pcs(1),
     indivisible: true,

@@ -10,12 +10,20 @@ const ONION = {
 };
 const TOMATO = { dice: 'chop #', chunks: 'cut # into wedges', slices: 'slice #', grated: 'finely chop #' };
 const SLICED = 'trim and thinly slice #';
-const FLORETS = 'cut # into small florets and slice the stalk';
+const FLORETS = 'cut # into small florets';
 const HOT = 'hot through';
 
 const ONIONS: HandlingTable = {
-  'onion red-onion': { portion: pcs(0.5), prep: ONION, fry: 6, simmer: 12, roast: 30, done: 'soft' },
-  shallot: { portion: pcs(1), prep: ONION, fry: 5, simmer: 10, roast: 25, done: 'soft' },
+  'onion red-onion': {
+    portion: pcs(0.5),
+    prep: ONION,
+    forgiving: true,
+    fry: 6,
+    simmer: 12,
+    roast: 30,
+    done: 'soft',
+  },
+  shallot: { portion: pcs(1), prep: ONION, forgiving: true, fry: 5, simmer: 10, roast: 25, done: 'soft' },
   'pearl-onion': { portion: g(60), prep: 'peel and halve #', fry: 8, simmer: 15, roast: 30, done: 'soft' },
   'spring-onion': { portion: pcs(2), indivisible: true, prep: SLICED, fry: 2, simmer: 2, done: 'soft' },
   leek: {
@@ -79,7 +87,7 @@ const ROOTS: HandlingTable = {
   'cooked-beetroot': { portion: g(100), prep: cuts(), simmer: 8, roast: 15, done: HOT },
   radish: { portion: g(50), prep: SLICED, fry: 4 },
   'daikon jicama': { like: 'daikon', portion: g(80), prep: PEELED, fry: 6, simmer: 10 },
-  squash: { portion: g(150), prep: cuts('peel, deseed'), fry: 12, simmer: 15, roast: 35 },
+  squash: { portion: g(150), needsSteam: true, prep: cuts('peel, deseed'), fry: 12, simmer: 15, roast: 35 },
 };
 
 const CABBAGES: HandlingTable = {
@@ -89,10 +97,11 @@ const CABBAGES: HandlingTable = {
   'kale spring-greens mustard-greens turnip-tops': {
     portion: g(70),
     prep: 'strip the tough stalks from # and shred the leaves',
+    needsSteam: true,
     fry: 5,
     simmer: 5,
   },
-  broccoli: { portion: g(120), prep: FLORETS, fry: 8, simmer: 5, roast: 20 },
+  broccoli: { portion: g(120), prep: FLORETS, needsSteam: true, fry: 8, simmer: 5, roast: 20 },
   'tenderstem-broccoli': {
     like: 'broccoli',
     portion: g(100),
@@ -102,7 +111,7 @@ const CABBAGES: HandlingTable = {
     roast: 15,
   },
   'frozen-broccoli': { like: 'broccoli', portion: g(120), fry: 8, simmer: 5, roast: 20 },
-  cauliflower: { portion: g(140), prep: FLORETS, fry: 10, simmer: 8, roast: 30 },
+  cauliflower: { portion: g(140), prep: FLORETS, needsSteam: true, fry: 10, simmer: 8, roast: 30 },
   'brussels-sprout': {
     portion: g(110),
     prep: { dice: SLICED, slices: SLICED, chunks: 'trim and halve #' },
@@ -126,7 +135,7 @@ const LEAVES: HandlingTable = {
   'sorrel wild-garlic': { portion: g(25), prep: 'rinse and shred #', fry: 1, simmer: 1, done: 'wilted' },
   lettuce: { portion: g(80), prep: 'rinse and shred #', fry: 2, simmer: 3, done: 'wilted' },
   'salad-leaves rocket watercress frisee': {
-    portion: g(45),
+    portion: g(35),
     prep: 'rinse #',
     fry: 1,
     simmer: 2,
@@ -191,12 +200,19 @@ const FRUITING: HandlingTable = {
 };
 
 const STALKS_AND_PODS: HandlingTable = {
-  'green-beans': { portion: g(90), prep: 'trim # and cut into short lengths', fry: 9, simmer: 6, roast: 15 },
+  'green-beans': {
+    portion: g(90),
+    prep: 'trim # and cut into short lengths',
+    needsSteam: true,
+    fry: 9,
+    simmer: 6,
+    roast: 15,
+  },
   asparagus: { portion: g(100), prep: 'trim # and cut into short lengths', fry: 5, simmer: 4, roast: 12 },
   'frozen-green-beans': { like: 'green-beans', portion: g(90), fry: 7, simmer: 6, roast: 15 },
   'frozen-vegetables mixed-vegetables': { like: 'frozen-vegetables', portion: g(100), fry: 7, simmer: 6 },
   'peas frozen-peas': { like: 'peas', portion: g(70), fry: 4, simmer: 3 },
-  'broad-beans edamame': { portion: g(70), fry: 6, simmer: 5 },
+  'broad-beans edamame': { portion: g(70), needsSteam: true, fry: 6, simmer: 5 },
   'mangetout baby-corn': { portion: g(75), prep: 'halve #', fry: 4, simmer: 3 },
   'frozen-sweetcorn': { portion: g(70), fry: 4, simmer: 4, mustBe: 'piping hot' },
   'corn-on-the-cob': { portion: pcs(0.5), prep: 'slice the kernels off #', fry: 5, simmer: 5 },
@@ -231,7 +247,7 @@ const STALKS_AND_PODS: HandlingTable = {
 const DRAINED = { portion: g(70), prep: 'drain #', fry: 2, simmer: 3, done: HOT };
 
 const TINNED: HandlingTable = {
-  'tinned-tomatoes': { portion: g(200), fry: 5, simmer: 10, done: 'thickened' },
+  'tinned-tomatoes': { portion: g(175), fry: 5, simmer: 10, done: 'thickened' },
   sweetcorn: DRAINED,
   'tinned-peas': { like: 'peas', ...DRAINED },
   'tinned-green-beans tinned-mixed-vegetables peas-and-carrots': { like: 'frozen-vegetables', ...DRAINED },

@@ -1,16 +1,26 @@
-import type { Helping } from '../choosing/fill-dish';
+import type { FilledDish, Helping } from '../choosing/fill-dish';
+import { isSpokenOfInPieces } from '../ingredients/names';
 
 /** Up to this many pieces' worth is spoken of as one: the cabbage, the carrot. */
 const ONE_PIECE = 1.4;
+
+export function helpingsIn({ dish, helpings }: FilledDish, slotNames: readonly string[]): Helping[] {
+  return slotNames.flatMap((name) => helpings.filter(({ slot }) => slot === dish.slots[name]));
+}
+
+export const isWater = ({ ingredient }: Helping) => ingredient.role === 'water';
 
 export function listOf(words: readonly string[]): string {
   return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
 }
 
 function isSeveral({ amount, ingredient }: Helping): boolean {
-  const { pieceGrams, category } = ingredient.food;
   if (amount.unit === 'pcs') return amount.quantity > 1;
-  return amount.unit === 'g' && category !== 'dairy' && amount.grams > pieceGrams * ONE_PIECE;
+  return (
+    amount.unit === 'g' &&
+    isSpokenOfInPieces(ingredient.food) &&
+    amount.grams > ingredient.food.pieceGrams * ONE_PIECE
+  );
 }
 
 /** As the list of ingredients has it, and the first step to use it. */

@@ -1,0 +1,21 @@
+import type { FilledDish, Helping } from '../choosing/fill-dish';
+import { fillTemplate } from './template';
+import { helpingsIn, listOf } from './wording';
+
+const size = ({ amount, ingredient }: Helping) => amount.grams / ingredient.portionGrams;
+
+function naming(template: string, filled: FilledDish, mostFoods: number): string {
+  return fillTemplate(template, (slotNames, verb) => {
+    const names = slotNames
+      .flatMap((name) => helpingsIn(filled, [name]).sort((a, b) => size(b) - size(a)))
+      .map(({ ingredient }) => ingredient.titled[verb === 'some' ? 'several' : 'one']);
+    if (names.length === 0) return undefined;
+    return listOf([...new Set(names)].slice(0, verb === 'one' ? 1 : mostFoods));
+  });
+}
+
+/** Names the two largest foods in each place, or one where two would run to a second "and". */
+export function writeTitle(template: string, filled: FilledDish): string {
+  const full = naming(template, filled, 2);
+  return / and .* and /.test(full) ? naming(template, filled, 1) : full;
+}

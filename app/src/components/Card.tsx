@@ -44,7 +44,7 @@ export function Card({ look = 'white', watermark, row, style, children, onPress,
 export function Glints() {
   return (
     <View style={styles.glints}>
-      <View style={[styles.glint, { width: 190, height: 190, top: -80, right: -50 }]} />
+      <View style={[styles.glint, { width: 190, height: 190, top: 8, right: -60 }]} />
       <View style={[styles.glint, { width: 110, height: 110, bottom: -55, left: -25 }]} />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { colours, TARGET } from '../styles/theme';
+import { colours, corners, TARGET } from '../styles/theme';
 
 export interface TouchableProps extends AccessibilityProps {
   onPress(): void;
@@ -28,6 +28,6 @@ export function Touchable({ style, onPress, children, ...props }: TouchableProps
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET },
+  target: { minHeight: TARGET, minWidth: TARGET, borderRadius: corners.tag, backgroundColor: colours.clear },
   disabled: { opacity: 0.45 },
 });

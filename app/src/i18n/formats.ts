@@ -35,7 +35,9 @@ export function amountText({ quantity, unit }: Amount): string {
     return `${count} ${unit === 'pcs' && quantity <= 1 ? 'pc' : unit}`;
   }
   const handy = inHandiestUnit({ quantity, unit });
-  return `${roundTo(handy.quantity, handy.quantity < 10 ? 2 : 0)} ${handy.unit}`;
+  const rounded = roundTo(handy.quantity, handy.quantity < 10 ? 2 : 0);
+  // In our typeface "1 l" reads as eleven.
+  return handy.unit === 'l' ? counted(rounded, 'litre') : `${rounded} ${handy.unit}`;
 }
 
 /** A food as it would be written on a list: "Eggs", but "Cucumber". */

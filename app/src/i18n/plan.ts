@@ -27,7 +27,7 @@ export const weekWords = {
 export const shoppingWords = {
   title: 'Shopping list',
   addField: 'Add to the list',
-  example: 'Milk 1 l',
+  example: 'Flour 500 g',
   empty: 'Nothing to buy. Add something above, or let the weekly menu fill this list.',
   share: 'Share the list',
   locked: 'With Pro, your weekly menu writes this list for you, aisle by aisle.',

@@ -59,7 +59,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
         <View style={styles.preview}>
           {camera.preview}
           {scan.input && <Image aria-hidden source={{ uri: scan.input }} style={StyleSheet.absoluteFill} />}
-          <ScrollView contentContainerStyle={styles.overlay}>
+          <ScrollView contentContainerStyle={[styles.overlay, Boolean(scan.input) && styles.dimmed]}>
             {scansLeft !== undefined && <Tag look="zest" label={cameraWords.left(scansLeft)} />}
             {scan.isRunning && <WaitingCard message={cameraWords.reading[kind]} onCancel={scan.cancel} />}
             {obstacle && (
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
   page: { ...layout.column, paddingHorizontal: space.lg },
   preview: { flex: 1, overflow: 'hidden', borderRadius: corners.hero, backgroundColor: colours.panelRaised },
   overlay: { flexGrow: 1, alignItems: 'center', gap: space.md, padding: space.lg },
+  dimmed: { backgroundColor: colours.scrim },
   obstacle: { alignSelf: 'stretch', marginVertical: 'auto', padding: space.xs },
   controls: { justifyContent: 'space-evenly' },
 });

@@ -17,7 +17,7 @@ If the photo shows no food, the list is empty.`;
 const gramsIn100 = z.number().meta({ type: 'integer', minimum: 0, maximum: 100 });
 
 const schema = z.object({
-  title: nameField.meta({ maxLength: 60 }),
+  title: z.string().meta({ maxLength: 60 }),
   components: z
     .array(
       z.object({

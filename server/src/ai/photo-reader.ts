@@ -3,7 +3,7 @@ import { chatWith } from './chat';
 import type { ModelServer } from './connection';
 import { DISH_TASK } from './dish-task';
 import { FRIDGE_TASK } from './fridge-task';
-import { componentsSeen, ingredientsSeen } from './sightings';
+import { dishSeen, ingredientsSeen } from './sightings';
 
 /** A model's time grows with the photo. A fridge holds small things, and a plate a few large ones. */
 const FRIDGE_PIXELS = 800_000;
@@ -16,8 +16,7 @@ export function createModelPhotoReader(server: ModelServer): FoodPhotoReader {
       return ingredientsSeen(await ask(FRIDGE_TASK, { jpeg: await photo.toJpeg(FRIDGE_PIXELS) }, signal));
     },
     async readDish(photo, signal) {
-      const answer = await ask(DISH_TASK, { jpeg: await photo.toJpeg(DISH_PIXELS) }, signal);
-      return { title: answer.title, components: componentsSeen(answer) };
+      return dishSeen(await ask(DISH_TASK, { jpeg: await photo.toJpeg(DISH_PIXELS) }, signal));
     },
   };
 }

@@ -37,7 +37,7 @@ function asPrinted({ store, date, currency, total, products }: ReceiptAnswer): P
   return {
     store: filledIn(store) ?? null,
     date,
-    currency: currency?.toUpperCase().match(/^[A-Z]{3}$/)?.[0] ?? null,
+    currency,
     total,
     lines: linesOf(products),
   };

@@ -26,7 +26,11 @@ const shortText = z.string().meta({ maxLength: 40 });
 const schema = z.object({
   store: shortText.nullable(),
   date: shortText.nullable(),
-  currency: z.string().meta({ pattern: '^[A-Z]{3}$' }).nullable(),
+  currency: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/)
+    .nullable(),
   products: z
     .array(
       z.object({

@@ -1,8 +1,10 @@
-import { quantityField } from '@zestover/core';
+import { findFood, quantityField } from '@zestover/core';
 import type { FoodAtHome, RecipeBrief, RecipeDraft, RecipeWriter } from '../parts/recipe-writer';
 import { chatWith } from './chat';
 import type { ModelServer } from './connection';
 import { recipeTask, type WrittenRecipe } from './recipe-task';
+
+type WrittenIngredient = WrittenRecipe['ingredients'][number];
 
 /** Keeps a request and its answer within a context of 4,096 tokens, past which Ollama cuts the prompt. */
 const MOST_PER_LIST = 20;
@@ -11,13 +13,11 @@ const MOST_PER_LIST = 20;
 const STEP_NUMBER = /^(step\s*)?\d+[.):]\s+/i;
 
 function describeFoods(foods: readonly FoodAtHome[]) {
-  return foods
-    .slice(0, MOST_PER_LIST)
-    .map(({ name, amount, daysLeft }) => ({
-      name,
-      amount: amount && `${amount.quantity} ${amount.unit}`,
-      daysLeft,
-    }));
+  return foods.slice(0, MOST_PER_LIST).map(({ name, amount, daysLeft }) => ({
+    name,
+    amount: amount && `${amount.quantity} ${amount.unit}`,
+    daysLeft,
+  }));
 }
 
 function describeKitchen({ listed, stock, avoid, preferences }: RecipeBrief) {
@@ -31,16 +31,21 @@ function describeKitchen({ listed, stock, avoid, preferences }: RecipeBrief) {
   };
 }
 
+/** Models write "to taste" as zero or as one piece, and one piece of oil would be the bottle. */
+function withUsableAmount(ingredient: WrittenIngredient): WrittenIngredient {
+  const { name, quantity, unit } = ingredient;
+  const food = findFood(name);
+  const isUncountedBasic = food?.traits.includes('basic') === true && !food.plural;
+  if (quantityField.safeParse(quantity).success && !(isUncountedBasic && unit === 'pcs')) return ingredient;
+  if (food?.aisle === 'spices') return { name, quantity: 1, unit: 'pinch' };
+  return { name, quantity: 1, unit: food?.plural ? 'pcs' : 'tbsp' };
+}
+
 function draftOf(recipe: WrittenRecipe): RecipeDraft {
   return {
     ...recipe,
     dish: recipe.title,
-    // Models write "to taste" as a quantity of zero.
-    ingredients: recipe.ingredients.map((ingredient) =>
-      quantityField.safeParse(ingredient.quantity).success
-        ? ingredient
-        : { ...ingredient, quantity: 1, unit: 'pinch' },
-    ),
+    ingredients: recipe.ingredients.map(withUsableAmount),
     steps: recipe.steps.map((step) => step.replace(STEP_NUMBER, '')),
   };
 }

@@ -1,14 +1,15 @@
 import {
+  dishChangeSchema,
   findFood,
+  findFoods,
   foldText,
   inHandiestUnit,
   isHouseholdGood,
+  isRecognised,
   LIMITS,
+  nameField,
   type DetectedIngredient,
   type DishComponent,
-  dishChangeSchema,
-  findFoods,
-  isRecognised,
 } from '@zestover/core';
 import type { DishAnswer } from './dish-task';
 import type { FridgeAnswer } from './fridge-task';
@@ -55,10 +56,18 @@ export function ingredientsSeen({ foods }: FridgeAnswer): DetectedIngredient[] {
 
 const { per100g: per100gSchema } = dishChangeSchema.shape.components.element.shape;
 
-export function componentsSeen({ components }: DishAnswer): DishComponent[] {
-  return eachFoodOnce(components.filter(({ grams }) => grams > 0)).map(({ name, grams, per100g }) => ({
-    name,
-    grams: Math.min(grams, MOST_GRAMS_ON_A_PLATE),
-    per100g: per100gSchema.safeParse(per100g).data,
-  }));
+function ifPossible(per100g: NonNullable<DishComponent['per100g']>): DishComponent['per100g'] {
+  const fitsIn100g = per100g.proteinG + per100g.carbsG + per100g.fatG <= 100;
+  return fitsIn100g ? per100gSchema.safeParse(per100g).data : undefined;
+}
+
+export function dishSeen({ title, components }: DishAnswer): { title: string; components: DishComponent[] } {
+  return {
+    title: nameField.safeParse(title).data ?? 'Your plate',
+    components: eachFoodOnce(components.filter(({ grams }) => grams > 0)).map(({ name, grams, per100g }) => ({
+      name,
+      grams: Math.min(grams, MOST_GRAMS_ON_A_PLATE),
+      per100g: ifPossible(per100g),
+    })),
+  };
 }

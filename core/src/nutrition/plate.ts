@@ -1,6 +1,6 @@
 import type { DishComponent } from '../contract/scan';
 import type { Food, FoodTrait, Nutrients } from '../food/food';
-import { findFood } from '../food/matching';
+import { findFood, findFoods } from '../food/matching';
 import { isRecognised } from '../safety';
 import { asServed, totalOf, type Helping } from './nutrients';
 
@@ -23,6 +23,8 @@ const TYPICAL_DISH: Nutrients = {
   saltG: 0.87,
 };
 
+const MOST_SEASONING_GRAMS = 10;
+
 function completeEstimate(estimate: DishComponent['per100g']): Nutrients {
   const figures = { ...TYPICAL_DISH, ...estimate };
   return {
@@ -32,10 +34,15 @@ function completeEstimate(estimate: DishComponent['per100g']): Nutrients {
   };
 }
 
-/** The catalogue knows apples but not apple strudel, for which the model's estimate is closer. */
-function catalogueFood({ name, per100g }: DishComponent): Food | undefined {
+/** "Apple knish" is no apple and "chicken with rice" no chicken: there the model's estimate is closer. */
+function catalogueFood({ name, grams, per100g }: DishComponent): Food | undefined {
   const food = findFood(name);
-  return !per100g || isRecognised(name) || food?.traits.includes('varies') ? food : undefined;
+  if (!food || !per100g) return food;
+  // A helping of "pepper" is the vegetable.
+  if (food.aisle === 'spices' && grams > MOST_SEASONING_GRAMS) return undefined;
+  const isPreparedDish = food.traits.includes('varies') || food.madeWith !== undefined;
+  const isWholeName = isRecognised(name) && findFoods(name).length === 1;
+  return isPreparedDish || isWholeName ? food : undefined;
 }
 
 export function plateOf(components: readonly DishComponent[]): Plate {

@@ -3,23 +3,28 @@ import type { Nutrients } from '../food/food';
 import { findConflicts, findNameConflicts } from '../safety';
 import type { NutriScore } from './nutri-score';
 import { amountIn, totalOf } from './nutrients';
-import { per100gOf, percentOf, type Plate } from './plate';
+import { per100gOf, percentOf, weightOf, type Plate } from './plate';
 
 /** Ways to say one thing about a plate, best first, or none if it does not apply. */
 type Advice = (plate: Plate) => string[];
 
-const MEAL_FROM_KCAL = 250;
+const MEAL_FROM_KCAL = 300;
 const HEARTY_MEAL_KCAL = 650;
 const ENOUGH_PROTEIN_G = 18;
 const ENOUGH_PLANTS_PERCENT = 30;
-const MOSTLY_RED_MEAT_PERCENT = 35;
+const MUCH_RED_MEAT_PERCENT = 35;
+const PROTEIN_FOODS = ['an egg', 'chickpeas', 'tofu', 'pumpkin seeds'];
 
 /** Too much for one sitting, or concentrated enough to cost the plate several Nutri-Score points. */
 const TOO_MUCH = {
   saltG: { inAll: 3, per100g: 1 },
-  saturatesG: { inAll: 13, per100g: 4 },
+  saturatesG: { inAll: 13, per100g: 5 },
   sugarsG: { inAll: 30, per100g: 12 },
 };
+
+function isMeal(plate: Plate): boolean {
+  return totalOf(plate, 'kcal') >= MEAL_FROM_KCAL;
+}
 
 function hasTooMuch(plate: Plate, nutrient: keyof typeof TOO_MUCH): boolean {
   const { inAll, per100g } = TOO_MUCH[nutrient];
@@ -71,7 +76,7 @@ const lessSugar: Advice = (plate) => {
 };
 
 const lessRedMeat: Advice = (plate) => {
-  if (percentOf(plate, 'red-meat') < MOSTLY_RED_MEAT_PERCENT) return [];
+  if (percentOf(plate, 'red-meat') < MUCH_RED_MEAT_PERCENT) return [];
   return ['lentils', 'mushrooms', 'white beans'].map(
     (food) => `Red meat makes up much of this plate. Next time, swap half of it for ${food}.`,
   );
@@ -95,32 +100,46 @@ const moreCalories: Advice = (plate) => {
 };
 
 const moreProtein: Advice = (plate) => {
-  if (totalOf(plate, 'kcal') < MEAL_FROM_KCAL || totalOf(plate, 'proteinG') >= ENOUGH_PROTEIN_G) return [];
+  if (!isMeal(plate) || totalOf(plate, 'proteinG') >= ENOUGH_PROTEIN_G) return [];
   return [
-    ...['an egg', 'chickpeas', 'tofu', 'pumpkin seeds'].map(
-      (food) => `This plate is light on protein. Add ${food} to make it last you longer.`,
-    ),
+    ...PROTEIN_FOODS.map((food) => `This plate is light on protein. Add ${food} to make it last you longer.`),
     'This plate is light on protein. Add some that suits you to make it last you longer.',
   ];
 };
 
 const morePlants: Advice = (plate) => {
   if (percentOf(plate, 'fruit-veg-legume') >= ENOUGH_PLANTS_PERCENT) return [];
-  const isMeal = totalOf(plate, 'kcal') >= MEAL_FROM_KCAL;
-  return (isMeal ? ['green beans', 'carrots', 'broccoli'] : ['an apple', 'an orange', 'carrots']).map(
+  return (isMeal(plate) ? ['green beans', 'carrots', 'broccoli'] : ['an apple', 'an orange', 'carrots']).map(
     (food) => `Have ${food} on the side, for more fibre and vitamins.`,
   );
 };
 
+const roundOut: Advice = (plate) => {
+  const vegetables = plate.filter(({ food }) => food?.category === 'vegetables');
+  const isSideDish = !isMeal(plate) && weightOf(vegetables) > weightOf(plate) / 2;
+  if (!isSideDish || totalOf(plate, 'proteinG') >= ENOUGH_PROTEIN_G) return [];
+  return PROTEIN_FOODS.map((food) => `This is a light plate. To make a meal of it, add ${food}.`);
+};
+
 const ADVICE_BY_GOAL: Record<Goal, Advice[]> = {
-  lose: [fewerCalories, lessSugar, lessSaturatedFat, morePlants, moreProtein, lessSalt, lessRedMeat],
+  lose: [
+    fewerCalories,
+    lessSugar,
+    lessSaturatedFat,
+    morePlants,
+    moreProtein,
+    lessSalt,
+    lessRedMeat,
+    roundOut,
+  ],
   gain: [moreCalories, moreProtein, lessSalt, morePlants],
-  maintain: [lessSugar, lessSaturatedFat, lessSalt, moreProtein, morePlants, lessRedMeat],
-  balanced: [lessSugar, lessSalt, lessSaturatedFat, morePlants, lessRedMeat, moreProtein],
+  maintain: [lessSugar, lessSaturatedFat, lessSalt, moreProtein, morePlants, lessRedMeat, roundOut],
+  balanced: [lessSugar, lessSalt, lessSaturatedFat, morePlants, lessRedMeat, moreProtein, roundOut],
 };
 
 const RULED_OUT = 'This plate may hold something that you avoid. Check what went into it before you eat.';
-const WELL_CHOSEN = 'A good choice. Vary the colours on your plate through the week to keep it that way.';
+const WELL_CHOSEN =
+  'A good choice. Vary the colours on your plate through the week for a wider range of vitamins.';
 const NOW_AND_THEN = 'Enjoy this now and then, with fresher plates in between.';
 
 /** The most pressing advice for the goal, in words that name no food that the user avoids or dislikes. */

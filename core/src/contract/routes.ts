@@ -125,7 +125,7 @@ export const ROUTES = {
     { params: byCode, reply: recipeSchema }),
   getCommunity: route('get', '/community', 'Read points, tier and shared recipes', { reply: communitySchema }),
 
-  getWeekPlan: route('get', '/week-plan', 'Read the current week, or 404', { reply: weekPlanSchema }),
+  getWeekPlan: route('get', '/week-plan', 'Read the current week, or null', { reply: weekPlanSchema.nullable() }),
   planWeek: route('post', '/week-plan', 'Fill as many empty days as the deadline allows (paid tier)',
     { body: weekRequestSchema, reply: weekPlanSchema }),
   redoDay: route('post', '/week-plan/days/:date', 'Replace one dinner (paid tier)',

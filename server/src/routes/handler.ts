@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { Refusal, type RouteInput, type RouteName, type RouteReply, type ROUTES } from '@zestover/core';
 import type { Request, Response } from 'express';
 import type { Caller, Visitor } from '../services/caller';
@@ -27,6 +28,8 @@ export function slow<SlowCall extends { caller: Caller; response: Response }, Re
 ) {
   return async (call: SlowCall): Promise<Reply> => {
     const waiting = new AbortController();
+    // The model's client leaves a listener behind on each call, and a week can take fourteen.
+    setMaxListeners(Infinity, waiting.signal);
     const giveUp = () => waiting.abort(new Refusal('timeout', 'That took too long – try again.'));
     const deadline = setTimeout(giveUp, call.caller.parts.deadlineMs);
     if (call.response.closed) giveUp();

@@ -17,7 +17,7 @@ import { readFridge } from '../services/stock';
 import { suggestRecipes } from '../services/suggestions';
 import { checkHealth } from '../services/upkeep';
 import { planWeek, redoDay } from '../services/week-planning';
-import { currentWeek } from '../services/week-plans';
+import { findWeek } from '../services/week-plans';
 import { slow, type Handlers } from './handler';
 import { uploadOf } from './upload';
 
@@ -84,7 +84,7 @@ export const HANDLERS: Handlers = {
   adoptRecipe: ({ caller, params }) => sharing.adoptRecipe(caller, params.code),
   getCommunity: ({ caller }) => sharing.readCommunity(caller),
 
-  getWeekPlan: async ({ caller }) => (await currentWeek(caller)).plan,
+  getWeekPlan: async ({ caller }) => (await findWeek(caller))?.plan ?? null,
   planWeek: slow(({ caller, body }, signal) => planWeek(caller, body.startAgain, signal)),
   redoDay: slow(({ caller, params }, signal) => redoDay(caller, params.date, signal)),
 

@@ -10,8 +10,6 @@ import type { RecipeBrief } from '../parts/recipe-writer';
 import type { Caller } from './caller';
 import { unlessAborted } from './deadline';
 
-const ATTEMPTS = 2;
-
 /** The draft for this household, unless it breaks a restriction or the contract. */
 export function vetDraft({ user }: Caller, draft: RecipeDraft): RecipeDraft | undefined {
   const { success } = newRecipeSchema.safeParse({
@@ -32,11 +30,13 @@ export async function writeChecked(
 ): Promise<RecipeDraft[]> {
   const passed = new Map<string, RecipeDraft>();
   let { avoid } = brief;
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+  for (const isRetry of [false, true]) {
     const rest = { ...brief, avoid, preferences: caller.user.preferences, count: brief.count - passed.size };
     const drafts = await unlessAborted(signal, () => caller.parts.recipeWriter.write(rest, signal));
     for (const draft of drafts) {
-      const vetted = !passed.has(draft.title) && vetDraft(caller, draft);
+      // A dish that was not to come again is worth a retry, but it is better than no dinner.
+      const isRepeat = passed.has(draft.title) || (!isRetry && avoid.includes(draft.dish));
+      const vetted = !isRepeat && vetDraft(caller, draft);
       if (vetted) passed.set(draft.title, vetted);
     }
     if (passed.size >= brief.count) return [...passed.values()].slice(0, brief.count);

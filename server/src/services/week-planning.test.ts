@@ -15,7 +15,7 @@ const listOf = async (cook) => (await cook.listShopping()).items;
 describe('from the cookbook', () => {
   test('seven different dinners start today with the soonest item, and the list has what is missing', async () => {
     const sam = await server.signIn({ subscribed: true });
-    await expect(sam.getWeekPlan()).rejects.toMatchObject({ code: 'not-found' });
+    expect(await sam.getWeekPlan()).toBeNull();
     for (const name of ['carrots', 'chicken breast', 'eggs']) await sam.addItem({ body: { name } });
     const soonest = await sam.addItem({ body: { name: 'spinach', expiresOn: TODAY } });
 
@@ -60,7 +60,7 @@ describe('from the cookbook', () => {
     server.setTime('2027-04-12T23:59:00Z');
     expect(await sam.getWeekPlan()).toEqual(plan);
     server.setTime('2027-04-13T00:01:00Z');
-    await expect(sam.getWeekPlan()).rejects.toMatchObject({ code: 'not-found' });
+    expect(await sam.getWeekPlan()).toBeNull();
   });
 });
 
@@ -145,6 +145,14 @@ describe('from a model', () => {
     await sam.redoDay({ params: { date: TODAY } });
     expect(await amountsOn(sam)).toEqual(['100 g ham', '250 g coffee', '300 g carrot']);
     expect((await sam.getShoppingItem({ params: row.ham })).bought).toBe(true);
+  });
+
+  test('a model that offers the same dish for a redo is asked once more', async () => {
+    const sam = await server.signIn({ subscribed: true });
+    model.replyWith(dinner('Rice', { rice: 100 }));
+    await sam.planWeek();
+    model.replyWith(dinner('Rice', { rice: 100 }), dinner('Pasta', { pasta: 100 }));
+    expect(titlesOf(await sam.redoDay({ params: { date: TODAY } }))[0]).toBe('Pasta');
   });
 
   test('deleting a planned recipe empties its day and takes its food off the list', async () => {

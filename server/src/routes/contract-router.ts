@@ -11,7 +11,7 @@ import { refuseUnknownPath } from './refusals';
 async function callerOf(parts: ServerParts, route: Route, request: Request) {
   if (route.open) return visitorOf(parts);
   const caller = await requireCaller(visitorOf(parts), request.headers.authorization);
-  const key = route.method === 'post' && request.get('Idempotency-Key');
+  const key = request.get('Idempotency-Key');
   return key ? { ...caller, replayKey: hashOf(`${request.path} ${key}`) } : caller;
 }
 

@@ -21,6 +21,8 @@ function successOf({ image, reply, creates }: Route): RouteConfig['responses'] {
 }
 
 function describeRoute(operationId: string, route: Route): RouteConfig {
+  const takesKey =
+    route === ROUTES.changeUser || (route.method === 'post' && !route.path.startsWith('/auth/'));
   const content = route.photo ? PHOTO_FORM : route.body && json(route.body);
   return {
     operationId,
@@ -31,7 +33,7 @@ function describeRoute(operationId: string, route: Route): RouteConfig {
     request: {
       params: route.params,
       query: route.query,
-      headers: route.method === 'post' && !route.path.startsWith('/auth/') ? REPLAY_HEADER : undefined,
+      headers: takesKey ? REPLAY_HEADER : undefined,
       body: content && { content },
     },
     responses: { ...successOf(route), default: { description: 'Refused.', content: json(refusalSchema) } },

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { recipeWith, tally, times, useServer } from '../../../test/server/harness';
 import { fixedReceiptReader, liveIn } from '../../../test/server/lived-in-account';
+import { visitorOf } from './caller';
+import { sweepExpired } from './upkeep';
 
 const server = await useServer({ parts: { receiptReader: fixedReceiptReader } });
 
@@ -84,6 +86,17 @@ test('allergies added on several phones at once are all kept', async () => {
     allergies.map((allergy) => sam.changeUser({ body: { addTerms: { allergies: [allergy] } } })),
   );
   expect((await sam.getUser()).preferences.allergies.sort()).toEqual(allergies);
+});
+
+test('a removal that arrives again months later does not erase an allergy added back since', async () => {
+  const sam = await server.signIn({ preferences: { allergies: ['peanut'] } });
+  const removal = { body: { removeTerms: { allergies: ['peanut'] } }, key: 'removal' };
+  expect((await sam.changeUser(removal)).preferences.allergies).toEqual([]);
+  await sam.changeUser({ body: { addTerms: { allergies: ['peanut'] } }, key: 'addition' });
+
+  server.setTime('2027-09-01T12:00:00Z');
+  await sweepExpired(visitorOf(server.parts));
+  expect((await sam.changeUser(removal)).preferences.allergies).toEqual(['peanut']);
 });
 
 test('a list of preferences cannot be grown past its limit', async () => {

@@ -10,9 +10,13 @@ import {
 } from '@zestover/core';
 import { SignInCodes, Users } from '../entities';
 import { refuseAsMissing, type Caller } from './caller';
+import { DAY } from './durations';
 import { forgetCounters } from './rate-limits';
 import { hashOf } from './secrets';
-import { inTurn } from './transactions';
+import { commitOnce, inTurn } from './transactions';
+
+/** A removal that arrives again must not erase an allergy added back since, however long the phone was away. */
+const CHANGES_REMEMBERED = 3650 * DAY;
 
 export async function describeUser({ parts, user }: Pick<Caller, 'parts' | 'user'>): Promise<User> {
   const subscription = await parts.billingFor(user.id).status();
@@ -21,8 +25,10 @@ export async function describeUser({ parts, user }: Pick<Caller, 'parts' | 'user
 
 export async function changeUser(caller: Caller, change: UserChange): Promise<User> {
   const { id } = caller.user;
-  const user = await inTurn(caller, async ({ db }) => {
-    const changed = changeSettings((await db.findOneBy(Users, { id })) ?? refuseAsMissing('account'), change);
+  const storedUser = async ({ db }: Caller) =>
+    (await db.findOneBy(Users, { id })) ?? refuseAsMissing('account');
+  async function apply(caller: Caller) {
+    const changed = changeSettings(await storedUser(caller), change);
     const { alertLeadDays, timeZone, onboarded, preferences } = changed;
     if (!preferencesSchema.safeParse(preferences).success) {
       throw new Refusal(
@@ -30,10 +36,10 @@ export async function changeUser(caller: Caller, change: UserChange): Promise<Us
         `A list of preferences holds at most ${LIMITS.termsPerList} entries.`,
       );
     }
-    await db.update(Users, { id }, { alertLeadDays, timeZone, onboarded, preferences });
-    return changed;
-  });
-  return describeUser({ ...caller, user });
+    await caller.db.update(Users, { id }, { alertLeadDays, timeZone, onboarded, preferences });
+  }
+  await commitOnce(caller, apply, CHANGES_REMEMBERED);
+  return describeUser({ ...caller, user: await storedUser(caller) });
 }
 
 /** Every other table follows by its foreign key. */

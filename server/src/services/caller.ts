@@ -14,7 +14,7 @@ export interface Visitor {
 export interface Caller extends Visitor {
   user: UserRow;
   tokenHash: string;
-  /** Equal for every repeat of one POST. */
+  /** Equal for every repeat of one request. */
   replayKey?: string;
 }
 

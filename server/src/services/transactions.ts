@@ -14,7 +14,7 @@ export function inTurn<Result>(caller: Caller, work: Work<Result>): Promise<Resu
   });
 }
 
-/** Answers a repeated POST with its first success, and does the work otherwise. */
+/** Answers a repeated request with its first success, and does the work otherwise. */
 export async function unlessRepeated<Reply>(caller: Caller, work: Work<Reply>): Promise<Reply> {
   const { db, user, replayKey } = caller;
   const first = replayKey && (await db.findOneBy(Replays, { userId: user.id, keyHash: replayKey }));
@@ -22,8 +22,8 @@ export async function unlessRepeated<Reply>(caller: Caller, work: Work<Reply>): 
   return (first.reply === null ? undefined : JSON.parse(first.reply)) as Reply;
 }
 
-/** The transaction that ends a POST. Its reply commits with it, so that no crash can come between the two. */
-export function commitOnce<Reply>(caller: Caller, work: Work<Reply>): Promise<Reply> {
+/** The transaction that ends a request. Its reply commits with it, so that no crash can part the two. */
+export function commitOnce<Reply>(caller: Caller, work: Work<Reply>, keptFor = REPLAYS_KEPT): Promise<Reply> {
   const { user, replayKey, now } = caller;
   async function workAndRemember(caller: Caller) {
     const reply = await work(caller);
@@ -32,7 +32,7 @@ export function commitOnce<Reply>(caller: Caller, work: Work<Reply>): Promise<Re
         userId: user.id,
         keyHash: replayKey,
         reply: JSON.stringify(reply) ?? null,
-        expiresAt: instantAfter(now, REPLAYS_KEPT),
+        expiresAt: instantAfter(now, keptFor),
       });
     }
     return reply;

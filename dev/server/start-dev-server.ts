@@ -27,8 +27,9 @@ export interface DevServerOptions {
   onMail?(mail: CodeMail): void;
 }
 
-/** The real server, with a stand-in for each outside service that the settings do not name. */
-export async function startDevServer(options: DevServerOptions = {}) {
+type Close = () => Promise<unknown>;
+
+async function assemble(options: DevServerOptions, onStop: (...steps: Close[]) => void) {
   const { testLogins = true, parts: { log = createLog('warn'), now = () => new Date() } = {} } = options;
   const given = Object.fromEntries(
     Object.entries(options.environment ?? process.env).filter(([, value]) => value),
@@ -37,6 +38,7 @@ export async function startDevServer(options: DevServerOptions = {}) {
     startMailInbox(options.onMail),
     startIdentityProvider(),
   ]);
+  onStop(inbox.close, identityProvider.close);
   const settings = readSettings({
     DATABASE_URL: 'postgres://localhost/zestover_dev',
     PUBLIC_URL: 'http://localhost',
@@ -50,6 +52,7 @@ export async function startDevServer(options: DevServerOptions = {}) {
   });
 
   const database = await openDevDatabase(settings.DATABASE_URL, log);
+  onStop(async () => database.isInitialized && database.destroy());
   const billingFor = await openLocalBilling(database, now);
   const real = partsFromSettings(settings);
   const parts: ServerParts = {
@@ -78,11 +81,20 @@ export async function startDevServer(options: DevServerOptions = {}) {
     .use('/dev', devRouter(parts, billingFor, status))
     .use(createServer(parts));
   server.on('request', withStandIns);
-  const stopServer = keepRunning(server, parts);
+  onStop(keepRunning(server, parts));
+  return { url, ...status, parts, billingFor, identityProvider };
+}
 
+/** The real server, with a stand-in for each outside service that the settings do not name. */
+export async function startDevServer(options: DevServerOptions = {}) {
+  const opened: Close[] = [];
   async function stop() {
-    await stopServer();
-    await Promise.all([inbox.close(), identityProvider.close()]);
+    for (const close of opened.splice(0).reverse()) await close();
   }
-  return { url, ...status, parts, billingFor, identityProvider, stop };
+  try {
+    return { ...(await assemble(options, (...steps) => opened.push(...steps))), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

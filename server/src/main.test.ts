@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
@@ -8,6 +9,7 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startMailInbox } from '../../dev/server/mail-inbox';
 import { replies, startModelServer } from '../../test/model-server';
+import { drawReceipt } from '../../test/photos/receipt-photo';
 import { createClient } from '../../test/server/client';
 import { createDatabase } from '../../test/server/databases';
 
@@ -29,7 +31,7 @@ function run(settings = {}) {
   const { PGUSER, PGPASSWORD, PGPORT } = process.env;
   const env = { PGUSER, PGPASSWORD, PGPORT, ...REQUIRED, HOST: '127.0.0.1', PORT: '0', ...settings };
   const child = spawn(process.execPath, [BUILT], { env });
-  onTestFinished(() => void child.kill('SIGKILL'));
+  onTestFinished(() => void child.kill());
   const ended = Promise.all([once(child, 'exit'), text(child.stderr)]).then(([[code], said]) => ({
     code,
     said,
@@ -69,16 +71,24 @@ test('the built server goes from an empty database to a cooked dinner, with no s
   expect(await readFile(BUILT, 'utf8')).not.toMatch(/zestover\.test|dev\.subscriptions|samplePhotoReader/);
 });
 
-test('SIGTERM lets a request finish, and then the process ends', async () => {
+test('the built server finds its OCR worker', async () => {
+  const { cook } = await runAndSignIn('shopper@example.test');
+  const { lines } = await cook.scanReceipt({ photo: await drawReceipt() });
+  expect(lines[0]).toMatchObject({ category: 'meat', priceEur: 6 });
+}, 60_000);
+
+test('SIGTERM hangs up on unused connections and lets a request finish, and then the process ends', async () => {
   const model = await startModelServer();
   onTestFinished(model.close);
-  const { child, ended, cook } = await runAndSignIn('sam@example.test', {
+  const { child, ended, url, cook } = await runAndSignIn('sam@example.test', {
     AI_BASE_URL: model.baseUrl,
     AI_TEXT_MODEL: model.model,
   });
-  model.replyWith((response) => {
+  const unused = connect(Number(new URL(url).port), '127.0.0.1').resume();
+  model.replyWith(async (response) => {
     child.kill('SIGTERM');
-    replies.after(300, replies.recipes({ title: 'One' }, { title: 'Two' }))(response);
+    await once(unused, 'close');
+    replies.recipes({ title: 'One' }, { title: 'Two' })(response);
   });
   expect((await cook.suggestRecipes({ body: { ingredients: [{ name: 'rice' }] } })).items).toHaveLength(2);
   expect(await ended).toEqual({ code: 0, said: '' });

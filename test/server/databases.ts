@@ -1,11 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import type { DataSource } from 'typeorm';
 import { connectDatabase } from '../../server/src/database';
 
 const CLUSTER_URL = process.env.TEST_DATABASE_URL || 'postgres://localhost/postgres';
 
 async function onCluster(statement: string): Promise<void> {
-  const cluster: DataSource = await connectDatabase(CLUSTER_URL).catch((error: Error) => {
+  const cluster = await connectDatabase(CLUSTER_URL).catch((error: Error) => {
     throw new Error(error.message.replace('DATABASE_URL', 'TEST_DATABASE_URL'));
   });
   await cluster.query(statement).finally(() => cluster.destroy());

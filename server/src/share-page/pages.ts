@@ -1,8 +1,9 @@
 import {
   findFood,
+  findFoodsInProse,
   inHandiestUnit,
   roundTo,
-  weighNamed,
+  type Food,
   type Ingredient,
   type Picture,
   type Recipe,
@@ -16,8 +17,7 @@ interface Links {
   app: string;
 }
 
-const pictureOf = (ingredient?: Ingredient): Picture =>
-  (ingredient && findFood(ingredient.name)?.picture) ?? 'fork-and-knife-with-plate';
+const pictureOf = (food?: Food): Picture => food?.picture ?? 'fork-and-knife-with-plate';
 
 /** In the plain form that recipe managers parse: "200 g leek", "2 egg". */
 function ingredientLine({ name, ...amount }: Ingredient): string {
@@ -49,8 +49,8 @@ function page(title: string, head: Markup, body: Markup): string {
 export function recipePage(recipe: Recipe, links: Links): string {
   const { title, minutes, servings, kcalPerServing, steps } = recipe;
   const ingredients = [...recipe.haveIngredients, ...recipe.addIngredients];
-  const [heaviest] = ingredients.toSorted((a, b) => weighNamed(b) - weighNamed(a));
-  const imagePath = recipe.imageUrl ?? `/covers/${pictureOf(heaviest)}.png`;
+  const mainFood = findFoodsInProse(title)[0] ?? findFood(ingredients[0]?.name ?? '');
+  const imagePath = recipe.imageUrl ?? `/covers/${pictureOf(mainFood)}.png`;
   const facts = [
     `${minutes} min`,
     `Serves ${servings}`,
@@ -83,7 +83,7 @@ export function recipePage(recipe: Recipe, links: Links): string {
   `;
   const ingredientRow = (ingredient: Ingredient) => html`
     <li>
-      <img src="../pictures/${pictureOf(ingredient)}.svg" width="26" height="26" alt="" />
+      <img src="../pictures/${pictureOf(findFood(ingredient.name))}.svg" width="26" height="26" alt="" />
       ${ingredientLine(ingredient)}
     </li>
   `;

@@ -9,6 +9,8 @@ export interface Measured extends Portion {
 }
 
 const TEASPOONS_IN_TABLESPOON = 3;
+/** Any more carrots or onions than this are weighed. */
+const MOST_COUNTED = 6.5;
 /** A dish takes whole packs that come to these shares of its amount. */
 const WHOLE_PACKS = { least: 0.75, most: 1.25 };
 /** Pieces of this size are counted if the cook counts them: sausages and courgettes, but not prawns or pumpkins. */
@@ -42,7 +44,10 @@ export function measure(ingredient: Ingredient, portions: number, pieceGrams?: n
   quantity *= portions;
   const isHandy = pieceGrams && pieceGrams >= HANDY_PIECE_GRAMS.least && pieceGrams <= HANDY_PIECE_GRAMS.most;
   if (unit === 'g' && isHandy && ingredient.food.plural) [quantity, unit] = [quantity / pieceGrams, 'pcs'];
-  else if (unit === 'tsp' && quantity > 2.4) [quantity, unit] = [quantity / TEASPOONS_IN_TABLESPOON, 'tbsp'];
+  else if (unit === 'pcs' && quantity > MOST_COUNTED && !pieceGrams && !ingredient.handling.indivisible)
+    [quantity, unit] = [quantity * ingredient.food.pieceGrams, 'g'];
+  else if (unit === 'tsp' && quantity > TEASPOONS_IN_TABLESPOON - 0.6)
+    [quantity, unit] = [quantity / TEASPOONS_IN_TABLESPOON, 'tbsp'];
   else if (unit === 'tbsp' && quantity < 0.8) [quantity, unit] = [quantity * TEASPOONS_IN_TABLESPOON, 'tsp'];
   const amount = { quantity: tidy(quantity, unit, ingredient), unit, grams: 0 };
   amount.grams = weigh(amount, pieceGrams ?? ingredient.food.pieceGrams);
@@ -55,8 +60,9 @@ export function measureToBuy(ingredient: Ingredient, portions: number, { exact }
   const amount = measure(ingredient, portions, food.pack.unit === 'pcs' ? food.pieceGrams : undefined);
   const isLoose = food.aisle === 'produce' && food.pack.unit === 'pcs';
   if (exact || isLoose || (amount.unit !== 'g' && amount.unit !== 'ml')) return amount;
-  const grams = Math.round(amount.grams / packGrams(food)) * packGrams(food);
-  const isNear = grams >= amount.grams * WHOLE_PACKS.least && grams <= amount.grams * WHOLE_PACKS.most;
+  const wanted = portions * ingredient.portionGrams;
+  const grams = Math.round(wanted / packGrams(food)) * packGrams(food);
+  const isNear = grams >= wanted * WHOLE_PACKS.least && grams <= wanted * WHOLE_PACKS.most;
   return isNear ? { quantity: grams, unit: amount.unit, grams } : amount;
 }
 

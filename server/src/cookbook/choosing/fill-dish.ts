@@ -1,14 +1,14 @@
 import type { ReadyDish } from '../dishes';
 import type { Slot } from '../dishes/dish';
 import { overlap, type Ingredient } from '../ingredients';
-import { measure, measureAll, measureToBuy, measureWithMore, portionsIn, type Measured } from './amounts';
+import { measure, measureToBuy, measureWithMore, type Measured } from './amounts';
 import type { Household } from './household';
 import type { Larder, Supply } from './larder';
 
 /** A slot takes up to this much of its usual amount to finish a pack. */
 const MOST_TO_FINISH = 1.5;
 /** With this much of the usual amount at home, nobody goes shopping. */
-const ENOUGH = { exact: 0.9, essential: 0.6, optional: 0.5 };
+const ENOUGH = { exact: 0.85, essential: 0.6, optional: 0.5, accent: 0.25 };
 /** Nobody can buy more leftovers, so a dish makes do with this much. */
 const ENOUGH_LEFTOVERS = 0.4;
 /** Any less of a food would be lost in the dish. */
@@ -32,10 +32,10 @@ export interface FilledDish {
 
 function helpingFrom(supply: Supply, slot: Slot, portions: number): Helping {
   const { ingredient, pieceGrams } = supply;
-  const isOneJoint = ingredient.handling.roastPerKg !== undefined && supply.grams <= LARGEST_JOINT_GRAMS;
-  const rounded =
-    portions < portionsIn(supply) && !isOneJoint ? measure(ingredient, portions, pieceGrams) : undefined;
-  const amount = rounded && rounded.grams < supply.grams ? rounded : measureAll(supply);
+  const takesAll =
+    portions >= supply.portions || (ingredient.handling.roastPerKg && supply.grams <= LARGEST_JOINT_GRAMS);
+  const part = takesAll ? undefined : measure(ingredient, portions, pieceGrams);
+  const amount = part && part.grams < supply.grams ? part : supply.whole;
   return { slot, ingredient, amount, supply };
 }
 
@@ -50,14 +50,14 @@ function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number): Help
       .filter(({ appeal }) => appeal >= supply.appeal * COMPARABLE_APPEAL);
     const open = wanted - filled;
     const forRivals = rivals.reduce(
-      (sum, rival) => sum + Math.min(portionsIn(rival), open / (rivals.length + 1)),
+      (sum, rival) => sum + Math.min(rival.portions, open / (rivals.length + 1)),
       0,
     );
-    const canFinish = filled + portionsIn(supply) + rivals.length * wanted * LEAST_SHARE <= most;
-    const portions = canFinish ? portionsIn(supply) : open - forRivals;
+    const canFinish = filled + supply.portions + rivals.length * wanted * LEAST_SHARE <= most;
+    const portions = canFinish ? supply.portions : open - forRivals;
     if (!canFinish && portions < wanted * LEAST_SHARE) continue;
     helpings.push(helpingFrom(supply, slot, portions));
-    filled += Math.min(portions, portionsIn(supply));
+    filled += Math.min(portions, supply.portions);
   }
   return helpings;
 }
@@ -70,7 +70,7 @@ function topUp(
   toBuy: Ingredient | undefined,
 ): Helping[] {
   const helpings = supplies.map((supply) => helpingFrom(supply, slot, Infinity));
-  if (toBuy && supplies.length < (slot.upTo ?? 1) && isNewTo(supplies, toBuy))
+  if (toBuy && supplies.length < slot.upTo && isNewTo(supplies, toBuy))
     return [
       ...helpings,
       { slot, ingredient: toBuy, amount: measureToBuy(toBuy, missing, slot), supply: undefined },
@@ -82,8 +82,11 @@ function topUp(
   return [{ slot, ingredient: supply.ingredient, amount, supply }, ...helpings.slice(1)];
 }
 
-function enoughFor({ exact, essential }: Slot): number {
-  if (exact) return ENOUGH.exact;
+function enoughFor({ exact, accent, essential }: Slot, [first]: readonly Supply[]): number {
+  if (accent) return ENOUGH.accent;
+  // Everyone wants an egg or a chop of their own.
+  if (exact || (first?.ingredient.handling.indivisible && first.ingredient.food.aisle !== 'produce'))
+    return ENOUGH.exact;
   return essential ? ENOUGH.essential : ENOUGH.optional;
 }
 
@@ -91,31 +94,47 @@ function isNewTo(chosen: readonly { ingredient: Ingredient }[], ingredient: Ingr
   return !chosen.some((each) => overlap(each.ingredient, ingredient));
 }
 
-function fillSlot(slot: Slot, larder: Larder, household: Household, taken: readonly Helping[]): Helping[] {
-  const wanted = slot.portions * household.preferences.servings;
-  const isCountedOn = slot.essential || slot.worthBuying;
-  const supplies: Supply[] = [];
-  let atHome = 0;
-  for (const supply of larder.get(slot) ?? []) {
-    const { ingredient } = supply;
-    const isScrap =
-      isCountedOn && ingredient.handling.leftover && portionsIn(supply) < wanted * ENOUGH_LEFTOVERS;
-    if (isScrap || !isNewTo(supplies, ingredient) || !isNewTo(taken, ingredient)) continue;
-    atHome += portionsIn(supply);
-    if (supplies.push(supply) === (slot.upTo ?? 1)) break;
+/** The most appealing foods that the slot has room for. */
+function choose(
+  suitable: readonly Supply[],
+  slot: Slot,
+  wanted: number,
+  taken: readonly Helping[],
+): Supply[] {
+  const leastLeftovers = slot.essential || slot.worthBuying ? wanted * ENOUGH_LEFTOVERS : 0;
+  const chosen: Supply[] = [];
+  for (const supply of suitable) {
+    const { ingredient, portions } = supply;
+    if (portions < leastLeftovers && ingredient.handling.leftover) continue;
+    if (isNewTo(chosen, ingredient) && isNewTo(taken, ingredient)) chosen.push(supply);
+    if (chosen.length === slot.upTo) break;
   }
-  if (!isCountedOn || atHome >= wanted * enoughFor(slot)) return shareOut(supplies, slot, wanted);
-  const toBuy = household.wouldBuy(slot);
-  return topUp(supplies, slot, wanted - atHome, toBuy && isNewTo(taken, toBuy) ? toBuy : undefined);
+  return chosen;
+}
+
+function fillFromHome(
+  supplies: readonly Supply[],
+  slot: Slot,
+  wanted: number,
+  toBuy: Ingredient | undefined,
+): Helping[] {
+  const atHome = supplies.reduce((sum, { portions }) => sum + portions, 0);
+  const isShort = (slot.essential || slot.worthBuying) && atHome < wanted * enoughFor(slot, supplies);
+  return isShort ? topUp(supplies, slot, wanted - atHome, toBuy) : shareOut(supplies, slot, wanted);
 }
 
 /** Chooses a food and an amount for each slot, unless the household cannot make the dish. */
 export function fillDish(dish: ReadyDish, larder: Larder, household: Household): FilledDish | undefined {
   const helpings: Helping[] = [];
   for (const slot of dish.slotList) {
-    const chosen = fillSlot(slot, larder, household, helpings);
-    if (chosen.length === 0 && slot.essential) return undefined;
-    helpings.push(...chosen);
+    const wanted = slot.portions * household.servings;
+    const suitable = larder.get(slot);
+    const supplies = suitable && choose(suitable, slot, wanted, helpings);
+    const onOffer = slot.worthBuying ? household.wouldBuy(slot) : undefined;
+    const bought = onOffer && isNewTo(helpings, onOffer.ingredient) ? onOffer : undefined;
+    if (supplies?.length) helpings.push(...fillFromHome(supplies, slot, wanted, bought?.ingredient));
+    else if (bought) helpings.push(bought);
+    else if (slot.essential) return undefined;
   }
   return { dish, helpings };
 }

@@ -1,13 +1,16 @@
 import { findNameConflicts, objectionToName, type Preferences } from '@zestover/core';
 import type { Slot } from '../dishes/dish';
 import { INGREDIENTS, type Ingredient } from '../ingredients';
+import { measureToBuy } from './amounts';
+import type { Helping } from './fill-dish';
 
 /** The people at the table, and what they will eat. */
 export interface Household {
-  preferences: Preferences;
+  servings: number;
   mayEat(ingredient: Ingredient): boolean;
   enjoys(ingredient: Ingredient): boolean;
-  wouldBuy(slot: Slot): Ingredient | undefined;
+  /** What it would buy to fill the whole of a slot. */
+  wouldBuy(slot: Slot): Helping | undefined;
 }
 
 function once<Key, Answer>(work: (key: Key) => Answer): (key: Key) => Answer {
@@ -26,11 +29,14 @@ export function householdOf(preferences: Preferences): Household {
     (ingredient: Ingredient) =>
       mayEat(ingredient) && findNameConflicts(ingredient.food.name, dislikes).length === 0,
   );
-  const wouldBuy = once(({ worthBuying, roles }: Slot) => {
-    if (!worthBuying) return undefined;
-    return roles
+  const wouldBuy = once((slot: Slot) => {
+    const ingredient = slot.roles
       .map((id) => INGREDIENTS.get(id))
       .find((each) => each && !each.handling.leftover && enjoys(each));
+    const portions = slot.portions * preferences.servings;
+    return (
+      ingredient && { slot, ingredient, amount: measureToBuy(ingredient, portions, slot), supply: undefined }
+    );
   });
-  return { preferences, mayEat, enjoys, wouldBuy };
+  return { servings: preferences.servings, mayEat, enjoys, wouldBuy };
 }

@@ -9,20 +9,22 @@ const DINNER_SIZE: Record<Goal, { least: number; most: number }> = {
   maintain: { least: 430, most: 800 },
   gain: { least: 720, most: 1150 },
 };
-const LEAST_PROTEIN_GRAMS = 18;
+const LEAST_PROTEIN_GRAMS = 22;
 
 /** Counted in everyday things to buy. */
 const DRAWBACK = {
   basic: 0.1,
   everyday: 1,
-  /** Meat, fish, or a food that small shops do not sell. */
-  dear: 1.8,
-  /** Buying more of a food in order to use up the last of it. */
-  toppingUp: 0.8,
+  dear: 1.5,
+  /** For each time as much again that is bought in order to use up the last of a food. */
+  toppingUp: 1,
+  /** Something on toast is barely a dinner. */
+  toast: 1,
   perKcalOffGoal: 1 / 120,
   mostForGoal: 3,
   perProteinGramShort: 0.1,
 };
+const MOST_TOP_UPS_COUNTED = 8;
 
 export interface Judged extends FilledDish {
   /** Points for the grams that it uses. */
@@ -36,9 +38,10 @@ export interface Judged extends FilledDish {
 function troubleToBuy({ ingredient, amount, supply }: Helping): number {
   if (supply && amount.grams <= supply.grams) return 0;
   if (ingredient.isBasic) return DRAWBACK.basic;
-  const { category } = ingredient.food;
-  const isDear = category === 'meat' || category === 'fish' || ingredient.handling.hardToFind;
-  return (isDear ? DRAWBACK.dear : DRAWBACK.everyday) + (supply ? DRAWBACK.toppingUp : 0);
+  return (
+    (ingredient.isDear ? DRAWBACK.dear : DRAWBACK.everyday) +
+    (supply ? Math.min(amount.grams / supply.grams - 1, MOST_TOP_UPS_COUNTED) * DRAWBACK.toppingUp : 0)
+  );
 }
 
 export function judge({ dish, helpings }: FilledDish, { goal, servings }: Preferences): Judged {
@@ -46,13 +49,14 @@ export function judge({ dish, helpings }: FilledDish, { goal, servings }: Prefer
   for (const helping of helpings) {
     const { ingredient, amount, supply } = helping;
     const hundredsEach = amount.grams / 100 / servings;
-    kcal += hundredsEach * ingredient.food.nutrients.kcal;
-    protein += hundredsEach * ingredient.food.nutrients.proteinG;
+    kcal += hundredsEach * ingredient.nutrients.kcal;
+    protein += hundredsEach * ingredient.nutrients.proteinG;
     drawbacks += troubleToBuy(helping);
     if (!supply) continue;
-    rescued += pointsForUsing(supply, amount.grams);
+    rescued += pointsForUsing(supply.lots, amount.grams);
     bonus += supply.bonus;
   }
+  if (dish.kind === 'toast') drawbacks += DRAWBACK.toast;
   if (dish.kind !== 'dessert') {
     const offGoal = Math.max(0, DINNER_SIZE[goal].least - kcal, kcal - DINNER_SIZE[goal].most);
     drawbacks += Math.min(offGoal * DRAWBACK.perKcalOffGoal, DRAWBACK.mostForGoal);

@@ -3,6 +3,7 @@ import type { FoodAtHome } from '../../parts/recipe-writer';
 import { SLOTS_FOR } from '../dishes';
 import type { Slot } from '../dishes/dish';
 import { INGREDIENTS, type Ingredient } from '../ingredients';
+import { measureAll, portionsIn, type Measured } from './amounts';
 
 /** One pack or fridge item. */
 export interface Lot {
@@ -23,6 +24,8 @@ export interface ValuedLot {
 
 /** All that is at home of one food. */
 export interface Supply extends Lot {
+  portions: number;
+  whole: Measured;
   /** In the order in which they are used. */
   lots: ValuedLot[];
   bonus: number;
@@ -40,7 +43,7 @@ export function lotOf({ name, amount }: FoodAtHome): Lot | undefined {
   return { ingredient, grams: amount?.grams ?? Infinity, pieceGrams };
 }
 
-export function pointsForUsing({ lots }: Supply, grams: number): number {
+export function pointsForUsing(lots: readonly ValuedLot[], grams: number): number {
   let points = 0;
   let wanted = grams;
   for (const { lot, pointsPerGram } of lots) {
@@ -51,32 +54,38 @@ export function pointsForUsing({ lots }: Supply, grams: number): number {
   return points;
 }
 
+function supplyOf(lots: [ValuedLot, ...ValuedLot[]], servings: number): Supply {
+  const { ingredient, pieceGrams } = lots[0].lot;
+  const grams = lots.reduce((sum, { lot }) => sum + lot.grams, 0);
+  const bonus = lots.reduce((most, each) => Math.max(most, each.bonus), 0);
+  const appeal = bonus + pointsForUsing(lots, ingredient.portionGrams * servings);
+  const all = { ingredient, grams, pieceGrams };
+  return {
+    ingredient,
+    grams,
+    pieceGrams,
+    portions: portionsIn(all),
+    whole: measureAll(all),
+    lots,
+    bonus,
+    appeal,
+  };
+}
+
 export function stockLarder(lots: readonly ValuedLot[], servings: number): Larder {
-  const supplies = new Map<Ingredient, Supply>();
-  for (const valued of lots) {
-    const { ingredient, grams, pieceGrams } = valued.lot;
-    const supply = supplies.get(ingredient) ?? {
-      ingredient,
-      pieceGrams,
-      grams: 0,
-      lots: [],
-      bonus: 0,
-      appeal: 0,
-    };
-    supply.lots.push(valued);
-    supply.grams += grams;
-    supply.bonus = Math.max(supply.bonus, valued.bonus);
-    supply.appeal = supply.bonus + pointsForUsing(supply, ingredient.portionGrams * servings);
-    supplies.set(ingredient, supply);
-  }
+  const lotsOf = new Map<Ingredient, [ValuedLot, ...ValuedLot[]]>();
+  for (const valued of lots) addTo(lotsOf, valued.lot.ingredient, valued);
+  const supplies = [...lotsOf.values()].map((each) => supplyOf(each, servings));
 
   const larder = new Map<Slot, Supply[]>();
-  for (const supply of [...supplies.values()].sort((a, b) => b.appeal - a.appeal)) {
-    for (const slot of SLOTS_FOR.get(supply.ingredient) ?? []) {
-      const suitable = larder.get(slot);
-      if (suitable) suitable.push(supply);
-      else larder.set(slot, [supply]);
-    }
+  for (const supply of supplies.sort((a, b) => b.appeal - a.appeal)) {
+    for (const slot of SLOTS_FOR.get(supply.ingredient) ?? []) addTo(larder, slot, supply);
   }
   return larder;
+}
+
+function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
 }

@@ -2,7 +2,7 @@ import type { RecipeDraft, WeekBrief } from '../../parts/recipe-writer';
 import { DINNERS, type ReadyDish } from '../dishes';
 import { writeRecipe } from '../writing/write-recipe';
 import { fillDish, type FilledDish } from './fill-dish';
-import { householdOf, type Household } from './household';
+import { householdOf } from './household';
 import { judge, type Judged } from './judge';
 import { stockLarder } from './larder';
 import { afterCooking, lotsAtHome, valueOn, wastedAfter, type DatedLot } from './week-stock';
@@ -15,9 +15,9 @@ export interface Search {
   gramsPerRepeat: number;
 }
 
-const USUAL_SEARCH: Search = { width: 16, gramsPerDrawback: 14, gramsPerRepeat: 25 };
+const USUAL_SEARCH: Search = { width: 4, gramsPerDrawback: 16, gramsPerRepeat: 25 };
 /** Past this many lots, the search narrows to take no longer. */
-const LOTS_AT_FULL_WIDTH = 40;
+const LOTS_AT_FULL_WIDTH = 60;
 const MOST_OF_ONE_KIND = 2;
 const COST_OF_AVOIDED_DISH = 1e6;
 
@@ -38,8 +38,8 @@ function repeats({ dish, helpings }: FilledDish, dinners: readonly FilledDish[])
 }
 
 export function keepsWeekVaried(dish: ReadyDish, dinners: readonly FilledDish[]): boolean {
-  const ofKind = dinners.filter((dinner) => dinner.dish.kind === dish.kind);
-  return ofKind.length < MOST_OF_ONE_KIND && !ofKind.some((dinner) => dinner.dish === dish);
+  const ofKind = dinners.reduce((count, dinner) => count + Number(dinner.dish.kind === dish.kind), 0);
+  return ofKind < MOST_OF_ONE_KIND && !dinners.some((dinner) => dinner.dish === dish);
 }
 
 /** The dinners that use the soonest food that any of them can use. */
@@ -56,17 +56,21 @@ function usingSoonest(dinners: Judged[], lots: readonly DatedLot[]): Judged[] {
 /** A beam search: each day extends the most promising part-planned weeks by every dinner. */
 export function searchWeek(brief: WeekBrief, search: Search, dishes = DINNERS): FilledDish[] {
   const { preferences, days, avoid } = brief;
-  const household: Household = householdOf(preferences);
+  const household = householdOf(preferences);
 
   function options(week: PartWeek, day: number) {
     const valued = valueOn(week.lots, day, days);
     const larder = stockLarder(valued, preferences.servings);
     const atRisk = valued.reduce((sum, { lot, pointsPerGram }) => sum + lot.grams * pointsPerGram, 0);
-    const dinners = dishes.flatMap((dish) => {
+    const dinners: Judged[] = [];
+    for (const dish of dishes) {
       const filled = keepsWeekVaried(dish, week.dinners) && fillDish(dish, larder, household);
-      return filled ? judge(filled, preferences) : [];
-    });
-    return (day === days[0] ? usingSoonest(dinners, week.lots) : dinners).map((dinner) => {
+      if (filled) dinners.push(judge(filled, preferences));
+    }
+    // Whoever redoes one day wants another dish above all.
+    const others = days.length === 1 ? dinners.filter(({ dish }) => !avoid.includes(dish.id)) : [];
+    const open = others.length > 0 ? others : dinners;
+    return (day === days[0] ? usingSoonest(open, week.lots) : open).map((dinner) => {
       const cost =
         week.cost +
         dinner.drawbacks * search.gramsPerDrawback +

@@ -67,7 +67,12 @@ export function suggest(brief: RecipeBrief): RecipeDraft[] {
 
   function rank(filled: FilledDish) {
     const uses = filled.helpings.map(({ ingredient }) => ingredient);
-    const usesMostUrgent = uses.some((ingredient) => ingredient === mostUrgent?.ingredient);
+    // One recipe uses the most urgent food whatever it takes. The other does unless most of it must be bought.
+    const usesMostUrgent = filled.helpings.some(
+      ({ ingredient, amount, supply }) =>
+        ingredient === mostUrgent?.ingredient &&
+        (!offered.has(ingredient) || amount.grams <= 2 * (supply?.grams ?? 0)),
+    );
     const isDinner = filled.dish.kind !== 'dessert';
     if (!isDinner && !usesMostUrgent) return [];
     const fits = uses.some((ingredient) => isListed.has(ingredient));

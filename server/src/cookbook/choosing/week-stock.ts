@@ -18,6 +18,7 @@ const CHANCE_PASSED_OVER = 0.7;
 /** What using a gram is worth, when a gram that would be wasted tonight is worth 1. */
 const WORTH = { pastItsBest: 0.15, outlastingTheWeek: 0.1, restOfPack: 0.08 };
 const CRUMBS_GRAMS = 0.5;
+const ROUND_GRAMS = 5;
 const ANY_DAY = '2000-01-01';
 
 function daysOnceOpened(food: Food): number {
@@ -32,7 +33,14 @@ export function lotsAtHome(stock: WeekBrief['stock'], household: Household): Dat
     if (!lot || !household.enjoys(lot.ingredient)) return [];
     const { daysLeft = Number.MAX_SAFE_INTEGER, usableDays } = food;
     const grams = food.amount ? lot.grams : packGrams(lot.ingredient.food);
-    return { ...lot, grams, daysLeft, usableDays, isBought: false };
+    return {
+      ingredient: lot.ingredient,
+      grams,
+      pieceGrams: lot.pieceGrams,
+      daysLeft,
+      usableDays,
+      isBought: false,
+    };
   });
   return lots.sort((a, b) => a.daysLeft - b.daysLeft);
 }
@@ -75,8 +83,12 @@ export function afterCooking(stock: readonly DatedLot[], { helpings }: FilledDis
     }
     if (wanted < CRUMBS_GRAMS || ingredient.isBasic) continue;
     const { food } = ingredient;
-    const grams = Math.ceil(wanted / packGrams(food)) * packGrams(food) - wanted;
-    const pieceGrams = food.pack.unit === 'pcs' ? food.pieceGrams : undefined;
+    const isCounted = amount.unit === 'pcs' || food.pack.unit === 'pcs';
+    const pieceGrams = isCounted ? food.pieceGrams : undefined;
+    // A later dinner may ask for all the rest, which must then be a round amount on the shopping list.
+    const step =
+      amount.unit === 'pcs' ? food.pieceGrams / (ingredient.handling.indivisible ? 1 : 2) : ROUND_GRAMS;
+    const grams = Math.floor((Math.ceil(wanted / packGrams(food)) * packGrams(food) - wanted) / step) * step;
     const daysLeft = day + daysOnceOpened(food);
     lots.push({ ingredient, grams, pieceGrams, daysLeft, usableDays: daysLeft, isBought: true });
   }

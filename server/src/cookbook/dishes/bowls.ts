@@ -15,10 +15,10 @@ const SLICED = { cut: 'slices' } as const;
 
 export const BOWLS = dishesOf('bowl', {
   'roast-vegetable-bowl': {
-    title: 'Roast {one veg} and {grain} bowl',
+    title: 'Roast {one veg}, {main} and {grain} bowl',
     oven: 200,
     slots: {
-      veg: need(`${ORANGE_VEG} cauliflower broccoli beetroot brussels-sprout parsnip`, 1.7, {
+      veg: need(`${ORANGE_VEG} cauliflower broccoli beetroot brussels-sprout parsnip`, 1.3, {
         upTo: 3,
         cut: 'chunks',
       }),
@@ -135,7 +135,7 @@ export const BOWLS = dishesOf('bowl', {
   'tropical-bowl': {
     title: 'Spiced {some main} with {fruit} salsa',
     slots: {
-      fruit: need('mango pineapple kiwi papaya peach', 1.4),
+      fruit: need('mango pineapple kiwi papaya peach', 1.1),
       main: need(`${CHICKEN} black-beans prawn salmon white-fish pork-loin halloumi tofu`),
       fresh: spare('avocado cucumber bell-pepper passion-fruit pomegranate', 0.8),
       rice: need(RICE),

@@ -13,7 +13,7 @@ export const DESSERTS = dishesOf('dessert', {
     title: ['{fruit} crumble', 'Baked {some fruit} with a crisp top'],
     oven: 190,
     slots: {
-      fruit: star(BAKING_FRUIT, 2, { upTo: 2 }),
+      fruit: need(BAKING_FRUIT, 1.8, { upTo: 2 }),
       flour: need(FLOURS, 1.3, EXACT),
       butter: need(BUTTERS, 2.5, EXACT),
       sugar: need('sugar', 4, EXACT),
@@ -28,7 +28,7 @@ export const DESSERTS = dishesOf('dessert', {
   compote: {
     title: 'Warm stewed {some fruit}[ with {topping}]',
     slots: {
-      fruit: star(`${BAKING_FRUIT} quince fig`, 2, { upTo: 2 }),
+      fruit: need(`${BAKING_FRUIT} quince fig`, 2, { upTo: 2 }),
       topping: nice(`${YOGURTS} custard rice-pudding semolina-pudding ice-cream`, 1.2),
       sugar,
       water: need('water', 0.25),
@@ -39,7 +39,7 @@ export const DESSERTS = dishesOf('dessert', {
     ],
   },
   'fruit-layers': {
-    title: '{some fruit} layered with {base}',
+    title: '{some fruit} layered with {some crunch+base}',
     slots: {
       fruit: need(
         `${RAW_FRUIT} fruit-salad fruit-cocktail apple-compote fruit-compote tinned-peaches tinned-pears tinned-apricots`,
@@ -55,9 +55,9 @@ export const DESSERTS = dishesOf('dessert', {
     steps: ['Spoon {crunch+base+fruit} into glasses in layers.', 'Chill for 10 minutes before serving.'],
   },
   'fruit-bowl': {
-    title: '{some fruit} with {sour}[ and {herb}]',
+    title: '{fruit} salad with {sour+herb}',
     slots: {
-      fruit: star(`${RAW_FRUIT} apple pear melon watermelon grapefruit`, 2, { upTo: 4 }),
+      fruit: need(`orange ${RAW_FRUIT} apple pear melon watermelon grapefruit`, 1.6, { upTo: 4 }),
       sour: need('lime lemon orange-juice'),
       herb: spare('mint', 0.4),
       syrup,

@@ -7,9 +7,11 @@ interface SlotOptions {
   cut?: Cut;
   /** The dish fails with more or less, as a batter does. */
   exact?: boolean;
+  /** A little goes a long way, so a little is enough. */
+  accent?: boolean;
 }
 
-export interface Slot extends SlotOptions {
+export interface Slot extends Required<SlotOptions> {
   /** What suits the slot. When none is at home, the first that the household eats is bought. */
   roles: readonly string[];
   /** For each serving, in portions of whichever food fills the slot. */
@@ -31,14 +33,20 @@ export interface Dish {
   steps: readonly string[];
 }
 
-function slot(standing: Pick<Slot, 'essential' | 'worthBuying'>) {
-  return (ids: string, portions = 1, { upTo, cut, exact }: SlotOptions = {}): Slot => ({
-    ...standing,
+function slot({ essential, worthBuying }: Pick<Slot, 'essential' | 'worthBuying'>) {
+  return (
+    ids: string,
+    portions = 1,
+    { upTo = 1, cut = 'dice', exact = false, accent = false }: SlotOptions = {},
+  ): Slot => ({
+    essential,
+    worthBuying,
     roles: splitIds(ids),
     portions,
     upTo,
     cut,
     exact,
+    accent,
   });
 }
 

@@ -12,7 +12,8 @@ import { slotNamesIn } from '../writing/template';
 import { writeRecipe } from '../writing/write-recipe';
 
 const suitedTo = (slot) => [...SLOTS_FOR].filter(([, slots]) => slots.includes(slot)).map(([each]) => each);
-const anyone = householdOf({ ...householdFrom(0, {}).preferences, servings: 2 });
+const tableFor = (preferences) => ({ ...householdOf(preferences), preferences });
+const anyone = tableFor({ ...householdFrom(0, {}).preferences, servings: 2 });
 
 /** The dish with just these foods at home for its slots, and whatever else it cannot do without. */
 function cook(dish, chosen, household = anyone) {
@@ -119,7 +120,7 @@ describe('every dish, with every food that suits each of its slots', () => {
 
   it('is never lost to a restriction for its wording alone', () => {
     const versions = RESTRICTION_SETS.flatMap((restricted) => {
-      const household = householdOf({ ...anyone.preferences, ...restricted });
+      const household = tableFor({ ...anyone.preferences, ...restricted });
       return DISHES.flatMap((dish) => cook(dish, [], household) ?? []).map((each) => ({
         ...each,
         restricted,

@@ -36,7 +36,7 @@ export const FRITTERS = dishesOf('fritters', {
       dip,
     },
     steps: [
-      'Squeeze {veg} dry in a clean tea towel. Mix with {egg+flour+cheese+anySpringOnion+anyMint}. Season with {seasoning}.',
+      'Squeeze {veg} dry in a clean tea towel. Mix with {egg+flour+cheese+anySpringOnion+anyMint+cumin}. Season with {seasoning}.',
       `${HEAT_PAN} Drop in heaped spoonfuls, flatten and fry in batches for 4 minutes on each side, until golden and cooked in the middle.`,
       SERVE,
     ],

@@ -32,7 +32,8 @@ function withCommonSlots(dish: Dish): ReadyDish {
   const named = new Set(steps.flatMap(slotNamesIn));
   const common = Object.entries(COMMON_SLOTS).filter(([name]) => named.has(name) && !(name in dish.slots));
   const slots = { ...dish.slots, ...Object.fromEntries(common) };
-  return { ...dish, steps, slots, slotList: Object.values(slots) };
+  const { id, kind, title, oven, minutesPerServing } = dish;
+  return { id, kind, title, oven, minutesPerServing, steps, slots, slotList: Object.values(slots) };
 }
 
 export const DISHES: readonly ReadyDish[] = [

@@ -89,7 +89,7 @@ export const PAN_DINNERS = dishesOf('pan', {
   'meat-with-fruit': {
     title: '{some meat} with pan-fried {some fruit}',
     slots: {
-      fruit: star(`apple pear cooking-apple ${STONE_FRUIT} fig grape`, 1.4, { cut: 'chunks' }),
+      fruit: star(`apple pear cooking-apple ${STONE_FRUIT} fig grape`, 1.3, { cut: 'chunks', accent: true }),
       meat: need('pork-chop duck-breast pork-loin sausage black-pudding gammon', 1, WHOLE),
       potato,
       side: spare('green-beans cabbage kale broccoli spring-greens brussels-sprout'),
@@ -185,7 +185,7 @@ export const PAN_DINNERS = dishesOf('pan', {
     steps: [
       '{cook grain}. Cover to keep warm.',
       'Heat {moreOil} in a large frying pan over a medium-high heat. {sear main}. Lift onto a plate.',
-      '{fry veg+anyGarlic}. Return {main} to the pan with {lemon+oregano+anyOlives} and let it bubble for 1 minute. Season with {bare pepper}.',
+      '{fry veg+anyGarlic}. Return {main} to the pan with {lemon+oregano+anyOlives} and let it bubble for 1 minute. Season with {seasoning}.',
       'Serve on {grain}[, scattered with {anyBasil}].',
     ],
   },

@@ -1,5 +1,16 @@
 import { dishesOf, need, nice, spare, star } from './dish';
-import { BOILED_EGGS, CHICKEN, CORN, ONIONS, PRAWNS, RICE, SALTY_CHEESE, STOCKS, TOMATOES } from './families';
+import {
+  BOILED_EGGS,
+  CHICKEN,
+  CORN,
+  DARK_BEANS,
+  ONIONS,
+  PRAWNS,
+  RICE,
+  SALTY_CHEESE,
+  STOCKS,
+  TOMATOES,
+} from './families';
 
 const risottoRice = need('risotto-rice short-grain-rice', 1, { exact: true });
 const hotStock = need(STOCKS, 3.5, { exact: true });
@@ -170,6 +181,22 @@ export const RICE_DISHES = dishesOf('rice', {
       'Meanwhile, bring a pan of water to the boil. {boil lentils+rice}. Drain well.',
       'Stir {lentils+rice+cumin+cinnamon+salt} into the frying pan and cook for 2 minutes.',
       'Top with the rest of {onions}. Serve[ with {salad+anyYogurt}| hot].',
+    ],
+  },
+  'cuban-rice': {
+    title: 'Cuban-style rice with {some main} and fried {banana}',
+    slots: {
+      banana: star('banana', 1, { cut: 'chunks' }),
+      main: need(DARK_BEANS),
+      rice: need(RICE),
+      tomatoes: need(`${TOMATOES} tinned-tomatoes tomato-sauce`, 0.8),
+      eggs: spare('egg'),
+    },
+    steps: [
+      'Heat half of {moreOil} in a saucepan over a medium heat. {fry onion}. Add {main+tomatoes+anyGarlic+cumin+salt} and simmer for 10 minutes, until thick.',
+      'Meanwhile, {cook rice}.',
+      'Heat the rest of {moreOil} in a frying pan and fry {banana} for 2 minutes on each side, until golden. Fry {eggs} in the same pan for 3 minutes, until the whites are set.',
+      'Serve {main} over {rice}, with {banana+eggs} on top.',
     ],
   },
   'greek-rice': {

@@ -138,7 +138,10 @@ export const SALADS = dishesOf('salad', {
   'summer-fruit-salad': {
     title: '{one fruit}, {main} and {one leaves} salad',
     slots: {
-      fruit: star(`strawberry raspberry blueberry blackberry mixed-berries ${STONE_FRUIT}`, 1.3, { upTo: 2 }),
+      fruit: star(`strawberry raspberry blueberry blackberry mixed-berries ${STONE_FRUIT}`, 1.1, {
+        upTo: 2,
+        accent: true,
+      }),
       main: need(`${SALTY_CHEESE} avocado mozzarella`, 1.2),
       leaves,
       herb: spare('basil mint'),
@@ -152,11 +155,11 @@ export const SALADS = dishesOf('salad', {
   'melon-salad': {
     title: '{melon} salad with {some main}',
     slots: {
-      melon: star('melon watermelon', 1.5),
+      melon: star('melon watermelon', 1.1, { accent: true }),
       main: need('feta avocado prosciutto mozzarella cooked-prawn', 1.3),
-      cucumber: spare('cucumber'),
+      cucumber: nice('cucumber'),
       leaves: spare('rocket salad-leaves watercress', 0.7),
-      herb: nice('mint basil'),
+      herb: spare('mint basil'),
       sour: nice('vinegar lime lemon'),
     },
     steps: [
@@ -168,7 +171,7 @@ export const SALADS = dishesOf('salad', {
   'citrus-salad': {
     title: '{one citrus} and {one veg} salad with {some main}',
     slots: {
-      citrus: star(CITRUS, 1.3, { upTo: 2 }),
+      citrus: star(CITRUS, 1.3, { upTo: 2, accent: true }),
       veg: need('fennel cooked-beetroot chicory radicchio avocado watercress rocket carrot radish', 1.2, {
         upTo: 2,
         ...SLICED,
@@ -317,7 +320,11 @@ export const SALADS = dishesOf('salad', {
   'fruit-and-grain-salad': {
     title: '{grain} salad with {some main} and {some fruit}',
     slots: {
-      fruit: star(`apple pear grape pomegranate fig persimmon ${STONE_FRUIT} clementine`, 1.2),
+      fruit: star(
+        `apple pear grape pomegranate fig persimmon ${STONE_FRUIT} clementine strawberry blueberry blackberry mango`,
+        0.9,
+        { accent: true },
+      ),
       grain: need(`${GRAINS} pearl-barley`),
       main: need(`chickpeas ${SALTY_CHEESE} cooked-chicken`),
       leaves: nice(`rocket ${SALAD_LEAVES} celery`, 0.8),

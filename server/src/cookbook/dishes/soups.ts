@@ -203,7 +203,7 @@ export const SOUPS = dishesOf('soup', {
     steps: [
       SOFTEN_ONION,
       'Pour in {milk+water} and bring to a bare simmer, without letting it boil. {simmer potato+corn+fish}.',
-      'Crush a few pieces of {bare potato} against the pan to thicken it. Season with {seasoning}. Ladle into bowls[ and scatter with {anyParsley}].',
+      'Crush some of {potato} against the pan to thicken the soup. Season with {seasoning}. Ladle into bowls[ and scatter with {anyParsley}].',
     ],
   },
   'onion-soup': {

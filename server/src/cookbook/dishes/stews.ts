@@ -79,17 +79,16 @@ export const STEWS = dishesOf('stew', {
     slots: {
       mince: spare('minced-beef minced-pork minced-turkey minced-chicken soya-mince', 0.9),
       beans: need(`kidney-beans ${DARK_BEANS}`),
-      veg: nice(
-        `bell-pepper sweet-potato squash carrot courgette mushroom celery poblano-pepper ${CORN}`,
-        1.2,
-        { upTo: 3 },
-      ),
+      veg: nice(`bell-pepper sweet-potato squash carrot courgette mushroom poblano-pepper ${CORN}`, 1.2, {
+        upTo: 3,
+      }),
+      celery: spare('celery', 0.7),
       tomatoes,
       heat: nice('chilli-flakes chilli-powder chilli chipotle-paste'),
       topping: spare('sour-cream cheddar avocado guacamole creme-fraiche yogurt', 1.3, { upTo: 2 }),
     },
     steps: [
-      `${START} {fry onion}. {brown mince}, breaking it up.`,
+      `${START} {fry onion+celery}. {brown mince}, breaking it up.`,
       'Stir in {anyGarlic+heat+cumin+paprika} and cook for 1 minute. Add {tomatoes} and a good splash of water.',
       '{simmer mince+veg+beans}. Season with {bare salt}.',
       'Meanwhile, {cook rice}.',
@@ -100,7 +99,7 @@ export const STEWS = dishesOf('stew', {
     title: '{main} and {one veg} tagine[ with {some fruit}]',
     slots: {
       main: need(`chickpeas ${CHICKEN_PIECES} chicken-breast lamb merguez`, 1, CHUNKS),
-      veg: need(`carrot ${ORANGE_VEG} ${SUMMER_VEG} turnip parsnip cauliflower quince ${TOMATOES}`, 2, {
+      veg: need(`carrot ${ORANGE_VEG} ${SUMMER_VEG} turnip parsnip cauliflower quince ${TOMATOES}`, 1.7, {
         upTo: 4,
       }),
       fruit: spare('dried-apricot prune date raisins'),
@@ -212,7 +211,7 @@ export const STEWS = dishesOf('stew', {
     title: 'Braised {some beans} with {some greens}',
     slots: {
       greens: need(`${LEAFY_GREENS} leek cabbage fennel courgette`, 1.6, { upTo: 2 }),
-      beans: need(PALE_BEANS, 1.5),
+      beans: need(PALE_BEANS, 1.15),
       cream: spare(SAUCE_CREAMS, 0.8),
       stock: need('water vegetable-stock chicken-stock', 1, { exact: true }),
     },

@@ -30,7 +30,7 @@ export const TOASTS = dishesOf('toast', {
       sideSalad,
     },
     steps: [
-      'Spread {bread} with {spread}. Layer {cheese+filling} between the slices of {bare bread} and press together.',
+      'Spread {bread} with {spread}. Layer {cheese+filling} between slices of {bread} and press together.',
       'Heat {fat} in a frying pan over a medium-low heat. Fry for 4 minutes on each side, pressing down, until golden outside and melted within.',
       'Cut in half and serve[ with {sideSalad}| hot].',
     ],
@@ -128,10 +128,10 @@ export const TOASTS = dishesOf('toast', {
     ],
   },
   'ricotta-toast': {
-    title: '{cheese} and {some veg} on {bread}',
+    title: ['{some veg} and {cheese} on toast', '{some veg} and {cheese} on {bread}'],
     slots: {
       cheese: star('ricotta goat-s-cheese cottage-cheese cream-cheese garlic-and-herb-cheese', 1.2),
-      veg: need('courgette asparagus peas broad-beans cherry-tomato fig peach grape', 1.3, SLICED),
+      veg: need('courgette asparagus peas broad-beans cherry-tomato', 1.3, SLICED),
       bread,
       ham: spare('prosciutto'),
       herb: spare('mint basil'),

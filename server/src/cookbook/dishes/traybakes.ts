@@ -76,14 +76,15 @@ export const TRAYBAKES = dishesOf('traybake', {
     title: 'Roast {some veg} with {some main}',
     oven: 200,
     slots: {
-      veg: need(`${SUMMER_VEG} ${TOMATOES} fennel`, 2.2, { upTo: 4, ...CHUNKS }),
+      veg: need(`${SUMMER_VEG} fennel`, 1.7, { upTo: 3, ...CHUNKS }),
+      tomatoes: spare(TOMATOES, 0.8, CHUNKS),
       main: need('halloumi chickpeas merguez', 1, CHUNKS),
       wedges,
       dip: spare(`hummus tzatziki ${YOGURTS}`),
     },
     steps: [
-      'Mix {moreOil+oregano+pepper} in a large roasting tin.',
-      '{roast wedges+veg+main}.',
+      'Mix {moreOil+anyGarlic+oregano+salt+pepper} in a large roasting tin.',
+      '{roast wedges+veg+tomatoes+main}.',
       'Meanwhile, {cook couscous}.',
       'Finish with {anyLemon+anyMint}. Serve[ over {couscous}| hot][, with {dip} on the side].',
     ],
@@ -92,7 +93,7 @@ export const TRAYBAKES = dishesOf('traybake', {
     title: 'Spice-roasted {some veg} with {some chickpeas}',
     oven: 200,
     slots: {
-      veg: need(`cauliflower ${ORANGE_VEG} parsnip aubergine broccoli`, 2, { upTo: 2, ...CHUNKS }),
+      veg: need(`cauliflower ${ORANGE_VEG} parsnip aubergine broccoli`, 1.7, { upTo: 2, ...CHUNKS }),
       chickpeas: need('chickpeas'),
       wedges,
       base: nice(`${YOGURTS} hummus tzatziki`, 1.2),

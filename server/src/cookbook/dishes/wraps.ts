@@ -124,7 +124,7 @@ export const WRAP_DISHES = dishesOf('wrap', {
       sauce,
     },
     steps: [
-      'Toss {main} with {oil+oregano+anyGarlic+anyLemon+pepper} and leave for 10 minutes.',
+      'Toss {main} with {oil+oregano+anyGarlic+anyLemon+salt+pepper} and leave for 10 minutes.',
       'Heat a frying pan over a medium-high heat. {fry main}.',
       `${WARM_WRAPS} Spread with {sauce}. Pile in {main+salad+anyRawOnion} and fold.`,
     ],

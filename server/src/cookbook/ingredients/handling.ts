@@ -20,6 +20,8 @@ export interface Handling extends Timings {
   isRaw?: boolean;
   /** Comes to no harm if it goes in early. */
   forgiving?: boolean;
+  /** Spoilt by a minute too many. */
+  punctual?: boolean;
   /** Too hard to soften in oil alone. */
   needsSteam?: boolean;
   hardToFind?: boolean;

@@ -1,4 +1,4 @@
-import { FOODS, foodById, weigh, type Food } from '@zestover/core';
+import { FOODS, foodById, weigh, type Food, type Nutrients } from '@zestover/core';
 import { DAIRY } from './dairy';
 import { FISH } from './fish';
 import { FLAVOURINGS } from './flavourings';
@@ -19,7 +19,10 @@ export interface Ingredient extends Names {
   /** The food and every wider food that it is a kind of. */
   lineage: readonly Food[];
   portionGrams: number;
+  nutrients: Nutrients;
   isBasic: boolean;
+  /** Meat, fish, or a food that small shops do not sell. */
+  isDear: boolean;
 }
 
 export const HANDLING = [VEGETABLES, FRUIT, MEAT, FISH, DAIRY, STAPLES, FLAVOURINGS, READY_MADE]
@@ -42,10 +45,21 @@ function ingredientOf(food: Food): Ingredient[] {
   const known = lineage.find((wider) => handlingById.has(wider.id));
   const handling = known && cooksLike(food, known) && handlingById.get(known.id);
   if (!handling) return [];
-  const role = handling.like ?? known.id;
-  const portionGrams = weigh(handling.portion, food.pieceGrams);
+  const { counted, called, titled } = namesOf(food);
   return [
-    { food, handling, role, lineage, portionGrams, isBasic: food.traits.includes('basic'), ...namesOf(food) },
+    {
+      food,
+      handling,
+      role: handling.like ?? known.id,
+      lineage,
+      portionGrams: weigh(handling.portion, food.pieceGrams),
+      nutrients: food.nutrients,
+      isBasic: food.traits.includes('basic'),
+      isDear: food.category === 'meat' || food.category === 'fish' || handling.hardToFind === true,
+      counted,
+      called,
+      titled,
+    },
   ];
 }
 

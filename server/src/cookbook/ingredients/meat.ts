@@ -196,6 +196,7 @@ const CURED_AND_COOKED: HandlingTable = {
     like: 'bacon',
     portion: g(50),
     prep: 'snip # into small pieces',
+    forgiving: true,
     fry: 5,
     isRaw: true,
     mustBe: 'golden and cooked through',

@@ -5,6 +5,7 @@ function boiled(grams: number, simmer: number, like?: string): Handling {
     like,
     portion: g(grams),
     simmer,
+    punctual: true,
     done: 'just tender',
     cook: `boil # in plenty of water for ${simmer} minutes, until just tender, then drain`,
   };

@@ -113,10 +113,12 @@ function turnsFor(helpings: readonly Helping[], method: Method, { inPan }: Stove
   for (const helping of helpings.toSorted((a, b) => minutesFor(b, method) - minutesFor(a, method))) {
     const minutes = minutesFor(helping, method);
     const added = inPan.has(helping) ? [] : [helping];
+    const { forgiving, punctual } = helping.ingredient.handling;
     const canWait = ({ minutes: longer }: Turn) =>
       inPan.has(helping) ||
-      minutes >= Math.min(longer * SIMILAR_TIME, longer - 1) ||
-      (helping.ingredient.handling.forgiving && longer <= FORGIVEN_MINUTES);
+      minutes >= longer - 1 ||
+      (!punctual && minutes >= longer * SIMILAR_TIME) ||
+      (forgiving && longer <= FORGIVEN_MINUTES);
     const turn = turns.find(canWait);
     if (turn) turn.added.push(...added);
     else turns.push({ minutes, added });
@@ -127,7 +129,7 @@ function turnsFor(helpings: readonly Helping[], method: Method, { inPan }: Stove
 function aside(helpings: readonly Helping[], minutes: number, { heat }: Method): string {
   if (heat === 'water' && minutes >= LONG_MINUTES) return '. Top up with water whenever the pot looks dry';
   const isHard = heat === 'pan' && helpings.some(({ ingredient }) => ingredient.handling.needsSteam);
-  return isHard ? ', splashing in a little water if the pan gets dry' : '';
+  return isHard ? '. Splash in a little water if the pan gets dry' : '';
 }
 
 /** Puts foods in one after another, so that all are ready together. */

@@ -7,7 +7,7 @@ const CROWD = 5;
 
 export function prepOf({ ingredient, slot }: Helping): string | undefined {
   const { prep } = ingredient.handling;
-  return typeof prep === 'object' ? prep[slot.cut ?? 'dice'] : prep;
+  return typeof prep === 'object' ? prep[slot.cut] : prep;
 }
 
 /** The oven and the knife work. Raw meat and fish come last, so that nothing else touches their board. */

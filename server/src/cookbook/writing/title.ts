@@ -2,6 +2,9 @@ import type { FilledDish, Helping } from '../choosing/fill-dish';
 import { fillTemplate } from './template';
 import { helpingsIn, listOf } from './wording';
 
+/** A title does not promise what each person gets less of than this. */
+const SCRAP_PORTIONS = 0.25;
+
 const size = ({ amount, ingredient }: Helping) => amount.grams / ingredient.portionGrams;
 
 function naming(template: string, filled: FilledDish, mostFoods: number): string {
@@ -15,7 +18,10 @@ function naming(template: string, filled: FilledDish, mostFoods: number): string
 }
 
 /** Names the two largest foods in each place, or one where two would run to a second "and". */
-export function writeTitle(template: string, filled: FilledDish): string {
+export function writeTitle(template: string, { dish, helpings }: FilledDish, servings: number): string {
+  const isScrap = (helping: Helping) =>
+    !helping.slot.essential && !helping.slot.worthBuying && size(helping) < servings * SCRAP_PORTIONS;
+  const filled = { dish, helpings: helpings.filter((helping) => !isScrap(helping)) };
   const full = naming(template, filled, 2);
   return / and .* and /.test(full) ? naming(template, filled, 1) : full;
 }

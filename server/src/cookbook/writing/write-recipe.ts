@@ -23,7 +23,8 @@ function totalMinutes({ dish, helpings }: FilledDish, steps: readonly string[], 
 
 function listed(helping: Helping): RecipeDraft['ingredients'][number] {
   const { quantity, unit } = helping.amount;
-  const amount = unit === 'g' || unit === 'ml' ? inHandiestUnit({ quantity, unit }) : { quantity, unit };
+  const isBoughtInBulk = !helping.supply && (unit === 'g' || unit === 'ml');
+  const amount = isBoughtInBulk ? inHandiestUnit({ quantity, unit }) : { quantity, unit };
   return { name: fullName(helping), ...amount };
 }
 
@@ -33,7 +34,7 @@ export function writeRecipe(filled: FilledDish, preferences: Preferences): Recip
   const { servings } = preferences;
   const title = [dish.title]
     .flat()
-    .map((template) => writeTitle(template, filled))
+    .map((template) => writeTitle(template, filled, servings))
     .find((title) => findConflicts({ title }, preferences).length === 0);
   if (!title) return undefined;
   const steps = writeSteps(filled, servings);

@@ -1,8 +1,7 @@
 import { findFood, foldText, isKindOf, weigh, type Amount, type DishKind, type Food } from '@zestover/core';
-import { meatball } from './cuts/meat-and-fish';
 import { Chance } from './drawing/chance';
 import { lighten } from './drawing/colour';
-import { lookOf, LOOKS } from './looks';
+import { foodsSeenIn, lookOf, LOOKS } from './looks';
 import type { Look, Role } from './looks/look';
 import { CREAMY_FOODS, SAUCE_COLOURS } from './looks/sauces';
 
@@ -17,49 +16,72 @@ export interface Part extends Look {
   isPlant: boolean;
 }
 
+export function partFrom(look: Look): Part {
+  return { ...look, grams: 1, isPlant: false };
+}
+
 /** A food that a dish implies without listing it, such as croutons from its bread. */
 export function impliedPart(foodId: string): Part[] {
   const look = LOOKS.get(foodId);
-  return look ? [{ ...look, grams: 1, isPlant: false }] : [];
+  return look ? [partFrom(look)] : [];
 }
 
 /** A plate with more kinds of food on it reads as confetti. */
 const MOST_PARTS = 7;
+const KINDS_WITH_RAW_FOOD: readonly DishKind[] = [
+  'salad',
+  'bowl',
+  'wrap',
+  'toast',
+  'noodles',
+  'soup',
+  'other',
+];
+
+function heaviestFirst(one: { grams: number }, other: { grams: number }): number {
+  return other.grams - one.grams;
+}
 
 /** A recipe as the eye meets it. */
 export class Dish {
   readonly chance: Chance;
   readonly kind: DishKind;
+  /** Missing when none of the ingredients is in the catalogue. */
+  readonly mainFood: Food | undefined;
   private readonly title: string;
   private readonly foods: Food[] = [];
-  private readonly allParts: Part[];
+  private readonly partsByLook = new Map<Look, Part>();
 
   constructor({ title, kind, ingredients }: IllustratedRecipe) {
     this.chance = new Chance([title, kind, ...ingredients.map(({ name }) => name)].join('\n'));
     this.kind = kind;
     this.title = foldText(title);
 
-    const parts = new Map<Look, Part>();
-    for (const ingredient of ingredients) {
-      const food = findFood(ingredient.name);
-      if (!food) continue;
-      this.foods.push(food);
-      const look = this.shape(food);
-      if (!look) continue;
-      const grams = (parts.get(look)?.grams ?? 0) + Math.max(1, weigh(ingredient, food.pieceGrams));
-      parts.set(look, { ...look, grams, isPlant: food.traits.includes('fruit-veg-legume') });
+    const weighed = ingredients
+      .flatMap((ingredient) => {
+        const food = findFood(ingredient.name);
+        return food && food.id !== 'water' ? { food, grams: weigh(ingredient, food.pieceGrams) } : [];
+      })
+      .sort(heaviestFirst);
+    this.mainFood = weighed[0]?.food;
+
+    for (const { food, grams } of weighed) {
+      const inside = foodsSeenIn(food);
+      this.foods.push(food, ...inside);
+      if (inside.length === 0) this.addPart(food, grams);
+      for (const each of inside) this.addPart(each, grams / inside.length);
     }
-    this.allParts = [...parts.values()].sort((one, other) => other.grams - one.grams);
   }
 
-  /** The heaviest first. */
   parts(...roles: Role[]): Part[] {
-    return this.allParts.filter(({ role }) => roles.includes(role)).slice(0, MOST_PARTS);
+    const parts = [...this.partsByLook.values()].filter(({ role }) => roles.includes(role));
+    return parts.sort(heaviestFirst).slice(0, MOST_PARTS);
   }
 
   /** Everything that is cut up and stirred in. */
   get filling(): Part[] {
-    return this.parts('piece', 'leaf', 'aromatic');
+    const parts = this.parts('piece', 'leaf', 'aromatic');
+    return KINDS_WITH_RAW_FOOD.includes(this.kind) ? parts : parts.filter(({ staysRaw }) => !staysRaw);
   }
 
   holds(...foodIds: readonly string[]): boolean {
@@ -68,11 +90,6 @@ export class Dish {
 
   isCalled(pattern: RegExp): boolean {
     return pattern.test(this.title);
-  }
-
-  /** None of its ingredients is in the catalogue. */
-  get isUnknown(): boolean {
-    return this.foods.length === 0;
   }
 
   get isCreamy(): boolean {
@@ -86,9 +103,20 @@ export class Dish {
     return colour ? lighten(colour, 0.16) : '#F9E7B8';
   }
 
-  private shape(food: Food): Look | undefined {
-    const look = lookOf(food);
-    const isRolled = isKindOf(food, 'minced-meat') && this.isCalled(/meatball|kofta|kofte/);
-    return look && isRolled ? { ...look, cut: meatball } : look;
+  private addPart(food: Food, grams: number): void {
+    const look = this.lookOnceCooked(food);
+    if (!look) return;
+    this.partsByLook.set(look, {
+      ...look,
+      grams: (this.partsByLook.get(look)?.grams ?? 0) + Math.max(1, grams),
+      isPlant: food.traits.includes('fruit-veg-legume'),
+    });
+  }
+
+  private lookOnceCooked(food: Food): Look | undefined {
+    if (isKindOf(food, 'minced-meat') && this.isCalled(/balls?\b|koft/)) return LOOKS.get('meatball');
+    if (isKindOf(food, 'potato') && this.isCalled(/\bmash|(cottage|fish) pie/))
+      return LOOKS.get('mashed-potato');
+    return lookOf(food);
   }
 }

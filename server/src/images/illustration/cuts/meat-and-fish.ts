@@ -126,3 +126,20 @@ export const sausage = cut(42, ({ flesh, skin }) =>
 export const lardon = cut(11, ({ flesh, skin }) =>
   thing(box(14, 7, 2.5), flesh, stroke('M-6 -5V5M6 -5V5', skin, 3.5)),
 );
+
+function inBreadcrumbs(size: number) {
+  return cut(size, ({ flesh, skin }, chance) => {
+    const crumbs = () => dashes(chance, roundPatch(size, undefined, size * 0.55), size * 0.8, 1);
+    const shape = { squash: 0.62, roughness: 0.07, corners: 16 };
+    return thing(
+      blob(chance, size * 1.3, shape),
+      skin,
+      fill(blob(chance, size * 1.15, { ...shape, at: { x: -1, y: -2 } }), flesh),
+      stroke(crumbs(), skin, 2.4),
+      stroke(crumbs(), lighten(flesh, 0.5), 2.4),
+    );
+  });
+}
+
+export const crumbed = inBreadcrumbs(28);
+export const crumbedCutlet = inBreadcrumbs(60);

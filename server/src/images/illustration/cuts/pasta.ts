@@ -1,6 +1,6 @@
 import { darken } from '../drawing/colour';
-import { fill, stroke, thing } from '../drawing/paint';
-import { box, oval } from '../drawing/paths';
+import { fill, stroke, thing, turn } from '../drawing/paint';
+import { arc, around, box, oval } from '../drawing/paths';
 import { cut, gloss } from './cut';
 
 export const quill = cut(18, ({ flesh, skin }) =>
@@ -48,4 +48,23 @@ export const shell = cut(18, ({ flesh, skin }) =>
 
 export const pillow = cut(20, ({ flesh, skin }) =>
   thing(box(23, 16, 14), flesh, stroke('M-11 -9V9M-3 -11V11M5 -11V11M13 -8V8', skin, 2.4)),
+);
+
+export const parcel = cut(30, ({ flesh, skin }) =>
+  thing(
+    box(27, 27, 4),
+    flesh,
+    around(4, (degrees) => turn(stroke('M-16 -26v5M-8 -26v5M0 -26v5M8 -26v5M16 -26v5', skin, 1.8), degrees)),
+    stroke(arc(15, 320, 190), skin, 3),
+    gloss(arc(11, 190, 70), 3),
+  ),
+);
+
+export const crescent = cut(30, ({ flesh, skin }) =>
+  thing(
+    'M-42 14C-38 -36 38 -36 42 14Q0 28 -42 14Z',
+    flesh,
+    stroke('M-31 -6l9 6M-18 -17l6 10M0 -22v11M18 -17l-6 10M31 -6l-9 6', skin, 2.4),
+    stroke('M-32 14Q0 23 32 14', skin, 5),
+  ),
 );

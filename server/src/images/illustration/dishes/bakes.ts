@@ -63,8 +63,7 @@ export function rosette(dish: Dish, radii: readonly number[]): string {
   return rings.join('');
 }
 
-function roundTart(dish: Dish): string {
-  const { chance } = dish;
+function crimpedCrust(): string {
   const crimps = around(30, (degrees) => line(polar(194, degrees), polar(208, degrees)));
   const crust = thing(
     fluted(214, 30, 8),
@@ -72,9 +71,32 @@ function roundTart(dish: Dish): string {
     stroke(crimps, TOASTED, 4, 0.45),
     fill(disc(188), darken(PASTRY, 0.22)),
   );
+  return setDown(crust, { height: 6 });
+}
+
+/** A lattice, so that the filling still shows. */
+export const liddedPie: Serve = (dish, setting) => {
+  const { chance } = dish;
+  const strips = [-126, -42, 42, 126]
+    .map((y) => box(Math.round(Math.sqrt(196 ** 2 - y ** 2)), 17, 8, { x: 0, y }))
+    .join('');
+  const lattice = thing(strips, lighten(PASTRY, 0.12), stroke(strips, TOASTED, 2.5, 0.5));
+  const start = chance.angle();
+  const art = [
+    plate(setting),
+    crimpedCrust(),
+    fill(disc(184), dish.sauce ?? TOASTED),
+    strew(chance, dish.filling, roundPatch(156), 1.2, 1.15),
+    ...[start, start + 90].map((degrees) => setDown(lattice, { degrees })),
+  ];
+  return { art: art.join(''), cutlery: [spoon] };
+};
+
+function roundTart(dish: Dish): string {
+  const { chance } = dish;
   const isSweet = dish.holds('sugar', 'honey', 'jam') && !dish.holds('black-pepper', 'cheese', 'onion');
   return [
-    setDown(crust, { height: 6 }),
+    crimpedCrust(),
     fill(disc(183, { x: 2, y: 2 }), CUSTARD),
     browning(chance, roundPatch(156)),
     isSweet

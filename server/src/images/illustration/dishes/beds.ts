@@ -2,7 +2,7 @@ import type { DishKind } from '@zestover/core';
 import { impliedPart, type Dish, type Part } from '../dish';
 import type { Chance } from '../drawing/chance';
 import { CREAM, darken, lighten, mix, SHADE, TOASTED, WHITE } from '../drawing/colour';
-import { fill, stroke } from '../drawing/paint';
+import { fill, setDown, stroke, thing } from '../drawing/paint';
 import { anywhereIn, areaOf, dashes, spreadOver, type Patch } from '../drawing/patch';
 import { arc, blob, curve, disc, polar, times, type Point } from '../drawing/paths';
 import { strew } from './strew';
@@ -99,13 +99,21 @@ function nest(chance: Chance, patch: Patch, { flesh, skin, cut }: Part): string 
   ].join('');
 }
 
+function mash(chance: Chance, patch: Patch, { flesh, skin }: Part): string {
+  const ridges = spreadOver(chance, inset(patch, 44), areaOf(patch) / 4000)
+    .map((at) => arc(chance.between(18, 32), chance.angle(), 130, at))
+    .join('');
+  return setDown(thing(puddle(chance, patch, 0.08), flesh, stroke(ridges, skin, 4)), { height: 6 });
+}
+
 function coated(starch: Part, sauce: string): Part {
   // Grains soak a sauce up, where pasta only wears it.
-  const share = starch.role === 'grain' ? 0.5 : 0.22;
+  const share = starch.role === 'grain' ? 0.45 : 0.22;
+  const stain = mix(sauce, GOLD, 0.35);
   return {
     ...starch,
-    flesh: mix(starch.flesh, mix(sauce, GOLD, 0.25), share),
-    skin: mix(starch.skin, darken(sauce, 0.1), share + 0.3),
+    flesh: mix(starch.flesh, stain, share),
+    skin: mix(starch.skin, darken(stain, 0.1), 0.75),
   };
 }
 
@@ -116,7 +124,7 @@ const STARCH_OF_KIND: Partial<Record<DishKind, string>> = {
 };
 
 export function starchOf(dish: Dish): Part | undefined {
-  return dish.parts('grain', 'strand', 'shape')[0] ?? impliedPart(STARCH_OF_KIND[dish.kind] ?? '')[0];
+  return dish.parts('grain', 'strand', 'shape', 'mash')[0] ?? impliedPart(STARCH_OF_KIND[dish.kind] ?? '')[0];
 }
 
 /** The recipe's rice, noodles or pasta, if it has any. */
@@ -125,10 +133,11 @@ export function starchBed(dish: Dish, patch: Patch, sauce?: string): string {
   if (!plain) return '';
   const starch = sauce ? coated(plain, sauce) : plain;
   if (starch.role === 'grain') return grains(dish.chance, patch, starch);
+  if (starch.role === 'mash') return mash(dish.chance, patch, plain);
   if (starch.role === 'strand') return nest(dish.chance, patch, starch);
   return (
     fill(puddle(dish.chance, inset(patch, 12)), darken(starch.skin, 0.1)) +
-    strew(dish.chance, [starch], inset(patch, 20), 1.7, 1.15)
+    strew(dish.chance, [starch], inset(patch, 20), 1.5, 1.3)
   );
 }
 

@@ -67,7 +67,9 @@ function chunkySoup(dish: Dish): string {
 
 export const soup: Serve = (dish, setting) => {
   const isChunky =
-    dish.isCalled(/broth|minestrone|chowder|chunky|ribollita|miso|ramen|pho\b|laksa|harira|onion soup/) ||
+    dish.isCalled(
+      /broth|minestrone|chowder|chunky|ribollita|miso|ramen|pho\b|laksa|harira|onion soup|italian|tuscan|dumpling|gyoza/,
+    ) ||
     starchOf(dish) !== undefined ||
     dish.filling.some(({ portion }) => portion);
   return { art: bowl(setting) + (isChunky ? chunkySoup(dish) : smoothSoup(dish)), cutlery: [spoon] };
@@ -113,14 +115,20 @@ export const noodles: Serve = (dish, setting) => ({
 export const grainBowl: Serve = (dish, setting) => {
   const { chance } = dish;
   const parts = dish.parts('piece', 'leaf', 'egg');
-  const heaps = parts.length > 3 ? parts : [...parts, ...parts];
+  const bed = starchBed(dish, roundPatch(190)) || pool(chance, roundPatch(186), dish.sauce ?? CREAM);
+  const heaps =
+    parts.length > 3
+      ? parts
+      : times(6, () => parts)
+          .flat()
+          .slice(0, 6);
   const start = chance.angle();
   const art = heaps.map((part, index) => {
     const heap = roundPatch(heaps.length > 5 ? 44 : 52, polar(120, start + (index * 360) / heaps.length));
-    return strew(chance, [part], heap, part.role === 'egg' ? 0.7 : 1.9, part.role === 'leaf' ? 1 : 1.15);
+    return strew(chance, [part], heap, part.role === 'egg' ? 0.7 : 1.6, part.role === 'leaf' ? 1 : 1.15);
   });
   return {
-    art: bowl(setting) + starchBed(dish, roundPatch(190)) + art.join('') + finish(dish, roundPatch(130)),
+    art: bowl(setting) + bed + art.join('') + finish(dish, roundPatch(130)),
     cutlery: dish.holds('soy-sauce', 'miso') ? [chopsticks] : [fork],
   };
 };

@@ -2,9 +2,9 @@ import type { Dish } from '../dish';
 import { CREAM, darken, lighten, TOASTED } from '../drawing/colour';
 import { fill, move, setDown, stroke, thing, turn, type Thing } from '../drawing/paint';
 import { dashes, roundPatch, squarePatch, type Patch } from '../drawing/patch';
-import { around, box, oval, polar } from '../drawing/paths';
+import { around, box, CENTRE, oval, polar } from '../drawing/paths';
 import { knife } from '../table/cutlery';
-import type { Serve } from '../table/lay-table';
+import type { Serve, Serving } from '../table/lay-table';
 import type { Setting } from '../table/settings';
 import { board, plate } from '../table/vessels';
 import { browning, mottle, pool, puddle } from './beds';
@@ -30,10 +30,10 @@ function toppedSlice(dish: Dish): Thing {
   return thing(
     SLICE,
     CRUST,
-    move(fill(SLICE, CRUMB), { x: 0, y: 0 }, 0, 0.91),
+    move(fill(SLICE, CRUMB), CENTRE, 0, 0.91),
     stroke(dashes(chance, squarePatch(84, 108), 90, 3), TOASTED, 3, 0.35),
-    spreadOn(dish, roundPatch(84, undefined, 108)),
-    strew(chance, dish.filling, squarePatch(56, 80), 0.95, 1.1),
+    spreadOn(dish, roundPatch(84, CENTRE, 108)),
+    strew(chance, dish.filling, squarePatch(56, 80), 0.8, 1.25),
     dish.isCalled(/\beggs?\b|madame/) ? friedEggs(dish, 1) : '',
     garnish(dish, squarePatch(62, 84)),
   );
@@ -120,26 +120,62 @@ function quesadillaQuarter(dish: Dish): Thing {
   );
 }
 
-export const wrap: Serve = (dish, setting) => {
-  const { chance } = dish;
-  if (dish.isCalled(/quesadilla/)) {
-    const quarters = around(4, (step) =>
-      setDown(quesadillaQuarter(dish), { at: polar(16, step + 25), degrees: step + 25, height: 6 }),
-    );
-    return { art: plate(setting) + quarters + garnish(dish, roundPatch(140)), cutlery: [knife] };
-  }
-  const filled = dish.isCalled(/taco|fajita|pitta|pita/)
-    ? [-158, 0, 158].map((x) => setDown(taco(dish), { at: { x, y: 0 }, degrees: 8, height: 8 }))
-    : [-108, 108].map((x) =>
-        setDown(rolledWrap(dish, setting), {
-          at: { x, y: 4 },
-          degrees: 14 + chance.wobble(5),
-          scale: 1.08,
-          height: 8,
-        }),
-      );
+export function onPaperedBoard(dish: Dish, foods: readonly string[]): Serving {
   const paper = setDown(thing(box(228, 160, 2), CREAM), { degrees: -5, height: 2 });
-  const art =
-    board(chance) + paper + filled.join('') + citrusSlices(dish, roundPatch(350, { x: 0, y: 260 }, 200));
-  return { art: turn(art, chance.wobble(6)), cutlery: [], isWide: true };
+  const citrus = citrusSlices(dish, roundPatch(0, { x: 210, y: 116 }));
+  const art = board(dish.chance) + paper + foods.join('') + citrus;
+  return { art: turn(art, dish.chance.wobble(6)), cutlery: [], isWide: true };
+}
+
+export const wraps: Serve = (dish, setting) =>
+  onPaperedBoard(
+    dish,
+    [-108, 108].map((x) =>
+      setDown(rolledWrap(dish, setting), {
+        at: { x, y: 4 },
+        degrees: 14 + dish.chance.wobble(5),
+        scale: 1.08,
+        height: 8,
+      }),
+    ),
+  );
+
+export const tacos: Serve = (dish) =>
+  onPaperedBoard(
+    dish,
+    [-158, 0, 158].map((x) => setDown(taco(dish), { at: { x, y: 0 }, degrees: 8, height: 8 })),
+  );
+
+export const quesadillas: Serve = (dish, setting) => {
+  const quarters = around(4, (step) =>
+    setDown(quesadillaQuarter(dish), { at: polar(16, step + 25), degrees: step + 25, height: 6 }),
+  );
+  return { art: plate(setting) + quarters + garnish(dish, roundPatch(140)), cutlery: [knife] };
 };
+
+function toastieHalf(dish: Dish): Thing {
+  const { chance } = dish;
+  const triangle = 'M-150 -52L-12 -178Q0 -188 12 -178L150 -52Z';
+  const cutEdge = squarePatch(124, 6, { x: 0, y: -40 });
+  return thing(
+    'M-156 -16V-48L0 -180L156 -48V-16Z',
+    CRUST,
+    fill(mottle(chance, cutEdge, 12, 26), dish.parts('cheese')[0]?.flesh ?? CREAM),
+    strew(chance, dish.filling, cutEdge, 2.6, 0.9),
+    setDown(
+      thing(
+        triangle,
+        darken(CRUMB, 0.06),
+        stroke(triangle, CRUST, 7),
+        stroke('M-84 -68V-92M-42 -68V-130M0 -68V-164M42 -68V-130M84 -68V-92', TOASTED, 11, 0.6),
+      ),
+    ),
+  );
+}
+
+export const toasties: Serve = (dish, setting) => ({
+  art:
+    plate(setting) +
+    around(2, (step) => setDown(toastieHalf(dish), { degrees: step - 24, scale: 1.08, height: 7 })),
+  cutlery: [knife],
+});

@@ -1,14 +1,13 @@
 import type { Dish } from '../dish';
-import { CREAM, darken, lighten, mix, TOASTED, WHITE } from '../drawing/colour';
+import { darken, lighten, mix, TOASTED, WHITE } from '../drawing/colour';
 import { fill, move, setDown, stroke, thing, turn } from '../drawing/paint';
 import { dashes, roundPatch, squarePatch } from '../drawing/patch';
 import { box, CENTRE, disc, polar, times } from '../drawing/paths';
 import { fork, knife, spoon } from '../table/cutlery';
 import type { Serve } from '../table/lay-table';
 import { bowl, ovenDish, plate } from '../table/vessels';
-import { CUSTARD, PASTRY, rosette, tart } from './bakes';
+import { CUSTARD, PASTRY, rosette } from './bakes';
 import { mottle, pureeColour, swirl } from './beds';
-import { toast } from './breads';
 import { sliceMarks } from './pans';
 import { garnish, strew } from './strew';
 
@@ -36,7 +35,7 @@ function breadTriangles({ chance }: Dish): string {
   return times(12, (index) => {
     const slice = thing(
       outline,
-      lighten(PASTRY, 0.4),
+      lighten(PASTRY, 0.1),
       fill(mottle(chance, roundPatch(24), 4, 14), TOASTED, 0.3),
       stroke('M-44 -70L52 0L-44 70', TOASTED, 9),
     );
@@ -47,7 +46,7 @@ function breadTriangles({ chance }: Dish): string {
   }).join('');
 }
 
-const bakedPudding: Serve = (dish, setting) => {
+export const bakedPudding: Serve = (dish, setting) => {
   const { chance, filling } = dish;
   const juices = dish.holds('egg') ? CUSTARD : mix(pureeColour(dish) ?? PASTRY, TOASTED, 0.25);
   const art = [
@@ -61,7 +60,7 @@ const bakedPudding: Serve = (dish, setting) => {
   return { art: turn(art.join(''), chance.wobble(6)), cutlery: [spoon], isWide: true };
 };
 
-const cake: Serve = (dish, setting) => {
+export const cake: Serve = (dish, setting) => {
   const { chance } = dish;
   const sponge = isChocolate(dish) ? CHOCOLATE : PASTRY;
   const top = thing(
@@ -82,11 +81,11 @@ const cake: Serve = (dish, setting) => {
 };
 
 /** Anything eaten with a spoon: fruit rippled through a cream, or blended smooth. */
-const spoonPudding: Serve = (dish, setting) => {
+export const spoonPudding: Serve = (dish, setting) => {
   const { chance } = dish;
   const fruit = pureeColour(dish) ?? PASTRY;
   const isMilky = dish.isCreamy || dish.holds('milk', 'plant-milk', 'egg');
-  const isBlended = dish.isCalled(/smoothie|sorbet|ice|lassi|mousse/);
+  const isBlended = dish.isCalled(/smoothie|sorbet|\bice\b|lassi|mousse/);
   const base = isChocolate(dish) ? CHOCOLATE : lighten(fruit, isBlended || !isMilky ? 0.35 : 0.93);
   const start = chance.angle();
   const heaps =
@@ -102,16 +101,4 @@ const spoonPudding: Serve = (dish, setting) => {
     garnish(dish, roundPatch(135)),
   ];
   return { art: art.join(''), cutlery: [spoon] };
-};
-
-const BY_TITLE: readonly (readonly [RegExp, Serve])[] = [
-  [/crumble|crisp\b|cobbler|betty|bread.* pudding|baked oat/, bakedPudding],
-  [/tart|\bpie\b|galette/, tart],
-  [/toast\b|pain perdu/, toast],
-  [/cake|bread|loaf|brownie|muffin|clafoutis|sponge/, cake],
-];
-
-export const dessert: Serve = (dish, setting) => {
-  const serve = BY_TITLE.find(([pattern]) => dish.isCalled(pattern))?.[1] ?? spoonPudding;
-  return serve(dish, setting);
 };

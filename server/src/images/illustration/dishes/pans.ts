@@ -1,13 +1,15 @@
 import { friedEgg } from '../cuts/meat-and-fish';
-import type { Dish } from '../dish';
+import { crumb } from '../cuts/plain';
+import { partFrom, type Dish } from '../dish';
 import { darken, lighten, TOASTED } from '../drawing/colour';
 import { fill, setDown, stroke, thing, turn } from '../drawing/paint';
 import { roundPatch, type Patch } from '../drawing/patch';
 import { around, CENTRE, line, polar, times } from '../drawing/paths';
 import { fork, knife } from '../table/cutlery';
-import type { Serve } from '../table/lay-table';
+import type { Serve, Serving } from '../table/lay-table';
+import type { Setting } from '../table/settings';
 import { fryingPan, plate } from '../table/vessels';
-import { browning, inset, mottle, pool, puddle, starchBed, stewed } from './beds';
+import { browning, inset, mottle, pool, puddle, pureeColour, starchBed, stewed } from './beds';
 import { finish, garnish, strew } from './strew';
 
 const PAN_JUICES = '#9A5F22';
@@ -63,47 +65,58 @@ export function sliceMarks(radius: number, slices: number, start: number): strin
   return stroke(marks, darken(TOASTED, 0.45), 3, 0.5);
 }
 
-export const panFry: Serve = (dish, setting) => ({
-  art: [
-    fryingPan(setting),
+function inFryingPan(dish: Dish, setting: Setting, layers: readonly string[]): Serving {
+  return { art: fryingPan(setting) + layers.join('') + finish(dish, roundPatch(168)), cutlery: [] };
+}
+
+export const panFry: Serve = (dish, setting) =>
+  inFryingPan(dish, setting, [
     pool(dish.chance, roundPatch(198), dish.sauce ?? OILED_IRON),
     starchBed(dish, roundPatch(185), dish.sauce),
     portionsAmongPieces(dish, roundPatch(162), dish.holds('sausage') ? 4 : 2, dish.sauce ? 0.6 : 1.1),
-    dish.isCalled(/egg|hash/) ? friedEggs(dish, 2) : '',
-    finish(dish, roundPatch(170)),
-  ].join(''),
-  cutlery: [],
-});
+    dish.isCalled(/\beggs?\b/) ? friedEggs(dish, 2) : '',
+  ]);
 
 export const stirFry: Serve = (dish, setting) => {
-  const bed = starchBed(dish, roundPatch(196), dish.holds('noodles') ? dish.sauce : undefined);
-  return {
-    art: [
-      fryingPan(setting),
-      bed,
-      dish.holds('noodles') ? '' : pool(dish.chance, roundPatch(bed ? 146 : 192), dish.sauce ?? PAN_JUICES),
-      strew(dish.chance, dish.filling, roundPatch(bed ? 132 : 162), 1.35, 1.25),
-      finish(dish, roundPatch(155)),
-    ].join(''),
-    cutlery: [],
-  };
+  const isTossed = dish.holds('noodles');
+  const bed = starchBed(dish, roundPatch(196), isTossed ? dish.sauce : undefined);
+  return inFryingPan(dish, setting, [
+    bed,
+    isTossed ? '' : pool(dish.chance, roundPatch(bed ? 146 : 192), dish.sauce ?? PAN_JUICES),
+    strew(dish.chance, dish.filling, roundPatch(bed ? 132 : 162), isTossed ? 0.7 : 1.35, 1.25),
+  ]);
 };
 
-function frittata(dish: Dish): string {
+export const frittata: Serve = (dish, setting) => {
   const { chance } = dish;
   const patch = roundPatch(206);
   const outline = puddle(chance, patch, 0.02);
-  return [
+  return inFryingPan(dish, setting, [
     stroke(outline, SET_EGG, 12),
     fill(outline, BEATEN_EGG),
     fill(mottle(chance, inset(patch, 34), 22, 24), lighten(BEATEN_EGG, 0.45)),
     browning(chance, inset(patch, 28)),
     strew(chance, dish.filling, inset(patch, 38), 0.42, 1.15),
-    dish.isCalled(/scrambl|bhurji/) ? '' : sliceMarks(200, 6, chance.angle()),
-  ].join('');
-}
+    sliceMarks(200, 6, chance.angle()),
+  ]);
+};
 
-function omelette(dish: Dish): string {
+const CURDS = partFrom({ role: 'piece', cut: crumb, flesh: lighten(BEATEN_EGG, 0.2), skin: '#F7CA45' });
+
+export const scramble: Serve = (dish, setting) =>
+  inFryingPan(dish, setting, [
+    fill(puddle(dish.chance, roundPatch(172)), SET_EGG),
+    strew(dish.chance, [CURDS], roundPatch(166), 1.8, 2.2),
+    strew(dish.chance, dish.filling, roundPatch(150), 0.35, 1.15),
+  ]);
+
+export const eggsInSauce: Serve = (dish, setting) =>
+  inFryingPan(dish, setting, [
+    stewed(dish, roundPatch(204), dish.sauce ?? pureeColour(dish) ?? OILED_IRON),
+    friedEggs(dish, 4),
+  ]);
+
+export const omelette: Serve = (dish, setting) => {
   const { chance } = dish;
   const under = thing('M-190 -66Q0 -110 190 -66C206 196 -206 196 -190 -66Z', lighten(BEATEN_EGG, 0.2));
   const top = roundPatch(136, { x: 0, y: -34 }, 52);
@@ -117,15 +130,5 @@ function omelette(dish: Dish): string {
   const filling = strew(chance, dish.filling, roundPatch(128, { x: 0, y: 54 }, 44), 1.3);
   const art =
     setDown(under) + filling + setDown(over, { height: 6 }) + garnish(dish, roundPatch(150, CENTRE, 90));
-  return turn(art, chance.between(-35, -10));
-}
-
-export const eggs: Serve = (dish, setting) => {
-  if (dish.isCalled(/(?<!spanish )omelet/))
-    return { art: plate(setting) + omelette(dish), cutlery: [fork, knife] };
-  const areWhole = dish.isCalled(/shakshuka|baked egg|fried egg|poached|eggs in|huevos|cocotte/);
-  const food = areWhole
-    ? stewed(dish, roundPatch(204), dish.sauce ?? PAN_JUICES) + friedEggs(dish, 4)
-    : frittata(dish);
-  return { art: fryingPan(setting) + food + finish(dish, roundPatch(175)), cutlery: [] };
+  return { art: plate(setting) + turn(art, chance.between(-35, -10)), cutlery: [fork, knife] };
 };

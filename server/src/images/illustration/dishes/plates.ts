@@ -1,4 +1,5 @@
-import type { Dish } from '../dish';
+import { wedge } from '../cuts/plain';
+import { partFrom, type Dish } from '../dish';
 import { CREAM, darken, lighten, TOASTED, WHITE } from '../drawing/colour';
 import { fill, move, setDown, stroke, thing, type Thing } from '../drawing/paint';
 import { dashes, roundPatch } from '../drawing/patch';
@@ -6,13 +7,14 @@ import { arc, around, blob, CENTRE, disc, polar, times } from '../drawing/paths'
 import { fork, knife, spoon } from '../table/cutlery';
 import type { Serve } from '../table/lay-table';
 import { plate, ramekin, twoHandledPan } from '../table/vessels';
-import { mottle, pool, puddle, starchBed, starchOf } from './beds';
+import { mottle, pool, puddle, starchBed, starchOf, swirl } from './beds';
 import { friedEggs, portionsAmongPieces } from './pans';
 import { citrusSlices, finish, garnish, strew } from './strew';
 
 const BATTER = '#F6D488';
 const GOLDEN = '#E0A043';
 const SYRUP = '#B9620F';
+const BREAD_WEDGES = partFrom({ role: 'piece', cut: wedge, flesh: BATTER, skin: GOLDEN });
 
 export const pasta: Serve = (dish, setting) => {
   const { chance, sauce } = dish;
@@ -106,6 +108,22 @@ export const pancakes: Serve = (dish, setting) => {
       move(topping.join(''), { x: 0, y: -20 }) +
       strew(chance, dish.filling, roundPatch(30, polar(165, 160), 46), 1, 1.1),
     cutlery: [fork, knife],
+  };
+};
+
+export const dipAndDippers: Serve = (dish, setting) => {
+  const { chance } = dish;
+  const dip = dish.sauce ?? CREAM;
+  const dippers = [...dish.filling, ...(dish.holds('bread', 'flatbread') ? [BREAD_WEDGES] : [])];
+  const heaps = times(6, (index) => {
+    const part = dippers[index % dippers.length];
+    return part ? strew(chance, [part], roundPatch(42, polar(150, index * 60)), 1.9, 1.25) : '';
+  });
+  const bowlOfDip =
+    ramekin(104, setting.cloth) + fill(disc(88), dip) + swirl(chance, CENTRE, 80, darken(dip, 0.2));
+  return {
+    art: plate(setting) + heaps.join('') + bowlOfDip + garnish(dish, roundPatch(62)),
+    cutlery: [spoon],
   };
 };
 

@@ -4,7 +4,6 @@ import {
   ball,
   baton,
   bean,
-  coin,
   crumb,
   cube,
   dice,
@@ -53,7 +52,7 @@ export const FRUIT_LOOKS = [
 
 export const PANTRY_LOOKS = [
   ...looks('piece', {
-    'tofu silken-tofu tempeh quorn seitan': [cube, '#FAE6B0', '#DDA548'],
+    'tofu silken-tofu tempeh quorn seitan plant-based-pieces': [cube, '#FAE6B0', '#DDA548'],
     'falafel veggie-ball': [meatball, '#C4903E', '#93601F'],
   }),
   ...looks('topping', {
@@ -70,7 +69,7 @@ export const PANTRY_LOOKS = [
   ...looks('grain', {
     'rice cooked-rice risotto-rice short-grain-rice sticky-rice': [baton, '#FFFDF4', '#E6D9BA'],
     'brown-rice barley spelt wheat freekeh wild-rice red-rice': [baton, '#EED8AA', '#C4A068'],
-    'couscous bulgur millet polenta giant-couscous': [pip, '#FBE7A4', '#DFB95E'],
+    'couscous bulgur millet giant-couscous': [pip, '#FBE7A4', '#DFB95E'],
     'quinoa cooked-quinoa buckwheat': [pip, '#F3E1B8', '#C49E66'],
   }),
   ...looks('strand', {

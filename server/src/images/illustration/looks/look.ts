@@ -14,10 +14,11 @@ export type Role =
   | 'cheese'
   | 'citrus'
   | 'egg'
-  /** The dish's bed: grains, long strands or short shapes. */
+  /** The dish's bed: grains, long strands, short shapes or mash. */
   | 'grain'
   | 'strand'
   | 'shape'
+  | 'mash'
   /** Unseen in the dish, but may lie beside it. */
   | 'seasoning';
 
@@ -28,9 +29,16 @@ export interface Look extends Colours {
   /** One person's share, where a dish serves it in one piece. */
   portion?: Cut;
   whole?: WholeFood;
+  /** Served beside a hot dish, not cooked in it. */
+  staysRaw?: boolean;
 }
 
-type Row = readonly [cut: Cut, flesh: string, skin: string, more?: Pick<Look, 'portion' | 'whole'>];
+type Row = readonly [
+  cut: Cut,
+  flesh: string,
+  skin: string,
+  more?: Pick<Look, 'portion' | 'whole' | 'staysRaw'>,
+];
 
 /** Each key lists catalogue ids, separated by spaces. A food's narrower kinds share its look. */
 export function looks(role: Role, rows: Record<string, Row>): [foodId: string, look: Look][] {

@@ -2,15 +2,15 @@
 export const SAUCE_COLOURS: readonly (readonly [ids: readonly string[], colour: string])[] = [
   [['red-pesto', 'harissa', 'gochujang', 'enchilada-sauce'], '#CB4420'],
   [['pesto', 'salsa-verde', 'chimichurri', 'guacamole'], '#74A838'],
-  [['curry-paste', 'curry-powder', 'curry-sauce', 'garam-masala', 'tandoori-spice'], '#E58A1A'],
-  [['tinned-tomatoes', 'tomato-sauce', 'pasta-sauce', 'bolognese-sauce', 'salsa'], '#D63E1E'],
+  [['curry-paste', 'curry-powder', 'curry-sauce', 'curry', 'garam-masala', 'tandoori-spice'], '#E58A1A'],
+  [['tinned-tomatoes', 'tomato-sauce', 'pasta-sauce', 'bolognese-sauce', 'ratatouille', 'salsa'], '#D63E1E'],
   [['turmeric', 'saffron'], '#F4B31E'],
   [['cocoa-powder', 'chocolate', 'chocolate-spread'], '#63351F'],
   [['red-wine', 'gravy', 'beef-stock', 'beer'], '#83401E'],
   [['tomato-puree', 'ketchup', 'baked-beans', 'sweet-chilli-sauce', 'barbecue-sauce'], '#CE5222'],
   [['peanut-butter', 'satay-sauce', 'miso'], '#D1913F'],
   [['soy-sauce', 'teriyaki-sauce', 'oyster-sauce', 'hoisin-sauce', 'stir-fry-sauce'], '#9A5520'],
-  [['hummus', 'tahini'], '#E9CB8E'],
+  [['hummus', 'baba-ganoush', 'tahini'], '#E9CB8E'],
   [['paprika'], '#D9702A'],
 ];
 
@@ -22,6 +22,9 @@ export const CREAMY_FOODS = [
   'mascarpone',
   'cream-cheese',
   'bechamel',
+  'cheese-sauce',
+  'custard',
+  'tzatziki',
   'mayonnaise',
   'coconut-milk',
   'coconut-cream',

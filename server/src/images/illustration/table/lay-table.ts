@@ -25,7 +25,7 @@ function besideTheDish(part: Part, at: Point, { chance, glaze }: Setting): strin
   if (part.whole)
     return setDown(part.whole(part), { at, degrees: chance.between(-80, -20), scale: 1.05, height: 8 });
   if (part.role === 'herb' || part.role === 'leaf')
-    return strew(chance, [part], roundPatch(44, at), 0.9, 1.3);
+    return strew(chance, [part], roundPatch(44, at), 1.2, 1.25);
   const scale = Math.min(1, 17 / part.cut.size);
   return move(ramekin(60, glaze) + strew(chance, [part], roundPatch(32), 2, scale), at);
 }
@@ -34,8 +34,8 @@ function besideTheDish(part: Part, at: Point, { chance, glaze }: Setting): strin
 function ingredientsToShow(dish: Dish): Part[] {
   const parts = [...dish.filling, ...dish.parts('citrus', 'cheese', 'egg', 'seasoning')];
   const [first, ...others] = parts.filter(({ whole }) => whole);
-  const small = dish.filling.filter(({ whole, isPlant }) => !whole && isPlant);
-  const [loose, ...moreLoose] = [...dish.parts('herb', 'topping'), ...small];
+  const small = dish.parts('piece').filter(({ whole, isPlant }) => !whole && isPlant);
+  const [loose, ...moreLoose] = [...dish.parts('herb', 'topping', 'leaf'), ...small];
   return [first, loose, ...others, ...moreLoose].filter((part) => part !== undefined).slice(0, 3);
 }
 

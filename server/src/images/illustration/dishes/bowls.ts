@@ -103,7 +103,7 @@ export const noodles: Serve = (dish, setting) => ({
   art: [
     bowl(setting),
     pool(dish.chance, roundPatch(190), mix(BROTH, dish.sauce ?? BROTH, 0.6), 0.01),
-    starchBed(dish, roundPatch(184), dish.sauce),
+    starchBed(dish, roundPatch(184), dish.sauce ?? BROTH),
     strew(dish.chance, dish.filling, roundPatch(150), 0.5, 1.2),
     eggHalves(dish),
     finish(dish, roundPatch(155)),

@@ -1,7 +1,7 @@
 import { friedEgg } from '../cuts/meat-and-fish';
 import { crumb } from '../cuts/plain';
 import { partFrom, type Dish } from '../dish';
-import { darken, lighten, TOASTED } from '../drawing/colour';
+import { darken, lighten, mix, TOASTED } from '../drawing/colour';
 import { fill, setDown, stroke, thing, turn } from '../drawing/paint';
 import { roundPatch, type Patch } from '../drawing/patch';
 import { around, CENTRE, line, polar, times } from '../drawing/paths';
@@ -112,7 +112,7 @@ export const scramble: Serve = (dish, setting) =>
 
 export const eggsInSauce: Serve = (dish, setting) =>
   inFryingPan(dish, setting, [
-    stewed(dish, roundPatch(204), dish.sauce ?? pureeColour(dish) ?? OILED_IRON),
+    stewed(dish, roundPatch(204), dish.sauce ?? mix(pureeColour(dish) ?? TOASTED, TOASTED, 0.55)),
     friedEggs(dish, 4),
   ]);
 

@@ -37,7 +37,7 @@ function addUp(purchases: readonly Purchase[]): Map<string, Purchase> {
 const toAddOn = (days: readonly PlannedDay[]) =>
   addUp(days.flatMap((day) => day.recipe?.addIngredients ?? []));
 
-export interface PlanRows {
+interface PlanRows {
   /** Ticked, edited or deleted by the shopper. These stay as they are, and count towards what is needed. */
   settled: readonly ShoppingItem[];
   /** The plan's other rows. */

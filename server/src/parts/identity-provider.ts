@@ -1,5 +1,5 @@
 /** What ties a provider's answer to the sign-in that asked for it. */
-export interface SignInAttempt {
+interface SignInAttempt {
   redirectUri: string;
   state: string;
   nonce: string;

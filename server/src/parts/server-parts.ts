@@ -8,7 +8,7 @@ import type { RecipeIllustrator } from './recipe-illustrator';
 import type { RecipeWriter } from './recipe-writer';
 
 /** What lets a phone open this server's https links in the app. */
-export interface AppIds {
+interface AppIds {
   ios?: string;
   android?: { packageName: string; fingerprints: string[] };
 }

@@ -7,7 +7,8 @@ import {
   type RouteReply,
   type RouteRequest,
 } from '@zestover/core';
-import axios, { type AxiosAdapter } from 'axios';
+import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
+import * as z from 'zod';
 import { asProblem, needsInternet } from './problem';
 
 interface Extras {
@@ -34,7 +35,7 @@ export function createClient(baseURL: string, adapter?: AxiosAdapter) {
   });
 
   async function send(route: Route, request: AnyRequest, token?: string) {
-    const { status, data } = await http.request({
+    const response = await http.request({
       method: route.method,
       url: fillPath(route.path, request.params),
       params: request.query,
@@ -43,10 +44,8 @@ export function createClient(baseURL: string, adapter?: AxiosAdapter) {
       responseType: route.image && 'blob',
       headers: { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': request.idempotencyKey },
     });
-    if (status === 204) return undefined;
-    // A Wi-Fi sign-in page also answers 200, and must not count as the server accepting an edit.
-    if (typeof data !== 'object') throw needsInternet();
-    return data;
+    if (!isFromOurServer(route, response)) throw needsInternet();
+    return response.status === 204 ? undefined : response.data;
   }
 
   /** The API as one session sees it, so that a late request never travels under another account's token. */
@@ -58,6 +57,20 @@ export function createClient(baseURL: string, adapter?: AxiosAdapter) {
         throw problem;
       });
   };
+}
+
+/** A Wi-Fi sign-in page also answers 200, and must count neither as data nor as an accepted edit. */
+function isFromOurServer({ reply, image }: Route, { status, headers, data }: AxiosResponse): boolean {
+  if (image) return String(headers['content-type']).startsWith('image/');
+  return reply ? hasFieldsOf(reply, data) : status === 204;
+}
+
+/** Looks at the top level only, which is quick, and lets a newer server add values that this app does not know. */
+function hasFieldsOf(schema: z.core.$ZodType, data: unknown): boolean {
+  if (schema instanceof z.ZodNullable) return data === null || hasFieldsOf(schema.unwrap(), data);
+  if (typeof data !== 'object' || data === null) return false;
+  const fields = Object.entries<z.ZodType>(schema instanceof z.ZodObject ? schema.shape : {});
+  return fields.every(([name, field]) => name in data || field.safeParse(undefined).success);
 }
 
 function photoForm(photo: Blob): FormData {

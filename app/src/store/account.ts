@@ -14,7 +14,9 @@ import { needsInternet } from '../api/problem';
 import type { ResourceName, Resources } from '../api/resource';
 import { openCache } from './cache';
 import { createEditQueue, type QueuedEdits } from './edit-queue';
-import { openShelf, type Storage } from './shelf';
+import { openShelf } from './shelf';
+import type { Storage } from './stored-rows';
+import { createViews } from './views';
 
 /** Scans that the cook has not finished checking. */
 export interface Reviews {
@@ -45,26 +47,36 @@ export async function openAccount(
     onStorageFailure,
   );
   const cache = openCache(shelf);
-  const reviews = createStore<Reviews>(() => shelf.found('reviews') ?? {});
-  reviews.subscribe((state) => shelf.save({ reviews: state }));
+  const reviews = createStore<Reviews>(() => shelf.get('reviews') ?? {});
+  reviews.subscribe((state) => shelf.save('reviews', state));
 
   const changesMade = new Map<ResourceName, number>();
   const noteChange = (name: ResourceName) => changesMade.set(name, (changesMade.get(name) ?? 0) + 1);
   const outdated = new Set<ResourceName>();
-  const views = new Map<ResourceName, { cached: unknown; waiting: Edit[]; view: unknown }>();
+  const views = createViews();
+  let isMovingAnEdit = false;
+
+  function moveIntoCache(edit: Edit) {
+    // Until the edit has left the queue too, a screen would see it twice.
+    isMovingAnEdit = true;
+    for (const name of touchedBy(edit)) {
+      const before = cache.get(name);
+      if (before === undefined) continue;
+      cache.set(name, layOver(name, before, [edit]));
+      views.moveIntoCache(name, edit, { before, after: cache.get(name) });
+    }
+    isMovingAnEdit = false;
+  }
 
   const queue = createEditQueue({
     api,
     shelf,
     onAnswered(edit, accepted) {
-      for (const name of touchedBy(edit)) {
-        const cached = cache.get(name);
-        if (accepted && cached !== undefined) cache.set(name, layOver(name, cached, [edit]));
-        outdated.add(name);
-      }
+      if (accepted) moveIntoCache(edit);
+      touchedBy(edit).forEach((name) => outdated.add(name));
     },
     onEmpty() {
-      void refresh([...outdated]);
+      outdated.forEach((name) => void renew(name));
       outdated.clear();
     },
   });
@@ -76,8 +88,8 @@ export async function openAccount(
 
   /** An answer that a change overtook may or may not hold that change, so it is asked for again. */
   async function read<Name extends ResourceName>(name: Name): Promise<Resources[Name]> {
+    while (queue.store.getState().waiting.some((edit) => touchedBy(edit).includes(name))) await sendEdits();
     const changesBefore = changesMade.get(name);
-    if (queue.store.getState().waiting.some((edit) => touchedBy(edit).includes(name))) await sendEdits();
     const data = await READS[name](api);
     return changesMade.get(name) === changesBefore ? data : read(name);
   }
@@ -87,8 +99,15 @@ export async function openAccount(
     queryFn: () => read(name),
   });
 
-  async function refresh(names: readonly ResourceName[] = RESOURCE_NAMES) {
-    await Promise.all(names.map((name) => cache.queries.prefetchQuery({ ...queryFor(name), staleTime: 0 })));
+  /** Joins a read that is under way. */
+  function renew(name: ResourceName): Promise<void> {
+    return cache.queries.prefetchQuery({ ...queryFor(name), staleTime: 0 });
+  }
+
+  /** Reads everything again, or only what a direct request has just changed on the server. */
+  async function refresh(changed?: readonly ResourceName[]) {
+    changed?.forEach(noteChange);
+    await Promise.all((changed ?? RESOURCE_NAMES).map(renew));
   }
 
   return {
@@ -103,17 +122,11 @@ export async function openAccount(
 
     view<Name extends ResourceName>(name: Name): Resources[Name] | undefined {
       const cached = cache.get(name);
-      if (cached === undefined) return undefined;
-      const { waiting } = queue.store.getState();
-      const last = views.get(name);
-      if (last?.cached === cached && last.waiting === waiting) return last.view as Resources[Name];
-      const view = layOver(name, cached, waiting);
-      views.set(name, { cached, waiting, view });
-      return view;
+      return cached === undefined ? undefined : views.of(name, cached, queue.store.getState().waiting);
     },
 
     subscribe(listener: () => void) {
-      const stops = [queue.store.subscribe(listener), cache.onChange(listener)];
+      const stops = [queue.store.subscribe(listener), cache.onChange(() => isMovingAnEdit || listener())];
       return () => stops.forEach((stop) => stop());
     },
 
@@ -126,7 +139,11 @@ export async function openAccount(
     /** Takes in what the server answered to a direct request. */
     learn<Name extends ResourceName>(name: Name, merge: (cached?: Resources[Name]) => Resources[Name]) {
       noteChange(name);
-      cache.set(name, merge(cache.get(name)));
+      const cached = cache.get(name);
+      const merged = merge(cached);
+      // A few rows must not pass for a list that the phone has never had.
+      if (cached === undefined && Array.isArray(merged)) void renew(name);
+      else cache.set(name, merged);
     },
 
     async close({ erase }: { erase: boolean }) {

@@ -5,19 +5,6 @@ import type { Shelf } from './shelf';
 
 const FRESH_MS = 15_000;
 
-/** Characters of storage for each long list. Android allows 6 MB in all, and the edit queue must have room. */
-const ROOM: Partial<Record<ResourceName, number>> = {
-  fridge: 2_400_000,
-  recipes: 800_000,
-  shopping: 300_000,
-  dishScans: 150_000,
-};
-
-function withinRoom(name: ResourceName, data: unknown): unknown {
-  let room = ROOM[name] ?? Infinity;
-  return Array.isArray(data) ? data.filter((row) => (room -= JSON.stringify(row).length) > 0) : data;
-}
-
 /** react-query pairs rows by position, so removing one would redraw every row below it. */
 function keepUnchangedRows(before: unknown, after: unknown): unknown {
   if (!Array.isArray(before) || !Array.isArray(after)) return replaceEqualDeep(before, after);
@@ -44,17 +31,12 @@ export function openCache(shelf: Shelf<Resources>) {
   });
 
   const get = <Name extends ResourceName>(name: Name) => queries.getQueryData<Resources[Name]>([name]);
-  const stored = new Map<unknown, unknown>();
-  for (const name of RESOURCE_NAMES) {
-    stored.set(name, queries.setQueryData([name], shelf.found(name), { updatedAt: 0 }));
-  }
+  for (const name of RESOURCE_NAMES) queries.setQueryData([name], shelf.get(name), { updatedAt: 0 });
 
   queries.getQueryCache().subscribe(({ query }) => {
     const name: ResourceName = query.queryKey[0];
-    const data: unknown = query.state.data;
-    if (!stored.has(name) || stored.get(name) === data) return;
-    stored.set(name, data);
-    shelf.save({ [name]: withinRoom(name, data) });
+    const data = RESOURCE_NAMES.includes(name) ? get(name) : undefined;
+    if (data !== undefined) shelf.save(name, data);
   });
 
   return {

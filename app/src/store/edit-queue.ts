@@ -15,15 +15,15 @@ export interface QueuedEdits {
 interface QueueParts {
   api: Api;
   shelf: Shelf<{ queue: QueuedEdits }>;
-  /** Called in the same tick in which the edit leaves the queue. */
+  /** Called just before the edit leaves the queue, in the same tick. */
   onAnswered(edit: Edit, accepted: boolean): void;
   onEmpty(): void;
 }
 
 /** Sends edits one at a time, in the order in which they were made, until the server has answered each. */
 export function createEditQueue({ api, shelf, onAnswered, onEmpty }: QueueParts) {
-  const store = createStore<QueuedEdits>(() => shelf.found('queue') ?? { waiting: [], setAside: [] });
-  store.subscribe((queue) => shelf.save({ queue }));
+  const store = createStore<QueuedEdits>(() => shelf.get('queue') ?? { waiting: [], setAside: [] });
+  store.subscribe((queue) => shelf.save('queue', queue));
 
   let sending: Promise<Problem | undefined> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -41,11 +41,11 @@ export function createEditQueue({ api, shelf, onAnswered, onEmpty }: QueueParts)
     const notices = refusal
       ? [{ id: edit.id, about: kindOf(edit).about(edit.details), message: refusal.message }]
       : [];
+    onAnswered(edit, !refusal);
     store.setState(({ waiting, setAside }) => ({
       waiting: waiting.slice(1),
       setAside: [...setAside, ...notices],
     }));
-    onAnswered(edit, !refusal);
     retryMs = FIRST_RETRY_MS;
   }
 
@@ -57,7 +57,7 @@ export function createEditQueue({ api, shelf, onAnswered, onEmpty }: QueueParts)
 
   async function sendFrom(edit: Edit): Promise<Problem | undefined> {
     await shelf.written();
-    const problem = await deliver(edit);
+    const problem = isOpen ? await deliver(edit) : undefined;
     if (!isOpen || (problem && mayPass(problem))) {
       sending = undefined;
       retryLater();

@@ -4,7 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { createClient } from '../api/client';
 import type { TokenStore } from '../device/device';
 import { openAccount, type Account, type AccountParts } from './account';
-import { STORAGE_PREFIX } from './shelf';
+import { clearOthersCaches } from './shelf';
+import { STORAGE_PREFIX } from './stored-rows';
 
 const USER_ID_KEY = `${STORAGE_PREFIX}user-id`;
 
@@ -27,21 +28,35 @@ export function createSession(parts: SessionParts) {
 
   async function open(userId: string, token: string): Promise<Account> {
     const onRefused = () => {
-      if (store.getState().account === account) void leave('expired');
+      if (store.getState().account === account) leave('expired').catch(parts.onStorageFailure);
     };
     const account = await openAccount(userId, apiFor({ token, onRefused }), parts);
     return account;
   }
 
+  const forgetToken = () => Promise.all([tokenStore.clear(), storage.multiRemove([USER_ID_KEY])]);
+
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  /** Arriving and leaving take turns, so that a slow sign-out cannot clear the next sign-in. */
+  function inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = lastTurn.then(work, work);
+    lastTurn = turn;
+    return turn;
+  }
+
   /** An expired session keeps its cache and edits for when the same user signs in again. */
-  async function leave(status: 'signed-out' | 'expired') {
+  function leave(status: 'signed-out' | 'expired') {
     const { account } = store.getState();
     store.setState({ status }, true);
-    await Promise.all([
-      tokenStore.clear(),
-      storage.multiRemove([USER_ID_KEY]),
-      account?.close({ erase: status === 'signed-out' }),
-    ]);
+    return inTurn(async () => {
+      try {
+        // The data goes first: were the app stopped in between, nobody would be left to erase it.
+        await account?.close({ erase: status === 'signed-out' });
+      } finally {
+        await forgetToken();
+      }
+    });
   }
 
   return {
@@ -56,19 +71,25 @@ export function createSession(parts: SessionParts) {
         const userId = row?.[1];
         const account = token && userId ? await open(userId, token) : undefined;
         if (account?.view('user')) return store.setState({ status: 'signed-in', account });
+        if (token || userId) await forgetToken();
       } catch (error) {
         parts.onStorageFailure(error);
       }
       store.setState({ status: 'signed-out' });
     },
 
-    async signIn({ token, user }: Session) {
-      await Promise.all([tokenStore.write(token), storage.multiSet([[USER_ID_KEY, user.id]])]);
-      const account = await open(user.id, token);
-      // The cache must not run ahead of edits that are still waiting from an expired session.
-      account.learn('user', (cached) => cached ?? user);
-      store.setState({ status: 'signed-in', account });
-    },
+    signIn: ({ token, user }: Session) =>
+      inTurn(async () => {
+        await store.getState().account?.close({ erase: false });
+        // One user's id must never stand beside another's token, wherever this is cut short.
+        await storage.multiRemove([USER_ID_KEY]);
+        await clearOthersCaches(storage, user.id);
+        await tokenStore.write(token);
+        await storage.multiSet([[USER_ID_KEY, user.id]]);
+        const account = await open(user.id, token);
+        account.learn('user', () => user);
+        store.setState({ status: 'signed-in', account });
+      }),
 
     /** Forgets the account on this phone, unsent edits included. */
     signOut() {

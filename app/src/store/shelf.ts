@@ -1,45 +1,60 @@
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { withinRoom } from './room';
+import { storedRows, storedUserIds, type Storage } from './stored-rows';
 
-export type Storage = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'>;
+/** What the server cannot give again. */
+const UNSENT = ['queue', 'reviews'];
+/** With these alone, the app still opens offline and has lost nothing. */
+const ESSENTIAL = [...UNSENT, 'user'];
 
-/** The number is the version of the stored format. A new version must migrate the rows of every earlier one. */
-export const STORAGE_PREFIX = 'zestover/1/';
-
-/** Android cannot read back a row of over 2 MB. */
-const ROW_LENGTH = 500_000;
-
-function intoRows(json: string): string[] {
-  // Cutting at a comma never splits a character.
-  const cut = json.indexOf(',', ROW_LENGTH);
-  return cut < 0 ? [json] : [json.slice(0, cut), ...intoRows(json.slice(cut))];
+/** Whoever's session ran out on this phone keeps their unsent work here, and nothing else. */
+export async function clearOthersCaches(storage: Storage, userId: string): Promise<void> {
+  for (const other of await storedUserIds(storage)) {
+    if (other !== userId) await storedRows(storage, other).keepOnly(UNSENT);
+  }
 }
 
-/** One account's named values in the phone's storage. */
+/** One account's named values, written to the phone's storage as they change. */
 export async function openShelf<Values>(
   storage: Storage,
   userId: string,
   onFailure: (error: unknown) => void,
 ) {
-  const prefix = `${STORAGE_PREFIX}${userId}/`;
-  const keyOf = (name: string, row: number) => `${prefix}${name}/${row}`;
-  const keys = new Set((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
-  const found = new Map(keys.size > 0 ? await storage.multiGet([...keys]) : []);
+  const rows = storedRows(storage, userId);
+  const values = new Map<string, unknown>();
+  for (const [name, json] of await rows.read()) {
+    try {
+      values.set(name, JSON.parse(json));
+    } catch (error) {
+      onFailure(error);
+    }
+  }
 
-  let unsaved: Partial<Values> = {};
+  const unsaved = new Set<string>();
   let writing = Promise.resolve();
   let isOpen = true;
 
-  function rowsFor([name, value]: [string, unknown]): [string, string][] {
-    const rows = intoRows(JSON.stringify(value));
-    while (keys.has(keyOf(name, rows.length))) rows.push('');
-    return rows.map((text, row) => [keyOf(name, row), text]);
+  const textsOf = (names: string[]) =>
+    new Map(names.map((name) => [name, withinRoom(name, values.get(name))]));
+
+  /** For a full storage. The cache gives way to the queue, and comes back if it still fits. */
+  async function writeAfresh() {
+    const names = [...values.keys()];
+    const essential = textsOf(names.filter((name) => ESSENTIAL.includes(name)));
+    const cached = textsOf(names.filter((name) => !essential.has(name)));
+    try {
+      await rows.keepOnly(ESSENTIAL);
+      await rows.write(essential);
+      await rows.write(cached);
+    } catch (error) {
+      names.forEach((name) => unsaved.add(name));
+      throw error;
+    }
   }
 
   async function writeUnsaved() {
-    const rows = Object.entries(unsaved).flatMap(rowsFor);
-    unsaved = {};
-    for (const [key] of rows) keys.add(key);
-    if (rows.length > 0) await storage.multiSet(rows);
+    const texts = textsOf([...unsaved]);
+    unsaved.clear();
+    if (texts.size > 0) await rows.write(texts).catch(writeAfresh);
   }
 
   function close() {
@@ -48,31 +63,19 @@ export async function openShelf<Values>(
   }
 
   return {
-    /** What was stored when the shelf was opened. */
-    found<Name extends keyof Values & string>(name: Name): Values[Name] | undefined {
-      let json = '';
-      for (let row = 0; found.has(keyOf(name, row)); row++) json += found.get(keyOf(name, row)) ?? '';
-      try {
-        return json ? (JSON.parse(json) as Values[Name]) : undefined;
-      } catch (error) {
-        onFailure(error);
-      }
-    },
+    get: <Name extends keyof Values & string>(name: Name) => values.get(name) as Values[Name] | undefined,
 
-    /** Values saved in the same tick are written together. */
-    save(values: Partial<Values>): void {
-      if (!isOpen) return;
-      Object.assign(unsaved, values);
+    /** Values saved in the same tick are written together, or not at all. */
+    save<Name extends keyof Values & string>(name: Name, value: Values[Name]): void {
+      if (!isOpen || values.get(name) === value) return;
+      values.set(name, value);
+      unsaved.add(name);
       writing = writing.then(writeUnsaved).catch(onFailure);
     },
 
     written: () => writing,
     close,
-
-    async erase() {
-      await close();
-      if (keys.size > 0) await storage.multiRemove([...keys]);
-    },
+    erase: () => close().then(rows.erase),
   };
 }
 

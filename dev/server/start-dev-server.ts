@@ -17,7 +17,7 @@ import { seedTestLogins, TEST_LOGINS } from './test-logins';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-interface DevServerOptions {
+export interface DevServerOptions {
   /** The production settings, plus PREVIEW_URL. With PORT at 0, the server takes any free port. */
   environment?: Environment;
   /** Used in place of those that the settings give. */

@@ -87,7 +87,9 @@ export function measureAll({ ingredient, grams, pieceGrams }: Lot): Measured {
 export function measureWithMore(lot: Lot, portions: number): Measured {
   const { quantity, unit, grams } = measureAll(lot);
   const more = tidy((quantity * portions) / portionsIn(lot), unit, lot.ingredient);
-  return { quantity: quantity + more, unit, grams: (grams * (quantity + more)) / quantity };
+  const total =
+    unit === 'pcs' && lot.ingredient.handling.indivisible ? Math.floor(quantity + more) : quantity + more;
+  return { quantity: total, unit, grams: (grams * total) / quantity };
 }
 
 export function portionsIn({ ingredient, grams, pieceGrams }: Lot): number {

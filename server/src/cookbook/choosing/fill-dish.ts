@@ -7,6 +7,8 @@ import type { Larder, Supply } from './larder';
 
 /** A slot takes up to this much of its usual amount to finish a pack. */
 const MOST_TO_FINISH = 1.5;
+/** Raw meat and fish do not keep once opened, so each person may get up to this much of a pack. */
+const MOST_RAW = { grams: 260, portions: 2.05 };
 /** With this much of the usual amount at home, nobody goes shopping. */
 const ENOUGH = { exact: 0.85, essential: 0.6, optional: 0.5, accent: 0.25 };
 /** Nobody can buy more leftovers, so a dish makes do with this much. */
@@ -39,10 +41,15 @@ function helpingFrom(supply: Supply, slot: Slot, portions: number): Helping {
   return { slot, ingredient, amount, supply };
 }
 
+function stretchOf({ exact, portions }: Slot, { handling, portionGrams }: Ingredient): number {
+  if (exact) return 1;
+  if (!handling.isRaw) return MOST_TO_FINISH;
+  return Math.max(MOST_TO_FINISH, Math.min(MOST_RAW.grams / portionGrams, MOST_RAW.portions) / portions);
+}
+
 /** Shares a slot between foods at home, finishing each one where there is room. */
 function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number): Helping[] {
   const helpings: Helping[] = [];
-  const most = slot.exact ? wanted : wanted * MOST_TO_FINISH;
   let filled = 0;
   for (const [place, supply] of supplies.entries()) {
     const rivals = supplies
@@ -53,7 +60,9 @@ function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number): Help
       (sum, rival) => sum + Math.min(rival.portions, open / (rivals.length + 1)),
       0,
     );
-    const canFinish = filled + supply.portions + rivals.length * wanted * LEAST_SHARE <= most;
+    const canFinish =
+      filled + supply.portions + rivals.length * wanted * LEAST_SHARE <=
+      wanted * stretchOf(slot, supply.ingredient);
     const portions = canFinish ? supply.portions : open - forRivals;
     if (!canFinish && portions < wanted * LEAST_SHARE) continue;
     helpings.push(helpingFrom(supply, slot, portions));

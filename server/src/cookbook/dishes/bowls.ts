@@ -39,13 +39,14 @@ export const BOWLS = dishesOf('bowl', {
     slots: {
       beans: need(DARK_BEANS),
       main: spare(`${CHICKEN} minced-beef minced-turkey cooked-chicken cooked-pork steak prawn`, 0.8),
-      fresh: need(`${TOMATOES} avocado sweetcorn lettuce bell-pepper radish`, 1.8, { upTo: 3 }),
+      fresh: need(`${TOMATOES} avocado sweetcorn lettuce radish`, 1.4, { upTo: 3 }),
+      peppers: spare('bell-pepper poblano-pepper', 0.8),
       rice: need(RICE),
       topping: spare('sour-cream guacamole salsa cheddar feta', 1.4, { upTo: 2 }),
     },
     steps: [
       '{cook rice}.',
-      'Meanwhile, heat {oil} in a frying pan over a medium-high heat. {fry main+anyOnion+beans}. Stir in {cumin+paprika+salt} with a splash of water and cook for 1 minute.',
+      'Meanwhile, heat {oil} in a frying pan over a medium-high heat. {fry main+anyOnion+peppers+beans}. Stir in {cumin+paprika+salt} with a splash of water and cook for 1 minute.',
       'Toss {fresh} with {lime+anyCoriander+anyChilli}.',
       'Share {rice} between bowls and top with {main+beans+fresh}. Finish with {topping}.',
     ],

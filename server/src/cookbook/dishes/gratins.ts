@@ -192,7 +192,7 @@ export const GRATINS = dishesOf('gratin', {
         `${BREADS} croissant brioche challah bagel english-muffin burger-bun hot-dog-bun milk-roll`,
         1.2,
       ),
-      extra: need(`leek mushroom spinach ham bacon ${TOMATOES} asparagus`, 1.2, { upTo: 2 }),
+      extra: need('leek mushroom spinach ham bacon asparagus', 1.1, { upTo: 2 }),
       cheese: need('cheddar vegan-cheese goat-s-cheese brie reblochon'),
       eggs: need('egg', 1.3, { exact: true }),
       milk: need(MILKS, 1.5, { exact: true }),

@@ -31,7 +31,7 @@ export const PAN_DINNERS = dishesOf('pan', {
   'pan-fried-fish': {
     title: 'Pan-fried {some fish} with {some potato+side}',
     slots: {
-      fish: need(`${FISH_FILLETS} mackerel tuna scallop smoked-haddock`, 1, WHOLE),
+      fish: need(`${FISH_FILLETS} mackerel tuna scallop smoked-haddock whitebait`, 1, WHOLE),
       potato,
       side: need(`${GREEN_VEG} spinach samphire carrot`, 1.3, { upTo: 2 }),
       capers: spare('capers'),

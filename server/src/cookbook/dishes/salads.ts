@@ -152,6 +152,21 @@ export const SALADS = dishesOf('salad', {
       `Fold in {leaves+herb} and top with {main+anyNuts}. ${WITH_BREAD}`,
     ],
   },
+  'berry-and-grain-salad': {
+    title: '{grain} salad with {some berries} and {main}',
+    slots: {
+      berries: star('strawberry blueberry blackberry cherry pomegranate', 0.8, { accent: true }),
+      grain: need('quinoa cooked-quinoa pearl-barley'),
+      main: need(`${SALTY_CHEESE} avocado cooked-chicken`),
+      leaves: need('spinach rocket salad-leaves watercress cucumber', 0.7),
+      herb: spare('mint basil'),
+    },
+    steps: [
+      '{precook grain} and leave to cool for 5 minutes.',
+      `${DRESSING} Toss in {grain+leaves+herb}.`,
+      'Top with {berries+main+anyNuts} and serve.',
+    ],
+  },
   'melon-salad': {
     title: '{melon} salad with {some main}',
     slots: {
@@ -257,7 +272,7 @@ export const SALADS = dishesOf('salad', {
     ],
   },
   'bean-salad': {
-    title: '{main+beans} salad with {some veg}',
+    title: '[{main} and ]{beans} salad with {some veg}',
     slots: {
       beans: need(`${PALE_BEANS} ${DARK_BEANS}`, 1.2),
       veg: need(`${SALAD_VEG} celery sweetcorn palm-heart`, 1.8, { upTo: 3 }),
@@ -320,11 +335,9 @@ export const SALADS = dishesOf('salad', {
   'fruit-and-grain-salad': {
     title: '{grain} salad with {some main} and {some fruit}',
     slots: {
-      fruit: star(
-        `apple pear grape pomegranate fig persimmon ${STONE_FRUIT} clementine strawberry blueberry blackberry mango`,
-        0.9,
-        { accent: true },
-      ),
+      fruit: star(`apple pear grape pomegranate fig persimmon ${STONE_FRUIT} clementine mango`, 0.9, {
+        accent: true,
+      }),
       grain: need(`${GRAINS} pearl-barley`),
       main: need(`chickpeas ${SALTY_CHEESE} cooked-chicken`),
       leaves: nice(`rocket ${SALAD_LEAVES} celery`, 0.8),

@@ -22,7 +22,7 @@ const SOFTEN_ONION = 'Heat {fat} in a large saucepan over a medium heat. {fry on
 
 export const SOUPS = dishesOf('soup', {
   'root-soup': {
-    title: '{roots} soup[ with {some anyParsley}]',
+    title: '{roots+apple} soup[ with {some anyParsley}]',
     slots: {
       roots: need(`${ROOTS} squash`, 2.2, { upTo: 2 }),
       apple: spare('apple cooking-apple pear', 1),

@@ -30,7 +30,7 @@ export const STIR_FRIES = dishesOf('stir-fry', {
   'vegetable-stir-fry': {
     title: '{veg} stir-fry[ with {some nuts}]',
     slots: {
-      veg: need(`${WOK_VEG} celery brussels-sprout kale red-cabbage`, 2.3, { upTo: 4, ...SLICED }),
+      veg: need(`${WOK_VEG} celery brussels-sprout kale red-cabbage`, 1.8, { upTo: 4, ...SLICED }),
       nuts: nice('cashew peanut almond', 2),
     },
     steps: [

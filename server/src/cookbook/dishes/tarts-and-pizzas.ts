@@ -43,7 +43,7 @@ export const TARTS = dishesOf('tart', {
     },
     steps: [
       'Line a snug tart tin with {pastry}, prick all over and bake for 12 minutes.',
-      'Meanwhile, heat {fat} in a frying pan over a medium heat. {fry meat+veg}. Let any liquid cook away.',
+      'Meanwhile, heat {fat} in a frying pan over a medium heat. {fry meat+veg}. Drain in a sieve.',
       'Beat {eggs+cream+salt+pepper} together. Spread {meat+veg+cheese} in the case and pour the mixture over.',
       `Bake for 25 minutes, until golden and set. ${SERVE}`,
     ],

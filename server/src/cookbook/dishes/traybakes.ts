@@ -108,7 +108,7 @@ export const TRAYBAKES = dishesOf('traybake', {
     ],
   },
   'roots-and-cheese-traybake': {
-    title: 'Roast {some roots} with {cheese}',
+    title: 'Roast {some roots} with {some lentils+cheese}',
     oven: 200,
     slots: {
       roots: star(`${ROOTS} beetroot squash sweet-potato`, 2.2, { upTo: 3, ...CHUNKS }),

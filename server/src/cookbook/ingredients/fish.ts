@@ -29,7 +29,8 @@ export const FISH: HandlingTable = {
     roast: 12,
     ...FILLET,
   },
-  'mackerel horse-mackerel sardine herring whitebait': { like: 'mackerel', sear: 3, roast: 12, ...FILLET },
+  'mackerel horse-mackerel sardine herring': { like: 'mackerel', sear: 3, roast: 12, ...FILLET },
+  whitebait: { portion: g(130), prep: 'pat # dry', sear: 2, ...OPAQUE },
   'prawn langoustine': {
     like: 'prawn',
     portion: g(110),

@@ -13,7 +13,7 @@ const FALLING_APART = { isRaw: true, mustBe: 'cooked through and tender enough t
 const REHEATED = { leftover: true, fry: 4, simmer: 5, mustBe: 'piping hot' };
 
 const joint = (roast: number, roastPerKg: number, sign: Partial<Handling>): Handling => ({
-  portion: pcs(0.2),
+  portion: pcs(1 / 6),
   indivisible: true,
   roast,
   roastPerKg,

@@ -53,6 +53,7 @@ const IN_LATER_STEPS = namesById({
   spinach: 'frozen-spinach',
   rice: 'cooked-rice microwave-rice basmati-rice jasmine-rice risotto-rice short-grain-rice',
   quinoa: 'cooked-quinoa',
+  lentils: 'cooked-lentils',
   pasta: 'cooked-pasta',
   'lemon juice': 'lemon',
   'lime juice': 'lime',

@@ -1,10 +1,4 @@
-import {
-  findConflicts,
-  inHandiestUnit,
-  passesCheck,
-  type Preferences,
-  type RecipeDraft,
-} from '@zestover/core';
+import { findConflicts, passesCheck, type Preferences, type RecipeDraft } from '@zestover/core';
 import type { FilledDish, Helping } from '../choosing/fill-dish';
 import { prepOf, writeSteps } from './steps';
 import { writeTitle } from './title';
@@ -23,9 +17,7 @@ function totalMinutes({ dish, helpings }: FilledDish, steps: readonly string[], 
 
 function listed(helping: Helping): RecipeDraft['ingredients'][number] {
   const { quantity, unit } = helping.amount;
-  const isBoughtInBulk = !helping.supply && (unit === 'g' || unit === 'ml');
-  const amount = isBoughtInBulk ? inHandiestUnit({ quantity, unit }) : { quantity, unit };
-  return { name: fullName(helping), ...amount };
+  return { name: fullName(helping), quantity, unit };
 }
 
 /** Words a dish for its ingredients. Gives nothing if any of the words would break a restriction. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonWords } from '../i18n/common';
 import { colours, layout, space, TARGET, type Colour } from '../styles/theme';
@@ -29,6 +30,7 @@ export function Page({ colour = 'page', actions, children }: PageProps) {
       {children}
       {actions && (
         <View style={[styles.strip, { paddingBottom: bottom }]}>
+          <Divider />
           <Row gap="md" style={styles.actions}>
             {actions}
           </Row>
@@ -86,6 +88,6 @@ const styles = StyleSheet.create({
   header: { ...layout.column, paddingHorizontal: space.lg, paddingVertical: space.sm },
   corner: { minWidth: TARGET },
   body: { ...layout.column, flexGrow: 1, gap: space.md, paddingHorizontal: space.side, paddingTop: space.sm },
-  strip: { backgroundColor: colours.white, borderTopWidth: 1, borderTopColor: colours.hairline },
+  strip: { backgroundColor: colours.white },
   actions: { ...layout.column, paddingHorizontal: space.side, paddingVertical: space.md },
 });

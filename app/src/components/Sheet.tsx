@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonWords } from '../i18n/common';
 import { colours, corners, layout, space } from '../styles/theme';
@@ -65,6 +66,7 @@ export function SheetPage({ title, hasUnsaved = false, actions, children }: Page
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.body}>
         {children}
       </ScrollView>
+      {actions && <Divider />}
       {actions && (
         <Row gap="md" style={styles.actions}>
           {actions}
@@ -88,7 +90,5 @@ const styles = StyleSheet.create({
   actions: {
     paddingHorizontal: space.side,
     paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colours.hairline,
   },
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { colours, corners, TARGET } from '../styles/theme';
+import { Pressable, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TARGET } from '../styles/theme';
 
 export interface TouchableProps extends AccessibilityProps {
   onPress(): void;
@@ -11,23 +10,28 @@ export interface TouchableProps extends AccessibilityProps {
   children?: ReactNode;
 }
 
-/** Anything that can be tapped: big enough for a thumb, and visibly pressed. */
-export function Touchable({ style, onPress, children, ...props }: TouchableProps) {
+/**
+ * Anything that can be tapped: big enough for a thumb, and visibly pressed.
+ * Paper's own touchables would add a second icon font, of 1.3 MB, to the app.
+ */
+export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
-      borderless
-      rippleColor={colours.press}
       onPress={() => onPress()}
-      style={[styles.target, style, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
       {...props}
-    >
-      <>{children}</>
-    </TouchableRipple>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, borderRadius: corners.tag, backgroundColor: colours.clear },
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.45 },
 });

@@ -6,7 +6,7 @@ import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { commonWords } from '../i18n/common';
-import { colours, corners, disc, layout, shadows, space } from '../styles/theme';
+import { colours, disc, layout, shadows, space } from '../styles/theme';
 import type { TabRoutes } from './routes';
 
 const ICONS = { Fridge: 'nutrition', Cook: 'restaurant', Impact: 'leaf', Profile: 'person' } as const;
@@ -64,14 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colours.white, boxShadow: shadows.lifted },
   tabs: { ...layout.column, paddingHorizontal: space.sm, paddingVertical: 6 },
-  tab: {
-    ...layout.centred,
-    flex: 1,
-    gap: 2,
-    minHeight: 52,
-    borderRadius: corners.row,
-    backgroundColor: colours.white,
-  },
+  tab: { ...layout.centred, flex: 1, gap: 2, minHeight: 52 },
   dot: { ...disc(7, 'mint'), position: 'absolute', top: -1, right: -7 },
   plus: { marginTop: -space.md },
 });

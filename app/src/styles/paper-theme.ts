@@ -1,12 +1,13 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colours, corners, fonts } from './theme';
 
+// Paper's Babel plugin does not know this theme as MD3LightTheme, and would then bundle all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: corners.field,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colours.mintText,
     error: colours.red,
     background: colours.white,
@@ -14,5 +15,6 @@ export const paperTheme: MD3Theme = {
     onSurface: colours.ink,
     onSurfaceVariant: colours.quiet,
     outline: colours.outline,
+    outlineVariant: colours.hairline,
   },
 };

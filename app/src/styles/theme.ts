@@ -24,9 +24,7 @@ export const colours = {
   protein: '#4ECDC4',
   carbs: '#FFE66D',
   glint: 'rgba(255, 255, 255, 0.16)',
-  press: 'rgba(102, 112, 128, 0.25)',
   scrim: 'rgba(18, 18, 18, 0.6)',
-  clear: 'transparent',
 };
 export type Colour = keyof typeof colours;
 

@@ -108,6 +108,10 @@ describe('two recipes', () => {
     );
   });
 
+  it('come from the shop when the other dinners of a week have emptied the fridge', async () => {
+    expect(await suggest([])).toHaveLength(2);
+  });
+
   it('are not offered for words that name no food', async () => {
     expect(await suggest(named('xyzzy'))).toEqual([]);
   });

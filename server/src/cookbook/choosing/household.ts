@@ -1,4 +1,4 @@
-import { findNameConflicts, objectionToName, type Preferences } from '@zestover/core';
+import { findNameConflicts, hasAllergy, isRecognised, type Preferences } from '@zestover/core';
 import type { Slot } from '../dishes/dish';
 import { INGREDIENTS, type Ingredient } from '../ingredients';
 import { measureToBuy } from './amounts';
@@ -24,7 +24,10 @@ function once<Key, Answer>(work: (key: Key) => Answer): (key: Key) => Answer {
 
 export function householdOf(preferences: Preferences): Household {
   const dislikes = { allergies: preferences.dislikes };
-  const mayEat = once(({ food }: Ingredient) => !objectionToName(food.name, preferences));
+  const mayEat = once(
+    ({ food: { name } }: Ingredient) =>
+      findNameConflicts(name, preferences).length === 0 && (!hasAllergy(preferences) || isRecognised(name)),
+  );
   const enjoys = once(
     (ingredient: Ingredient) =>
       mayEat(ingredient) && findNameConflicts(ingredient.food.name, dislikes).length === 0,

@@ -58,7 +58,8 @@ function byRank(a: readonly number[], b: readonly number[]): number {
 /** Dishes of different kinds. The first rescues the most urgent food, and the next what the first left. */
 export function suggest(brief: RecipeBrief): RecipeDraft[] {
   const { preferences, avoid, count } = brief;
-  if (!brief.listed.some(({ name }) => findFood(name))) return [];
+  const knowsNothing = ![...brief.listed, ...brief.stock].some(({ name }) => findFood(name));
+  if (brief.listed.length > 0 && knowsNothing) return [];
   const household = householdOf(preferences);
   const listed = listedFoods(brief, household);
   const atHome = [...listed, ...otherFoods(brief, household)];

@@ -96,9 +96,10 @@ export const CURRIES = dishesOf('curry', {
       veg: spare(`${LEAFY_GREENS} ${TOMATOES} ${ORANGE_VEG} cauliflower courgette`, 1.4, { upTo: 3 }),
       water: need('water', 3),
       coconut: spare('coconut-milk', 0.5),
+      leaves: spare('curry-leaf'),
     },
     steps: [
-      `${START} {fry onion}. Stir in {anyGarlic+anyGinger+chilli+currySpice} and cook for 1 minute.`,
+      `${START} {fry onion}. Stir in {anyGarlic+anyGinger+leaves+chilli+currySpice} and cook for 1 minute.`,
       'Pour in {coconut+water} and bring to the boil. {simmer lentils+veg}.',
       COOK_RICE,
       `Stir the dal hard until thick. Season with {bare anyLemon+salt}. ${SERVE}`,

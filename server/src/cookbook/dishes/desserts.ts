@@ -59,7 +59,7 @@ export const DESSERTS = dishesOf('dessert', {
     slots: {
       fruit: need(`orange ${RAW_FRUIT} apple pear melon watermelon grapefruit`, 1.6, { upTo: 4 }),
       sour: need('lime lemon orange-juice'),
-      herb: spare('mint', 0.4),
+      herb: spare('mint lemon-balm', 0.4),
       syrup,
     },
     steps: [
@@ -99,6 +99,32 @@ export const DESSERTS = dishesOf('dessert', {
       'Grease a small baking dish with {butter} and spread {fruit} in it.',
       'Whisk {egg+sugar+flour}, then {milk}, until smooth. Pour into the dish.',
       'Bake for 30 minutes, until puffed and just set. Serve warm.',
+    ],
+  },
+  'fruit-tart': {
+    title: ['Rustic {fruit} tart', '{some fruit} baked in {pastry}'],
+    oven: 190,
+    slots: {
+      pastry: star('sweet-pastry'),
+      fruit: need(`apple pear cooking-apple rhubarb ${STONE_FRUIT}`, 1.3),
+      sugar,
+    },
+    steps: [
+      'Unroll {pastry} onto a lined baking tray.',
+      'Toss {fruit} with {sugar+cinnamon}, heap in the middle and fold the edges in.',
+      'Bake for 35 minutes, until golden and bubbling.',
+    ],
+  },
+  'pudding-with-fruit': {
+    title: '{pudding} with {some fruit}',
+    slots: {
+      pudding: star('cheesecake'),
+      fruit: need(`strawberry ${BERRIES} orange cherry mango`, 0.8),
+      sugar: nice('sugar', 0.5),
+    },
+    steps: [
+      'Toss {fruit} in a bowl[ with {sugar}] and leave for 10 minutes, until juicy.',
+      'Share out {pudding} and spoon {fruit} alongside.',
     ],
   },
   'bread-pudding': {

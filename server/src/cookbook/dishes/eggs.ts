@@ -111,7 +111,7 @@ export const EGG_DISHES = dishesOf('eggs', {
   'scrambled-eggs': {
     title: ['Scrambled {some eggs} with {some topping}', 'Softly set {some eggs} with {some topping}'],
     slots: {
-      topping: star('smoked-salmon avocado ham prosciutto smoked-mackerel cress'),
+      topping: star('smoked-salmon avocado ham prosciutto smoked-mackerel cress fish-roe'),
       eggs: moreEggs,
       toast,
       milk: spare(`${MILKS} cream creme-fraiche`, 0.3),

@@ -2,7 +2,10 @@ import { dishesOf, need, nice, spare, star } from './dish';
 import {
   BOILED_EGGS,
   BREADS,
+  CHICKEN,
+  LEAFY_GREENS,
   MAYONNAISES,
+  PALE_BEANS,
   POTATOES,
   RICE,
   SALAD_LEAVES,
@@ -94,6 +97,29 @@ export const SIMPLE_SUPPERS = dishesOf('other', {
       '{cook soup}.',
       'Toast {bread}. Top with {cheese} and grill for 3 minutes, until bubbling.',
       'Ladle {soup} into bowls[, scatter with {anyParsley}] and serve with {bread}.',
+    ],
+  },
+  'beans-with-garlic-bread': {
+    title: '{some beans} and {some greens} in {tomatoes} sauce, with {bread}',
+    oven: 200,
+    slots: {
+      bread: star('garlic-bread'),
+      beans: need(PALE_BEANS),
+      greens: need(`${LEAFY_GREENS} courgette`),
+      tomatoes: need('tinned-tomatoes tomato-sauce'),
+    },
+    steps: [
+      'Simmer {tomatoes+oil+oregano} in a wide pan for 8 minutes. {simmer beans+greens}. Season with {seasoning}.',
+      'Meanwhile, {cook bread}.',
+      'Serve in bowls, with {bread} for scooping.',
+    ],
+  },
+  'topped-salad': {
+    title: '{salad} with pan-fried {some main}',
+    slots: { salad: star('greek-salad'), main: need(`${CHICKEN} chickpeas prawn`) },
+    steps: [
+      'Toss {main} with {oil+oregano+salt}. Heat a frying pan over a medium-high heat. {fry main}.',
+      'Share {salad} between plates and top with {main}. Serve with {bread}.',
     ],
   },
   'cold-soup-supper': {

@@ -53,7 +53,7 @@ export const SOUPS = dishesOf('soup', {
   'potato-soup': {
     title: '{one veg} and {potato} soup',
     slots: {
-      veg: need('leek celery fennel watercress sorrel wild-garlic', 1.5),
+      veg: need('leek celery fennel watercress sorrel wild-garlic nettles', 1.5),
       potato: need(POTATOES, 1.2),
       stock,
       cream,

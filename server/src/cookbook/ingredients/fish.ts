@@ -75,6 +75,7 @@ export const FISH: HandlingTable = {
     ...READY_TO_EAT,
   },
   'smoked-mackerel kipper': { portion: g(80), prep: 'skin and flake #', ...READY_TO_EAT, simmer: 5 },
+  'fish-roe': { portion: g(15) },
   rollmop: { portion: g(90), prep: 'drain and slice #' },
   'tinned-tuna tinned-salmon tinned-sardines tinned-mackerel': {
     portion: g(70),

@@ -69,6 +69,7 @@ export const FRUIT: HandlingTable = {
   pomegranate: { portion: pcs(0.25), prep: 'break open # and loosen the seeds' },
   'passion-fruit': { portion: pcs(1), indivisible: true, prep: 'scoop the pulp from #' },
   orange: { portion: pcs(0.75), prep: 'peel and slice #' },
+  kumquat: { like: 'physalis', portion: g(40), prep: 'thinly slice # and flick out the pips' },
   grapefruit: { portion: pcs(0.4), prep: 'peel and segment #' },
   clementine: { portion: pcs(1), indivisible: true, prep: 'peel and segment #' },
   'tinned-pineapple tinned-peaches tinned-pears tinned-apricots': {

@@ -20,12 +20,18 @@ function warmed(like: string, portion: Handling['portion']): Handling {
 }
 
 const TO_HEAT: HandlingTable = {
-  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla scotch-egg burrito welsh-rarebit':
+  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla scotch-egg burrito welsh-rarebit gougere souffle omelette fritter':
     baked('quiche', 180, 20),
   'pizza flammekueche': baked('pizza', 230, 12),
+  'toastie bruschetta prawn-toast': baked('pizza', 160, 12),
+  'garlic-bread': baked('garlic-bread', 80, 12),
   'lasagne vegetable-lasagne moussaka macaroni-cheese gratin potato-gratin tartiflette stuffed-tomatoes cannelloni':
     baked('lasagne', 320, 35),
-  'cottage-pie fish-pie meat-pie meatloaf toad-in-the-hole quenelle': baked('cottage-pie', 280, 35),
+  'cottage-pie fish-pie meat-pie meatloaf toad-in-the-hole quenelle fish-and-chips ready-meal': baked(
+    'cottage-pie',
+    280,
+    35,
+  ),
   'fishcake fish-finger scampi': baked('fishcake', 140, 18),
   'chicken-nugget croquette': baked('chicken-nugget', 130, 18),
   'schnitzel cordon-bleu chicken-kiev': {
@@ -46,7 +52,7 @@ const TO_HEAT: HandlingTable = {
   'stew beef-bourguignon coq-au-vin blanquette pot-au-feu': warmed('stew', g(300)),
   'curry korma tikka-masala butter-chicken thai-curry massaman-curry mafe dal chilli-con-carne tagine bulgogi':
     warmed('curry', g(280)),
-  'cassoulet choucroute-garnie couscous-royal paella jambalaya risotto biryani kedgeree spaghetti-bolognese carbonara':
+  'cassoulet choucroute-garnie couscous-royal paella jambalaya risotto biryani kedgeree spaghetti-bolognese carbonara shakshuka':
     warmed('cassoulet', g(320)),
   'fried-rice chow-mein pad-thai stir-fry kung-pao': {
     like: 'fried-rice',
@@ -128,9 +134,17 @@ const TO_EAT_COLD: HandlingTable = {
     portion: g(170),
     leftover: true,
   },
+  'greek-salad caesar-salad caprese': { like: 'greek-salad', portion: g(150), leftover: true },
   'pate rillettes fish-pate foie-gras brawn': { like: 'pate', portion: g(60), leftover: true },
   'custard rice-pudding semolina-pudding pastry-cream ice-cream': { portion: g(110) },
-  'cake madeleine gingerbread': { like: 'cake', portion: g(60), leftover: true, prep: 'break # into pieces' },
+  'chocolate-mousse chocolate-pudding panna-cotta blancmange creme-caramel cheesecake pavlova french-toast lemon-tart sorbet frozen-yogurt':
+    { like: 'cheesecake', portion: g(90), leftover: true },
+  'cake madeleine gingerbread muffin brownie scone': {
+    like: 'cake',
+    portion: g(60),
+    leftover: true,
+    prep: 'break # into pieces',
+  },
 };
 
 export const READY_MADE = { ...TO_HEAT, ...MEAT_FREE, ...TO_EAT_COLD };

@@ -115,6 +115,12 @@ const BREADS: HandlingTable = {
     prep: { ...LOAF, slices: 'split #' },
   },
   'croissant milk-roll': { portion: pcs(1.5), indivisible: true, prep: { ...LOAF, slices: 'split #' } },
+  'panettone hot-cross-bun pain-au-chocolat pain-aux-raisins almond-croissant danish-pastry cinnamon-roll': {
+    like: 'raisin-bread',
+    portion: g(70),
+    prep: LOAF,
+  },
+  'sweet-pastry': { portion: g(60) },
   crumpet: { portion: pcs(2), indivisible: true },
   'tortilla-wrap buckwheat-pancake pancake waffle': { portion: pcs(2), indivisible: true },
   'corn-tortilla': { like: 'tortilla-wrap', portion: pcs(3), indivisible: true },

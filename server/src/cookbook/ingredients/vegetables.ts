@@ -85,6 +85,13 @@ const ROOTS: HandlingTable = {
   },
   beetroot: { portion: g(110), prep: PEELED, simmer: 30, roast: 45 },
   'cooked-beetroot': { portion: g(100), prep: cuts(), simmer: 8, roast: 15, done: HOT },
+  'lotus-root': {
+    like: 'water-chestnut',
+    portion: g(70),
+    prep: 'peel and thinly slice #',
+    fry: 8,
+    simmer: 10,
+  },
   radish: { portion: g(50), prep: SLICED, fry: 4 },
   'daikon jicama': { like: 'daikon', portion: g(80), prep: PEELED, fry: 6, simmer: 10 },
   squash: { portion: g(150), needsSteam: true, prep: cuts('peel, deseed'), fry: 12, simmer: 15, roast: 35 },
@@ -133,6 +140,12 @@ const LEAVES: HandlingTable = {
   'frozen-spinach': { portion: g(70), fry: 6, simmer: 5, done: HOT },
   'chard beet-greens escarole': { portion: g(90), prep: 'rinse and shred #', fry: 5, simmer: 5 },
   'sorrel wild-garlic': { portion: g(25), prep: 'rinse and shred #', fry: 1, simmer: 1, done: 'wilted' },
+  nettles: {
+    portion: g(40),
+    prep: 'wearing gloves, rinse # and pick off the leaves',
+    simmer: 3,
+    done: 'wilted',
+  },
   lettuce: { portion: g(80), prep: 'rinse and shred #', fry: 2, simmer: 3, done: 'wilted' },
   'salad-leaves rocket watercress frisee': {
     portion: g(35),
@@ -178,7 +191,7 @@ const FRUITING: HandlingTable = {
     simmer: 8,
     roast: 25,
   },
-  'marrow chayote bottle-gourd': {
+  'marrow chayote bottle-gourd spaghetti-squash': {
     like: 'marrow',
     portion: g(150),
     prep: cuts('peel, deseed'),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { UserChange } from '@zestover/core';
+import type { User, UserChange } from '@zestover/core';
 import type { AlertPermission } from '../../app/src/device/device';
 import { startDevServer, type DevServerOptions } from '../../dev/server/start-dev-server';
 import { visitorOf } from '../../server/src/services/caller';
@@ -8,7 +8,6 @@ import { findOrCreateUser, startSession } from '../../server/src/services/sessio
 import { createClient, type Client } from '../server/client';
 import { createDatabase } from '../server/databases';
 import { servePreview } from './build';
-import { storageAfterSignIn } from './phone-storage';
 
 /** A user's own client of the API. */
 export type Cook = Client & { id: string; email: string; token: string };
@@ -22,6 +21,13 @@ export interface Opening {
 }
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;
+
+/** In version 1 of the stored format, which every later app must still read. */
+const storageAfterSignIn = (user: User) => ({
+  'zestover/1/user-id': user.id,
+  [`zestover/1/${user.id}/index`]: JSON.stringify({ user: [1, 1] }),
+  [`zestover/1/${user.id}/user/1/0`]: JSON.stringify(user),
+});
 
 /**
  * Serves a build beside the real server, on a database of its own. With `at`, the clocks of the server and
@@ -66,7 +72,7 @@ export async function startPreview(
       'preview/api-url': server.url,
       'preview/panel': 'hidden',
       'preview/phone': JSON.stringify({ state: { token: cook?.token, alertPermission }, version: 0 }),
-      ...(cook && (await storageAfterSignIn({ token: cook.token, user: await cook.getUser() }, server.url))),
+      ...(cook && storageAfterSignIn(await cook.getUser())),
     };
     const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
     await page.addInitScript(

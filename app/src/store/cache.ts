@@ -33,19 +33,18 @@ export function openCache(shelf: Shelf<Resources>) {
   const get = <Name extends ResourceName>(name: Name) => queries.getQueryData<Resources[Name]>([name]);
   for (const name of RESOURCE_NAMES) queries.setQueryData([name], shelf.get(name), { updatedAt: 0 });
 
-  queries.getQueryCache().subscribe(({ query }) => {
-    const name: ResourceName = query.queryKey[0];
-    const data = RESOURCE_NAMES.includes(name) ? get(name) : undefined;
-    if (data !== undefined) shelf.save(name, data);
-  });
+  const onChange = (listener: (name: ResourceName) => void) =>
+    queries.getQueryCache().subscribe((event) => {
+      const name: ResourceName = event.query.queryKey[0];
+      const hasData = event.type === 'updated' && event.action.type === 'success';
+      if (hasData && RESOURCE_NAMES.includes(name)) listener(name);
+    });
+  onChange((name) => shelf.save(name, get(name) ?? null));
 
   return {
     queries,
     get,
-    onChange: (listener: () => void) =>
-      queries.getQueryCache().subscribe((event) => {
-        if (event.type === 'updated' && event.action.type === 'success') listener();
-      }),
+    onChange,
     set<Name extends ResourceName>(name: Name, data: Resources[Name]) {
       queries.setQueryData<unknown>([name], data);
     },

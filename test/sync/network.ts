@@ -1,0 +1,56 @@
+import { APP_TIMEOUT_MS } from '@zestover/core';
+import type { MemoryServer } from '../memory-server';
+import { meet, type Failure, type Outcome } from '../memory-server/conditions';
+import type { PlainReply, PlainRequest } from '../memory-server/router';
+import { adapterFor } from '../memory-server/transports';
+import { wait } from './phone';
+
+interface Flight {
+  request: PlainRequest;
+  sentAt: number;
+  reply?: PlainReply;
+  end(outcome: Outcome): void;
+}
+
+/** One phone's connection, on which nothing moves until it is told to. `pick` chooses among what is under way. */
+export function createNetwork(server: MemoryServer) {
+  let flights: Flight[] = [];
+
+  function picked(pick: number): Flight | undefined {
+    flights = flights.filter(({ sentAt }) => Date.now() - sentAt < APP_TIMEOUT_MS);
+    return flights[pick % flights.length];
+  }
+
+  const carryOut = async (flight: Flight) => (flight.reply ??= await server.carryOut(flight.request));
+
+  async function finish(pick: number, failure?: Failure) {
+    const flight = picked(pick);
+    flights = flights.filter((other) => other !== flight);
+    flight?.end(await meet(failure, () => carryOut(flight)));
+  }
+
+  return {
+    adapter: adapterFor(
+      (request) => new Promise((end) => flights.push({ request, end, sentAt: Date.now() })),
+    ),
+    finish,
+
+    /** The server does the work, and its reply is still on the way. */
+    async reachServer(pick: number) {
+      const flight = picked(pick);
+      if (flight) await carryOut(flight);
+    },
+
+    async finishAll() {
+      while (picked(0)) {
+        while (picked(0)) await finish(0);
+        await wait();
+      }
+    },
+
+    dropAll: () => void (flights = []),
+    /** The place of the edit that is under way, if one is. */
+    editInFlight: () =>
+      Math.max(0, picked(0) ? flights.findIndex(({ request }) => request.method !== 'get') : 0),
+  };
+}

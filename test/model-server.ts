@@ -37,10 +37,7 @@ const PLAIN_RECIPE: WrittenRecipe = {
 /** What the model server can be told to do with a request. */
 export const replies = {
   text,
-  fridge: (...foods: (string | FridgeAnswer['foods'][number])[]) =>
-    answer<FridgeAnswer>({
-      foods: foods.map((food) => (typeof food === 'string' ? { name: food, count: 1 } : food)),
-    }),
+  fridge: (...foods: string[]) => answer<FridgeAnswer>({ foods }),
   dish: (
     title: string,
     gramsByName: Record<string, number>,
@@ -48,7 +45,7 @@ export const replies = {
   ) =>
     answer<DishAnswer>({
       title,
-      components: Object.entries(gramsByName).map(([name, grams]) => ({ name, grams, per100g })),
+      foods: Object.entries(gramsByName).map(([name, grams]) => ({ name, grams, per100g })),
     }),
   receipt: (receipt: Partial<ReceiptAnswer>) =>
     answer<ReceiptAnswer>({

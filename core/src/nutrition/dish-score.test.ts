@@ -22,7 +22,7 @@ describe('the figures', () => {
     expect(score({ 'raw salmon': 100 }).kcal).toBe(findFood('salmon')!.nutrients.kcal);
   });
 
-  test.each(['zorblax', 'apple zorblax', 'chicken with broccoli', 'pepper'])(
+  test.each(['zorblax', 'apple zorblax', 'chicken with broccoli'])(
     "200 g of %s is no catalogue food, so it takes the model's estimate",
     (name) => {
       const result = score({ [name]: 200 }, {}, ESTIMATE);
@@ -30,6 +30,10 @@ describe('the figures', () => {
       expect(result.nutriScore).toBe('D');
     },
   );
+
+  test('a helping of pepper is the vegetable', () => {
+    expect(score({ pepper: 100 })).toEqual(score({ 'bell pepper': 100 }));
+  });
 
   test('a corrected portion changes the calories and the score', () => {
     const [before, after] = [20, 200].map((grams) => score({ broccoli: 200, cheddar: grams }));

@@ -1,6 +1,6 @@
 import type { DishComponent } from '../contract/scan';
 import type { Food, FoodTrait, Nutrients } from '../food/food';
-import { findFood, findFoods } from '../food/matching';
+import { findFood, findFoods, foodById } from '../food/matching';
 import { isRecognised } from '../safety';
 import { asServed, totalOf, type Helping } from './nutrients';
 
@@ -37,9 +37,9 @@ function completeEstimate(estimate: DishComponent['per100g']): Nutrients {
 /** "Apple knish" is no apple and "chicken with rice" no chicken: there the model's estimate is closer. */
 function catalogueFood({ name, grams, per100g }: DishComponent): Food | undefined {
   const food = findFood(name);
+  // A whole helping of "pepper" is the vegetable.
+  if (food?.id === 'black-pepper' && grams > MOST_SEASONING_GRAMS) return foodById('bell-pepper');
   if (!food || !per100g) return food;
-  // A helping of "pepper" is the vegetable.
-  if (food.aisle === 'spices' && grams > MOST_SEASONING_GRAMS) return undefined;
   const isPreparedDish = food.traits.includes('varies') || food.madeWith !== undefined;
   const isWholeName = isRecognised(name) && findFoods(name).length === 1;
   return isPreparedDish || isWholeName ? food : undefined;

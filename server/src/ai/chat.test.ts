@@ -7,7 +7,7 @@ const model = await startModelServer();
 afterAll(model.close);
 afterEach(() => vi.unstubAllEnvs());
 
-const MILK = { foods: [{ name: 'milk', count: 1 }] };
+const MILK = { foods: ['milk'] };
 const JSON_TEXT = JSON.stringify(MILK);
 const ask = (server = {}, signal = new AbortController().signal) =>
   chatWith({ ...model, ...server })(FRIDGE_TASK, { jpeg: Buffer.from('photo') }, signal);

@@ -8,8 +8,7 @@ export interface Task<Answer> {
   prompt: string;
   /** Bounds given through `meta` steer the model, but an answer outside them is still read. */
   schema: z.ZodType<Answer>;
-  maxTokens: number;
-  temperature: number;
+  sampling: { max_tokens: number; temperature: number; presence_penalty?: number };
 }
 
 /** What the task is about. Users' words travel as JSON data, apart from the prompt. */
@@ -57,8 +56,7 @@ export function chatWith(server: ModelServer) {
             type: 'json_schema',
             json_schema: { name: task.name, strict: true, schema: z.toJSONSchema(task.schema) },
           },
-          max_tokens: task.maxTokens,
-          temperature: task.temperature,
+          ...task.sampling,
           ...NO_THINKING,
         },
         { signal },

@@ -2,36 +2,29 @@ import { nameField } from '@zestover/core';
 import * as z from 'zod';
 import type { Task } from './chat';
 
-const prompt = `Name the foods on the plate in this photo, and estimate what each weighs as served.
-Name each food once. Include any sauce or dressing that you can see.
-
-Answer in JSON with:
-- "title": a short name for the dish
-- "components": a list in which each entry has
-  - "name": the plain English name of the food
-  - "grams": its weight on the plate
-  - "per100g": the "kcal", "proteinG", "carbsG" and "fatG" in 100 g of it
-
-If the photo shows no food, the list is empty.`;
+const prompt = `Which different foods are on this plate, and how much does each weigh as served?
+Answer in JSON with a list "foods" and a short "title" for the dish. Give each food once, with its plain English "name" and its "grams". Only for a mixed or unusual food, add "per100g": the "kcal", "proteinG", "carbsG" and "fatG" in 100 g of it. If there is no food, the list is empty.`;
 
 const gramsIn100 = z.number().meta({ type: 'integer', minimum: 0, maximum: 100 });
 
 const schema = z.object({
-  title: z.string().meta({ maxLength: 60 }),
-  components: z
+  foods: z
     .array(
       z.object({
         name: nameField.meta({ maxLength: 40 }),
         grams: z.number().meta({ type: 'integer', minimum: 1, maximum: 999 }),
-        per100g: z.object({
-          kcal: z.number().meta({ type: 'integer', minimum: 0, maximum: 900 }),
-          proteinG: gramsIn100,
-          carbsG: gramsIn100,
-          fatG: gramsIn100,
-        }),
+        per100g: z
+          .object({
+            kcal: z.number().meta({ type: 'integer', minimum: 0, maximum: 900 }),
+            proteinG: gramsIn100,
+            carbsG: gramsIn100,
+            fatG: gramsIn100,
+          })
+          .nullish(),
       }),
     )
-    .meta({ maxItems: 10 }),
+    .meta({ maxItems: 8 }),
+  title: z.string().meta({ maxLength: 60 }),
 });
 export type DishAnswer = z.infer<typeof schema>;
 
@@ -39,6 +32,5 @@ export const DISH_TASK: Task<DishAnswer> = {
   name: 'dish',
   prompt,
   schema,
-  maxTokens: 1200,
-  temperature: 0.1,
+  sampling: { max_tokens: 1000, temperature: 0.1 },
 };

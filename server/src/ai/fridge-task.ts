@@ -2,31 +2,17 @@ import { nameField } from '@zestover/core';
 import * as z from 'zod';
 import type { Task } from './chat';
 
-const prompt = `List the foods and drinks that you can see in this photo of a fridge or kitchen.
-Look at every shelf. Name each food once, and do not guess at what is hidden.
+const prompt = `Which different foods can you see in this photo? Look at every shelf.
+Answer in JSON with a list "foods". Name each food once, in plain English, without its brand. If you can count it, put the number before its name. If there is no food, the list is empty.`;
 
-Answer in JSON with "foods", a list in which each entry has:
-- "name": the plain English name of the food, without its brand or container
-- "count": how many pieces you see, or how many packs if it is packed
-
-If the photo shows no food, the list is empty.`;
-
-const schema = z.object({
-  foods: z
-    .array(
-      z.object({
-        name: nameField.meta({ maxLength: 40 }),
-        count: z.int().meta({ minimum: 1, maximum: 30 }),
-      }),
-    )
-    .meta({ maxItems: 40 }),
-});
+/** "3 apples" takes a third of the tokens, and so of the time, of an object with a name and a count. */
+const schema = z.object({ foods: z.array(nameField.meta({ maxLength: 40 })).meta({ maxItems: 40 }) });
 export type FridgeAnswer = z.infer<typeof schema>;
 
 export const FRIDGE_TASK: Task<FridgeAnswer> = {
   name: 'fridge',
   prompt,
   schema,
-  maxTokens: 1500,
-  temperature: 0.1,
+  // Without the penalty, a small model names one food again and again.
+  sampling: { max_tokens: 700, temperature: 0.1, presence_penalty: 1 },
 };

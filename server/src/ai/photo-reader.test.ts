@@ -35,11 +35,10 @@ describe('a fridge photo', () => {
     expect(sent.exif).toBeUndefined();
   });
 
-  test('gives one chip for each food, and none for household goods', async () => {
-    expect(await namesFor('tomato', 'Tomatoes', 'cling film', 'zorblax', 'Zorblax', '...')).toEqual([
-      'tomato',
-      'zorblax',
-    ]);
+  test('gives one chip for each food, and none for household goods or vague words', async () => {
+    expect(
+      await namesFor('tomato', '3 Tomatoes', 'cling film', 'Condiments', 'zorblax', 'Zorblax', '...'),
+    ).toEqual(['tomato', 'zorblax']);
   });
 
   test('keeps walnut bread apart from bread', async () => {
@@ -47,13 +46,15 @@ describe('a fridge photo', () => {
   });
 
   test('counts eggs and apples, and takes milk and berries by the pack', async () => {
-    const counts = { eggs: 4, apple: 0, milk: 2, blueberries: 40, lemon: 5000 };
-    expect(await chipsFor(...Object.entries(counts).map(([name, count]) => ({ name, count })))).toEqual([
+    expect(
+      await chipsFor('4 eggs', 'apple', '2 cartons of milk', '40 blueberries', '5000 lemon', '750 g mince'),
+    ).toEqual([
       { name: 'eggs', quantity: 4, unit: 'pcs' },
       { name: 'apple', quantity: 1, unit: 'pcs' },
       { name: 'milk', quantity: 2, unit: 'l' },
       { name: 'blueberries', ...findFood('blueberries')!.pack },
       { name: 'lemon', quantity: 30, unit: 'pcs' },
+      { name: 'mince', quantity: 750, unit: 'g' },
     ]);
   });
 

@@ -52,6 +52,5 @@ export const RECEIPT_TASK: Task<ReceiptAnswer> = {
   name: 'receipt',
   prompt,
   schema,
-  maxTokens: 3000,
-  temperature: 0,
+  sampling: { max_tokens: 3000, temperature: 0 },
 };

@@ -8,8 +8,12 @@ import {
   isRecognised,
   LIMITS,
   nameField,
+  readNamedAmount,
+  weigh,
+  type Amount,
   type DetectedIngredient,
   type DishComponent,
+  type Unit,
 } from '@zestover/core';
 import type { DishAnswer } from './dish-task';
 import type { FridgeAnswer } from './fridge-task';
@@ -18,7 +22,13 @@ const MOST_PIECES = 30;
 const MOST_PACKS = 3;
 /** Lighter pieces, such as berries, are kept by the pack and not by the piece. */
 const LIGHTEST_COUNTED_GRAMS = 50;
+const HEAVIEST_PACK_GRAMS = 5000;
 const MOST_GRAMS_ON_A_PLATE = 1500;
+
+const CONTAINER =
+  /\b(an? )?(bag|bottle|box|bunch|carton|container|jar|pack|package|packet|punnet|tub)(e?s)? of /i;
+const TOO_VAGUE =
+  /^(fresh |other )?(food|fruit|vegetable|dairy|drink|beverage|condiment|bottle|container|jar)s?$/i;
 
 /** "Tomato" and "tomates" are one food. "Walnut bread" stays apart from "bread", for the allergy check. */
 function identityOf(name: string): string {
@@ -38,9 +48,11 @@ function eachFoodOnce<Seen extends { name: string }>(sightings: readonly Seen[])
   return [...firstSeen.values()].slice(0, LIMITS.ingredientsPerRequest);
 }
 
-/** A model can count but not weigh, so the catalogue says what a pack holds. */
-function amountOf(name: string, count: number): Omit<DetectedIngredient, 'name'> {
-  const pieces = Math.min(Math.max(count, 1), MOST_PIECES);
+/** A model can count but not weigh, so the catalogue says what a pack holds, unless its label was read. */
+function amountOf(name: string, seen: Amount = { quantity: 1, unit: 'pcs' }): Amount<Unit> {
+  if (seen.unit !== 'pcs' && weigh(seen) >= 1 && weigh(seen) <= HEAVIEST_PACK_GRAMS)
+    return inHandiestUnit(seen);
+  const pieces = seen.unit === 'pcs' ? Math.min(seen.quantity, MOST_PIECES) : 1;
   const food = findFood(name);
   if (!food || food.pack.unit === 'pcs' || (food.plural && food.pieceGrams >= LIGHTEST_COUNTED_GRAMS)) {
     return { quantity: pieces, unit: 'pcs' };
@@ -51,20 +63,23 @@ function amountOf(name: string, count: number): Omit<DetectedIngredient, 'name'>
 }
 
 export function ingredientsSeen({ foods }: FridgeAnswer): DetectedIngredient[] {
-  return eachFoodOnce(foods).map(({ name, count }) => ({ name, ...amountOf(name, count) }));
+  const sightings = foods
+    .map((text) => readNamedAmount(text.replace(CONTAINER, '')))
+    .filter(({ name }) => !TOO_VAGUE.test(name));
+  return eachFoodOnce(sightings).map(({ name, amount }) => ({ name, ...amountOf(name, amount) }));
 }
 
 const { per100g: per100gSchema } = dishChangeSchema.shape.components.element.shape;
 
-function ifPossible(per100g: NonNullable<DishComponent['per100g']>): DishComponent['per100g'] {
-  const fitsIn100g = per100g.proteinG + per100g.carbsG + per100g.fatG <= 100;
+function ifPossible(per100g: DishAnswer['foods'][number]['per100g']): DishComponent['per100g'] {
+  const fitsIn100g = per100g && per100g.proteinG + per100g.carbsG + per100g.fatG <= 100;
   return fitsIn100g ? per100gSchema.safeParse(per100g).data : undefined;
 }
 
-export function dishSeen({ title, components }: DishAnswer): { title: string; components: DishComponent[] } {
+export function dishSeen({ title, foods }: DishAnswer): { title: string; components: DishComponent[] } {
   return {
     title: nameField.safeParse(title).data ?? 'Your plate',
-    components: eachFoodOnce(components.filter(({ grams }) => grams > 0)).map(({ name, grams, per100g }) => ({
+    components: eachFoodOnce(foods.filter(({ grams }) => grams > 0)).map(({ name, grams, per100g }) => ({
       name,
       grams: Math.min(grams, MOST_GRAMS_ON_A_PLATE),
       per100g: ifPossible(per100g),

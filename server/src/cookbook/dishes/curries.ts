@@ -11,7 +11,7 @@ import {
   TOMATOES,
 } from './families';
 
-const CURRY_VEG = `cauliflower ${POTATOES} sweet-potato squash aubergine bell-pepper courgette green-beans peas okra
+const CURRY_VEG = `cauliflower sweet-potato squash aubergine bell-pepper courgette green-beans peas okra
   carrot mushroom spinach frozen-spinach frozen-vegetables marrow`;
 const tomatoes = need(`tinned-tomatoes ${TOMATOES}`);
 const coconut = need('coconut-milk', 1.1);
@@ -27,7 +27,7 @@ export const CURRIES = dishesOf('curry', {
       main: need(
         `${CHICKEN} chickpeas chicken-leg lamb paneer ${PRAWNS} cooked-chicken stewing-beef pork-shoulder`,
       ),
-      veg: spare(CURRY_VEG, 1.2, { upTo: 2 }),
+      veg: spare(`${CURRY_VEG} ${POTATOES}`, 1.2, { upTo: 2 }),
       tomatoes,
       water,
     },
@@ -40,15 +40,16 @@ export const CURRIES = dishesOf('curry', {
     ],
   },
   'coconut-curry': {
-    title: 'Mild {veg+main} curry',
+    title: 'Mild {main+veg} curry',
     slots: {
-      veg: need(`${CURRY_VEG} broccoli parsnip kale chard yam`, 2, { upTo: 3 }),
+      veg: need(`${CURRY_VEG} broccoli parsnip kale chard`, 1.6, { upTo: 3 }),
+      potato: spare(`${POTATOES} yam`, 0.7),
       main: spare(`chickpeas tofu cooked-lentils ${CHICKEN} cooked-chicken`, 0.8),
       coconut,
     },
     steps: [
       `${START} {brown main}. {fry onion}. Stir in {anyGarlic+anyGinger+anyChilli+currySpice} and cook for 1 minute.`,
-      'Pour in {coconut} with half as much water and bring to a gentle simmer. {simmer main+veg}. Season with {bare anyLime+salt}.',
+      'Pour in {coconut} with half as much water and bring to a gentle simmer. {simmer main+potato+veg}. Season with {bare anyLime+salt}.',
       COOK_RICE,
       'Serve[ with {riceOrNaan}| in bowls][, scattered with {anyCoriander}].',
     ],
@@ -106,7 +107,7 @@ export const CURRIES = dishesOf('curry', {
     ],
   },
   saag: {
-    title: '{main} saag with {some greens}',
+    title: '{some main} in curried {some greens}',
     slots: {
       greens: star(LEAFY_GREENS, 2, { upTo: 2 }),
       main: need(`paneer chickpeas ${CHICKEN} tofu ${POTATOES} cooked-potato prawn`),

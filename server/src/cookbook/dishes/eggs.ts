@@ -18,14 +18,14 @@ const cheese = spare(`cheddar ${SALTY_CHEESE} parmesan mozzarella ricotta`);
 
 export const EGG_DISHES = dishesOf('eggs', {
   frittata: {
-    title: ['{meat+veg+cheese} frittata', 'Grilled {some eggs} with {some veg}'],
+    title: ['{meat+veg+cheese} frittata', 'Pan-set {some eggs} with {some meat+veg}'],
     slots: {
       veg: need(
         `courgette bell-pepper leek mushroom asparagus broccoli peas cherry-tomato spring-onion artichoke-heart roasted-pepper broad-beans padron-pepper ${LEAFY_GREENS}`,
         1.3,
         { upTo: 2 },
       ),
-      eggs: moreEggs,
+      eggs: need('egg duck-egg', 2.25),
       whites: spare('egg-white egg-yolk', 0.7),
       potato: spare('cooked-potato', 0.7),
       meat: spare('ham bacon chorizo', 0.8),
@@ -59,7 +59,7 @@ export const EGG_DISHES = dishesOf('eggs', {
     title: ['Spanish omelette[ with {some extra}]', 'Spanish {some eggs} with {some potato}'],
     slots: {
       potato: need(`${POTATOES} cooked-potato`, 1.2, { cut: 'slices' }),
-      eggs: moreEggs,
+      eggs: need('egg duck-egg', 2.25),
       extra: spare('chorizo bell-pepper roasted-pepper spinach', 0.7, { cut: 'slices' }),
       oil: need('olive-oil vegetable-oil', 3),
     },

@@ -131,13 +131,13 @@ export const FRITTERS = dishesOf('fritters', {
     title: '{beans}[ and {one veg}] patties',
     minutesPerServing: 2,
     slots: {
-      beans: need(`chickpeas ${DARK_BEANS} white-beans`, 1.2),
+      beans: need(`chickpeas ${DARK_BEANS} white-beans`, 1),
       veg: spare('carrot beetroot cooked-beetroot', 0.5, GRATED),
-      herbs: nice('parsley coriander mint dill', 1.7, { upTo: 2 }),
+      herbs: nice('parsley coriander mint dill', 1.3, { upTo: 2 }),
       flour: need(`${FLOURS} gram-flour`, 0.6, EXACT),
       bread: nice('pitta flatbread burger-bun'),
       salad,
-      dip: spare(`${YOGURTS} hummus tzatziki`),
+      dip: nice(`${YOGURTS} hummus tzatziki`),
     },
     steps: [
       'Crush {beans} to a rough paste. Mix in {veg+herbs+anyGarlic+flour+cumin+salt} and press firmly into small patties.',
@@ -166,7 +166,7 @@ export const PANCAKES = dishesOf('pancakes', {
     ],
   },
   'cabbage-pancake': {
-    title: ['Japanese {cabbage} pancake[ with {some extra}]', 'Japanese {cabbage} fritters'],
+    title: ['Japanese pancake with {some cabbage+extra}', 'Crisp {cabbage} wedges'],
     slots: {
       cabbage: star('cabbage chinese-cabbage spring-greens kimchi', 1.3),
       carrot: spare('carrot', 0.4, GRATED),

@@ -65,7 +65,7 @@ export const GRATINS = dishesOf('gratin', {
     ],
   },
   'tomato-pasta-bake': {
-    title: '{main+veg} {pasta} bake',
+    title: 'Baked {pasta} with {some main+veg}',
     oven: 200,
     slots: {
       veg: need(`${SUMMER_VEG} mushroom spinach ${CORN}`, 1.3, { upTo: 3 }),

@@ -66,7 +66,7 @@ export const PAN_DINNERS = dishesOf('pan', {
     },
     steps: [
       BOIL_SIDES,
-      'Rub {meat} with {oil+thyme+pepper}. Heat a heavy frying pan until hot. {sear meat}. Rest on a warm plate for 5 minutes.',
+      'Rub {meat} with {oil+thyme+pepper}. Heat a heavy frying pan until hot. {sear meat}. Rest on a warm plate for 5 minutes, then slice any piece that is to be shared.',
       'Crush {potato} lightly in the frying pan[ with {butter+anyParsley}]. Season with {bare salt}. Serve with {meat+side+anyMustard}.',
     ],
   },

@@ -189,7 +189,7 @@ export const RICE_DISHES = dishesOf('rice', {
       banana: star('banana', 1, { cut: 'chunks' }),
       main: need(DARK_BEANS),
       rice: need(RICE),
-      tomatoes: need(`${TOMATOES} tinned-tomatoes tomato-sauce`, 0.8),
+      tomatoes: need(`${TOMATOES} tinned-tomatoes`, 0.8),
       eggs: spare('egg'),
     },
     steps: [

@@ -115,7 +115,7 @@ export const SIMPLE_SUPPERS = dishesOf('other', {
     ],
   },
   'topped-salad': {
-    title: '{salad} with pan-fried {some main}',
+    title: '{salad} with golden {some main}',
     slots: { salad: star('greek-salad'), main: need(`${CHICKEN} chickpeas prawn`) },
     steps: [
       'Toss {main} with {oil+oregano+salt}. Heat a frying pan over a medium-high heat. {fry main}.',
@@ -148,7 +148,7 @@ export const SIMPLE_SUPPERS = dishesOf('other', {
     },
     steps: [
       BAKE_POTATOES,
-      'Split open, fluff the insides with a fork and spoon in {filling}. Scatter with {anySpringOnion+anyParsley+pepper}.',
+      'Split open, fluff the insides with a fork and spoon in {filling}. Scatter with {anySpringOnion+anyParsley}. Season with {bare pepper}.',
       'Serve with {salad}.',
     ],
   },
@@ -179,7 +179,7 @@ export const SIMPLE_SUPPERS = dishesOf('other', {
     ],
   },
   'cold-plate': {
-    title: '{some main} with {salad} salad and {bread}',
+    title: '{some main} with {some salad} and {bread}',
     slots: {
       main: star('pate potato-salad salami prosciutto', 1.2),
       salad,

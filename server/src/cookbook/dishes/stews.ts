@@ -247,7 +247,7 @@ export const STEWS = dishesOf('stew', {
     steps: [
       'Heat {fat} in your largest pot over a medium heat. {fry base+anyGarlic}.',
       'Pour in {wine} and bring to the boil. {simmer mussels}. Throw away any that stay shut.',
-      'Stir in {cream+anyParsley+pepper}. Serve in deep bowls with the juices[, and {bread} for mopping].',
+      'Stir in {cream+anyParsley}. Season with {bare pepper}. Serve in deep bowls with the juices[, and {bread} for mopping].',
     ],
   },
 });

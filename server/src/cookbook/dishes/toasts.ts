@@ -124,7 +124,7 @@ export const TOASTS = dishesOf('toast', {
     },
     steps: [
       'Toast {bread} lightly and cover with {spread}.',
-      'Layer on {crunch+main}. Finish with {shoots+anyDill+anyLemon+pepper}. Serve with {sideSalad}.',
+      'Layer on {crunch+main}. Season with {bare anyLemon+pepper}. Finish with {shoots+anyDill}. Serve with {sideSalad}.',
     ],
   },
   'ricotta-toast': {

@@ -141,7 +141,10 @@ export const TRAYBAKES = dishesOf('traybake', {
     ],
   },
   'tandoori-traybake': {
-    title: '{yogurt}-spiced {main} with roast {some veg}',
+    title: [
+      'Tandoori-style {some main} with roast {some veg}',
+      'Spice-marinated {some main} with roast {some veg}',
+    ],
     oven: 200,
     slots: {
       main: need(`${CHICKEN_PIECES} chicken-breast paneer tofu lamb-chop`, 1, CHUNKS),
@@ -193,7 +196,7 @@ export const TRAYBAKES = dishesOf('traybake', {
     ],
   },
   'stuffed-vegetables': {
-    title: '{some shells} stuffed with {filling} and {grain}',
+    title: '{some shells} stuffed with {some filling} and {grain}',
     oven: 200,
     slots: {
       shells: star('bell-pepper courgette tomato', 1.8, WHOLE),

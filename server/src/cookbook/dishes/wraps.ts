@@ -180,11 +180,12 @@ export const WRAP_DISHES = dishesOf('wrap', {
     slots: {
       wraps: star('tortilla-wrap flatbread'),
       main: need(
-        'hummus ham cooked-chicken sliced-chicken sliced-turkey tinned-tuna smoked-salmon cooked-prawn roast-beef egg-mayonnaise feta',
+        'ham smoked-tofu cooked-chicken sliced-chicken sliced-turkey tinned-tuna smoked-salmon cooked-prawn roast-beef',
         1.2,
       ),
-      salad: need(`${SALAD_LEAVES} ${SALAD_VEG} carrot alfalfa-sprouts`, 1.6, { upTo: 3, ...SLICED }),
-      spread: spare('cream-cheese garlic-and-herb-cheese tzatziki mayonnaise', 0.7),
+      salad: need(`${SALAD_VEG} carrot`, 0.9, { upTo: 2, ...SLICED }),
+      leaves: nice(`${SALAD_LEAVES} alfalfa-sprouts`, 0.7),
+      spread: need(`cream-cheese ${MAYONNAISES} garlic-and-herb-cheese tzatziki`, 0.8),
     },
     steps: [
       `${WARM_WRAPS} Spread with {spread}.`,

@@ -56,6 +56,8 @@ const EGGS_AND_FATS: HandlingTable = {
     indivisible: true,
     cook: 'boil # for 8 minutes, then cool under the tap, peel and halve',
   },
+  // Only for dishes that cook it firm.
+  'duck-egg': { portion: pcs(0.75), indivisible: true },
   'quail-egg': {
     portion: pcs(3),
     indivisible: true,

@@ -50,13 +50,13 @@ export const tsp = portionIn('tsp');
 export const pinch = portionIn('pinch');
 
 /** The usual cuts, after peeling, trimming or whatever else comes first. */
-export function cuts(first?: string): Partial<Record<Cut, string>> {
-  const and = first ? `${first} and ` : '';
+export function cuts(...first: string[]): Partial<Record<Cut, string>> {
+  const before = first.length > 0 ? `${first.join(', ')} and ` : '';
   return {
-    dice: `${and}dice #`,
-    chunks: first ? `${first} # and cut into chunks` : 'cut # into chunks',
-    slices: `${and}thinly slice #`,
-    grated: `${and}coarsely grate #`,
+    dice: `${before}dice #`,
+    chunks: before ? `${first.join(' and ')} #, then cut into chunks` : 'cut # into chunks',
+    slices: `${before}thinly slice #`,
+    grated: `${before}coarsely grate #`,
   };
 }
 

@@ -138,7 +138,7 @@ const TO_EAT_COLD: HandlingTable = {
   'pate rillettes fish-pate foie-gras brawn': { like: 'pate', portion: g(60), leftover: true },
   'custard rice-pudding semolina-pudding pastry-cream ice-cream': { portion: g(110) },
   'chocolate-mousse chocolate-pudding panna-cotta blancmange creme-caramel cheesecake pavlova french-toast lemon-tart sorbet frozen-yogurt':
-    { like: 'cheesecake', portion: g(90), leftover: true },
+    { like: 'cheesecake', portion: g(70), leftover: true },
   'cake madeleine gingerbread muffin brownie scone': {
     like: 'cake',
     portion: g(60),

@@ -94,7 +94,7 @@ const ROOTS: HandlingTable = {
   },
   radish: { portion: g(50), prep: SLICED, fry: 4 },
   'daikon jicama': { like: 'daikon', portion: g(80), prep: PEELED, fry: 6, simmer: 10 },
-  squash: { portion: g(150), needsSteam: true, prep: cuts('peel, deseed'), fry: 12, simmer: 15, roast: 35 },
+  squash: { portion: g(150), needsSteam: true, prep: cuts('peel', 'deseed'), fry: 12, simmer: 15, roast: 35 },
 };
 
 const CABBAGES: HandlingTable = {
@@ -194,7 +194,7 @@ const FRUITING: HandlingTable = {
   'marrow chayote bottle-gourd spaghetti-squash': {
     like: 'marrow',
     portion: g(150),
-    prep: cuts('peel, deseed'),
+    prep: cuts('peel', 'deseed'),
     fry: 8,
     simmer: 12,
     roast: 30,

@@ -3,11 +3,12 @@ import { inHandiestUnit, type Amount, type Measure, type Unit } from './units';
 
 type Reading = { value: number } | { problem: string };
 
-/** Reads a number as people type it: `1,5`, `1.5`, `½`, `1 000`, `1,42 €`. */
+/** Reads a number as people type it: `1,5`, `1.5`, `½`, `1 000`, `1,42 €`, `2€50`. */
 export function readNumber(typed: string): Reading {
   const text = typed
     .replace(/[¼-¾⅓⅔]/g, ' $&')
     .normalize('NFKC')
+    .replace(/(\d) ?(?:€|eur(?:os?)?) ?(?=\d)/i, '$1.')
     .replace(/€|eur(os?)?/gi, '')
     .trim();
   if (text === '') return { problem: 'Enter a number.' };
@@ -42,7 +43,7 @@ export function typedNumber<Value extends number | null>(rule: z.ZodType<Value>)
 
 const AMOUNT = String.raw`(\d{1,5}(?:[.,]\d{1,3})?) ?(kg|g|ml|cl|l|pcs|x)?`;
 const AMOUNT_FIRST = new RegExp(String.raw`^${AMOUNT} (?:of |de |d['’])?(\p{L}.*)$`, 'iu');
-const AMOUNT_LAST = new RegExp(`^(.+?),? x?${AMOUNT}$`, 'i');
+const AMOUNT_LAST = new RegExp(`^(.+?),? (?:x ?)?${AMOUNT}$`, 'i');
 
 /** Splits "500 g flour" or "milk 1,5 l" into a name and an amount. */
 export function readNamedAmount(typed: string): { name: string; amount?: Amount<Unit> } {

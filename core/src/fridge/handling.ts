@@ -2,6 +2,7 @@ import type { FridgeItem, ItemChange, NewItem } from '../contract/fridge-item';
 import { LIMITS } from '../contract/limits';
 import type { Recipe } from '../contract/recipe';
 import { findFood, findFoodsInProse } from '../food/matching';
+import { findConflicts, type Restrictions } from '../safety';
 import { addDays, type Day } from './days';
 import { isPastDate } from './expiry';
 import { weighNamed } from './items';
@@ -37,9 +38,18 @@ export function handlingsFor(item: FridgeItem, today: Day): Handling[] {
 }
 
 /** Leftovers remember every food of the dish, garnishes too, so that they keep its allergens. */
-export function leftoversOf(recipe: Recipe, servings: number, today: Day): NewItem {
+export function leftoversOf(
+  recipe: Recipe,
+  servings: number,
+  today: Day,
+  restrictions: Restrictions = {},
+): NewItem {
   const ingredients = [...recipe.haveIngredients, ...recipe.addIngredients];
   const mentioned = [recipe.title, ...recipe.steps].flatMap((text) => findFoodsInProse(text));
+  // The catalogue cannot spot a garnish that only the cook's own term names.
+  const offending = findConflicts(recipe, restrictions).map(({ text }) => ({
+    name: text.slice(0, LIMITS.nameLength),
+  }));
   const dishGrams = ingredients.reduce((grams, ingredient) => grams + weighNamed(ingredient), 0);
   return {
     name: recipe.title,
@@ -48,7 +58,7 @@ export function leftoversOf(recipe: Recipe, servings: number, today: Day): NewIt
     unit: 'pcs',
     weightGrams: Math.round((dishGrams * servings) / recipe.servings),
     expiresOn: addDays(today, LEFTOVER_DAYS),
-    leftoverOf: [...new Set([...ingredients, ...mentioned].map(({ name }) => name))].slice(
+    leftoverOf: [...new Set([...offending, ...ingredients, ...mentioned].map(({ name }) => name))].slice(
       0,
       3 * LIMITS.ingredientsPerRequest,
     ),

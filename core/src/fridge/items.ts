@@ -66,7 +66,8 @@ export function changeItem(item: FridgeItem, change: ItemChange, now: Date): Fri
   const changed = { ...item, ...fields, ...changeStatus(item, change, now) };
   changed.weightGrams = change.weightGrams ?? reweigh(item, changed);
   if (change.expiresOn) changed.expirySource = 'user';
-  if (changed.category !== item.category && changed.expirySource !== 'user') {
+  const isEstimateOff = changed.category !== item.category || changed.addedOn !== item.addedOn;
+  if (isEstimateOff && changed.expirySource !== 'user') {
     changed.expiresOn = estimateExpiry(changed.category, changed.addedOn);
   }
   return changed;

@@ -1,5 +1,6 @@
 import type { Preferences, TermList, User, UserChange } from '../contract/account';
 import { foldText } from '../food/fold-text';
+import { findFood } from '../food/matching';
 
 export type UserSettings = Pick<User, 'alertLeadDays' | 'timeZone' | 'onboarded' | 'preferences'>;
 
@@ -17,7 +18,8 @@ function forEachList(termsOf: (list: TermList) => string[]) {
 }
 
 function except(terms: readonly string[], unwanted: readonly string[] = []): string[] {
-  const spelling = (term: string) => foldText(term) || term;
+  // Pâte and pâté differ only by an accent, but are two foods.
+  const spelling = (term: string) => `${foldText(term) || term}/${findFood(term)?.id}`;
   const seen = new Set(unwanted.map(spelling));
   return terms.filter((term) => !seen.has(spelling(term)) && seen.add(spelling(term)));
 }

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { completeItem, objectionToItem, objectionToName } from '..';
+
+const PEANUT = { allergies: ['peanut'] };
+
+test.each([
+  ['satay sauce', PEANUT, { reason: 'conflict', restriction: 'peanut' }],
+  ['lardons', { diets: ['vegetarian'] }, { reason: 'conflict', restriction: 'vegetarian' }],
+  ['bin bags', {}, { reason: 'not-food' }],
+  ['zorblax', PEANUT, { reason: 'unrecognised' }],
+  ['zorblax', {}, undefined],
+  ['leeks', PEANUT, undefined],
+])('%s for a cook with %j: %j', (name, restrictions, objection) => {
+  expect(objectionToName(name, restrictions)).toEqual(objection);
+});
+
+test('old fish is left out for its date, unless an allergy is the graver reason', () => {
+  const cod = completeItem({ id: 'a', name: 'Cod' }, '2027-04-01');
+  expect(objectionToItem(cod, {}, '2027-04-06')).toEqual({ reason: 'past-date' });
+  expect(objectionToItem(cod, { allergies: ['fish'] }, '2027-04-06')).toMatchObject({ reason: 'conflict' });
+});

@@ -69,6 +69,33 @@ describe('an ingredient', () => {
     expect(list(names).filter(isCaught(restriction))).toEqual([]);
   });
 
+  it.each([
+    [
+      'milk',
+      'riccota; 200g gorganzola; vegan butter (or regular); oat milk (or cow’s); 1 can sweetened condensed',
+    ],
+    ['gluten', 'spagetti; gluten-free sausages (or use normal); 2 tsp soy; no-egg pasta'],
+    [
+      'tree-nut',
+      'hazlenuts; almnds; with or without walnuts; almonds free of skins; Milka; Nutella-like spread; chestnut or plain flour',
+    ],
+    ['fish', 'samon fillets; worchestershire sauce; 2 zorblax, scaled and gutted'],
+    ['vegetarian', '1 scotch fillet; boneless zorblax; jarret demi-sel; prawns size 16/20; E120'],
+  ])('is caught for %s when misspelt, implied or left to choice: %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual(list(names));
+  });
+
+  it.each([
+    ['vegetarian', '2 c. à soupe d’huile; beurre pour le moule; rice, cooked al dente'],
+    ['gluten', 'oil for the cake tin; wafer thin ham; steaks hachés 5%'],
+    [
+      'tree-nut',
+      'a walnut-size piece of ginger; chestnut or button mushrooms; noix de St. Jacques; pain sans noix',
+    ],
+  ])('holds no %s for its measure, tin or likeness: %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual([]);
+  });
+
   it('counts each alternative, even one that shares its noun with the next', () => {
     expect(isCaught('gluten')('soy or fish sauce')).toBe(true);
     expect(isCaught('gluten')('plain or rice flour')).toBe(true);
@@ -137,6 +164,10 @@ describe('a recipe', () => {
     ['milk', recipeOf('Leek omelette', 'eggs; leeks; vegan butter', 'Melt the butter.')],
     ['pork-free', recipeOf('Beef stew', 'stewing beef; onions', 'Brown the meat.')],
     ['tree-nut', recipeOf('Brownies', 'dark chocolate; eggs; flour', 'Cut the brownies into squares.')],
+    ['tree-nut', recipeOf('Granola', 'oats; honey', 'This granola has no nuts.')],
+    ['tree-nut', recipeOf('Nut-free pesto', 'basil; sunflower seeds', 'Store pesto in the fridge.')],
+    ['tree-nut', recipeOf('Poêlée', 'noix de Saint-Jacques', 'Saisissez les noix.')],
+    ['peanut', recipeOf('Red curry', 'red curry paste; tofu', 'Stir in curry paste.')],
     ['milk', recipeOf('Grilled chicken', 'chicken', 'Butterfly the chicken. Cook until creamy white.')],
   ])('may speak of its own ingredients for short (%s, %#)', (restriction, recipe) => {
     expect(texts(recipe, restriction)).toEqual([]);
@@ -153,6 +184,13 @@ describe('a recipe', () => {
     ['vegetarian', 'gravy', recipeOf('Carrots', 'carrots', 'Serve the carrots with gravy.')],
     ['tree-nut', 'brownies', recipeOf('Pears', 'pears; sugar', 'Crumble brownies on top.')],
     ['tree-nut', 'Pesto', recipeOf('Pesto rice', 'rice; basil', 'Stir.')],
+    ['tree-nut', 'biscotti', recipeOf('Pears with biscotti', 'pears; sugar', 'Poach the pears.')],
+    ['peanut', 'peanuts', recipeOf('Rice', 'rice; lime', 'It isn’t the same without peanuts.')],
+    ['milk', 'butter', recipeOf('Leeks in vegan butter', 'leeks; oil', 'Grease with butter.')],
+    ['tree-nut', 'granola', recipeOf('Berry granola bowl', 'yogurt; berries', 'Stir.')],
+    ['egg', 'coleslaw', recipeOf('Cod with coleslaw', 'cod; lemon', 'Serve with the coleslaw.')],
+    ['tree-nut', 'noix', recipeOf('Poêlée', 'noix de Saint-Jacques', 'Parsemez de noix.')],
+    ['tree-nut', 'noisettes', recipeOf('Agneau', 'gigot d’agneau', 'Ajoutez les noisettes.')],
     ['egg', 'omelette', recipeOf('Leek omelette', 'leeks; oil', 'Fry.')],
   ])('is caught for %s when only its words bring in %s', (restriction, text, recipe) => {
     expect(texts(recipe, restriction)).toEqual([text]);

@@ -1,5 +1,5 @@
 import type { Food } from '../food/food';
-import { isKindOf } from '../food/matching/kinds';
+import { isFlesh, isKindOf } from '../food/matching/kinds';
 import { within } from '../food/matching/phrase-book';
 import { FRENCH_LINKS, stemSet, type Word } from '../food/matching/words';
 import type { Sighting } from './reading';
@@ -14,10 +14,6 @@ const SOLD_IN_SHAPES = ['chocolate', 'mozzarella', 'burrata', 'melon', 'stem-gin
 
 /** Beside another food, these name a dish: tuna salad, mushroom pasta. */
 const STAPLES = ['salad-leaves', 'lettuce', 'bread', 'tortilla-wrap', 'pasta', 'noodles', 'rice', 'couscous'];
-
-function isFlesh({ category }: Food): boolean {
-  return category === 'meat' || category === 'fish';
-}
 
 function isGrain({ aisle, category }: Food): boolean {
   return aisle === 'grains' || category === 'bread';

@@ -24,12 +24,15 @@ export const FOOD_FAMILIES: readonly FoodFamily[] = [
     contents: DAIRY,
   },
   { words: 'lactose', contents: ['lactose'] },
-  { words: 'gluten, wheat, coeliac, celiac, blé, froment, cœliaque', contents: ['gluten'] },
+  { words: 'gluten, gf, wheat, coeliac, celiac, blé, froment, cœliaque', contents: ['gluten'] },
   { words: 'soy, soya, soybean, soy bean, soya bean, soja', contents: ['soy'] },
   { words: 'celery, celeriac, céleri', contents: ['celery'] },
   { words: 'mustard, moutarde', contents: ['mustard'] },
   { words: 'sesame, sesame seed, graines de sésame', contents: ['sesame'] },
-  { words: 'sulphite, sulfite, sulphur dioxide, sulfur dioxide, metabisulphite', contents: ['sulphite'] },
+  {
+    words: 'sulphite, sulfite, sulphur dioxide, sulfur dioxide, metabisulphite, E220, E223, E224',
+    contents: ['sulphite'],
+  },
   { words: 'lupin, lupine', contents: ['lupin'] },
   { words: 'meat, viande, pescatarian, pescetarian', contents: RULED_OUT_BY_DIET.pescatarian },
   { words: 'pork, pig, porc, cochon', contents: ['pork'] },
@@ -68,6 +71,12 @@ export const FOOD_FAMILIES: readonly FoodFamily[] = [
     members:
       'strawberry, raspberry, blueberry, blackberry, cranberry, redcurrant, blackcurrant, gooseberry, berries',
   },
+  {
+    words: 'tropical fruit, exotic fruit, fruits exotiques',
+    members: 'mango, pineapple, papaya, kiwi, banana, passion fruit, lychee, guava',
+  },
+  { words: 'caffeine, caféine', members: 'coffee, tea, green tea, cola, energy drink' },
+  { words: 'favism, favisme, G6PD', members: 'broad beans' },
   { words: 'chocolate, cocoa, chocolat, cacao', members: 'chocolate, cocoa' },
   { words: 'sunflower, tournesol', members: 'sunflower seeds' },
   {

@@ -1,6 +1,6 @@
 import type { Food } from '../food/food';
-import { isKindOf } from '../food/matching/kinds';
-import { foodsOf, hiddenMentions, isOr, type Mention } from '../food/matching/mentions';
+import { isFlesh, isKindOf } from '../food/matching/kinds';
+import { foodsOf, hiddenMentions, isOr, offersOrdinary, type Mention } from '../food/matching/mentions';
 import { covers, PhraseBook, type Span } from '../food/matching/phrase-book';
 import { lazy } from '../food/matching/remember';
 import { splitList, type Word } from '../food/matching/words';
@@ -51,10 +51,9 @@ export function findClaims(words: readonly Word[]): Claim[] {
 }
 
 /** Imitation cheese may be made of cashews, and imitation sausage of soy and wheat. */
-function imitationContents({ category }: Food, lifts: readonly Content[]): Content[] {
-  if (category === 'dairy' && lifts.includes('milk')) return ['soy', 'tree-nut', 'gluten'];
-  const isFlesh = category === 'meat' || category === 'fish';
-  return isFlesh && lifts.includes('meat') ? ['soy', 'gluten', 'egg', ...DAIRY] : [];
+function imitationContents(food: Food, lifts: readonly Content[]): Content[] {
+  if (food.category === 'dairy' && lifts.includes('milk')) return ['soy', 'tree-nut', 'gluten'];
+  return isFlesh(food) && lifts.includes('meat') ? ['soy', 'gluten', 'egg', ...DAIRY] : [];
 }
 
 /** These are the allergen itself, so "nut-free almond milk" and "gluten-free barley" are mistakes. */
@@ -74,6 +73,7 @@ export function applyClaims<Found extends Mention>(words: readonly Word[], menti
   for (const claim of findClaims(words)) {
     for (let place = claim.from; place < claim.to; place++) claimAt.set(place, claim);
   }
+  const isOptional = offersOrdinary(words, mentions);
   const isJoined = (place: number) => words[place]?.afterBreak === false;
 
   function liftedFrom(mention: Mention): Content[] {
@@ -93,7 +93,7 @@ export function applyClaims<Found extends Mention>(words: readonly Word[], menti
       return !claim || !covers(claim, mention);
     })
     .map((mention) => {
-      const lifts = liftedFrom(mention);
+      const lifts = isOptional ? [] : liftedFrom(mention);
       const contents = [...contentsOf(mention.food), ...imitationContents(mention.food, lifts)];
       return { ...mention, contents: contents.filter((content) => !lifts.includes(content)) };
     });

@@ -3,8 +3,8 @@ import { within } from '../food/matching/phrase-book';
 import { remember } from '../food/matching/remember';
 import { keyOf, splitWords, stemSet } from '../food/matching/words';
 import { ingredientNames, type CheckedRecipe } from './checked-recipe';
-import { DAIRY, type Content } from './contents';
 import { findClaims } from './free-from';
+import { homemadeDishes } from './homemade';
 import { readName, readProse, type Sighting } from './reading';
 
 /**
@@ -15,35 +15,18 @@ const SHORT_NAMES =
   stemSet(`stock broth bouillon meat mince steak chop cutlet escalope tenderloin shank breast thigh
   wing drumstick liver sausage burger noodles vermicelli pasta tortilla viande côtelette saucisse nouilles vermicelles`);
 
+/** Foods in their own right, but short for a listed one: "les noix" beside noix de Saint-Jacques. */
+const SHORT_FOR = new Map([
+  ['noix', 'scallop'],
+  ['noisette', 'lamb'],
+  ['chestnut', 'water-chestnut'],
+  ['curry paste', 'curry-paste'],
+  ['pate de curry', 'curry-paste'],
+  ['cereal', 'breakfast-cereal'],
+]);
+
 const NEEDS_FLOUR = new Set(['batter', 'pastry']);
 const FLOURS = stemSet('flour cornflour farine');
-
-function essentials(dishIds: string, contents: readonly Content[]) {
-  return dishIds.split(/\s+/).map((id) => [id, contents] as const);
-}
-
-/** What a dish holds whoever makes it. A bought one may hold more, but a recipe for it lists the rest. */
-const HOMEMADE = new Map([
-  ...essentials(
-    `paella jambalaya biryani thai-curry gazpacho minestrone caponata coleslaw stuffed-tomatoes sorbet chips crisps
-      hash-brown taco kebab jelly stock vegetable-stock sweets pate`,
-    [],
-  ),
-  ...essentials('omelette scrambled-eggs macaroon', ['egg']),
-  ...essentials(
-    'pasta-salad croutons dumpling sandwich burrito samosa spring-roll burger cracker pie tart porridge',
-    ['gluten'],
-  ),
-  ...essentials('gratin chowder ice-cream sundae chocolate-truffle', DAIRY),
-  ...essentials('lasagne cannelloni ravioli', ['gluten', ...DAIRY]),
-  ...essentials('brownie cookie muffin waffle biscotti trifle cheesecake carrot-cake banana-bread', [
-    'gluten',
-    'egg',
-    ...DAIRY,
-  ]),
-  ...essentials('meatball kofta meatloaf cottage-pie chilli-con-carne beef-burger', ['meat']),
-  ...essentials('fishcake fish-pie fish-soup', ['fish']),
-]);
 
 const readListed = remember((name) => {
   const words = splitWords(name);
@@ -60,6 +43,8 @@ export function readMethod(recipe: CheckedRecipe): Sighting[] {
   const listed = ingredientNames(recipe).map(readListed);
   const listsFlour = listed.some(({ stems }) => stems.some((stem) => FLOURS.has(stem)));
   const inTitle = readProse(recipe.title ?? '').map((sighting) => ({ ...sighting, refersBack: true }));
+  const ingredients = listed.flatMap(({ foods }) => foods);
+  const homemade = homemadeDishes(recipe.title ?? '', ingredients);
   const dishes = new Set(inTitle.map(({ food }) => food));
 
   function standsForListed({ food, key, isMixture, refersBack }: Sighting): boolean {
@@ -68,6 +53,10 @@ export function readMethod(recipe: CheckedRecipe): Sighting[] {
     }
     if (!refersBack) return false;
     if (listed.some(({ plainKey }) => plainKey === key)) return true;
+    const namesakes = listed
+      .filter(({ stems }) => stems.join(' ').includes(key))
+      .flatMap(({ foods }) => foods);
+    if (namesakes.some((each) => isKindOf(each, SHORT_FOR.get(key) ?? ''))) return true;
     return (
       SHORT_NAMES.has(key) &&
       listed.some(
@@ -80,9 +69,7 @@ export function readMethod(recipe: CheckedRecipe): Sighting[] {
   return [...inTitle, ...(recipe.steps ?? []).flatMap((step) => readProse(step))]
     .filter((sighting) => !standsForListed(sighting))
     .map((sighting) => {
-      const certain = listed.length > 1 && dishes.has(sighting.food) && HOMEMADE.get(sighting.food.id);
-      return certain
-        ? { ...sighting, contents: sighting.contents.filter((each) => certain.includes(each)) }
-        : sighting;
+      const held = homemade.get(sighting.food) ?? sighting.contents;
+      return { ...sighting, contents: sighting.contents.filter((each) => held.includes(each)) };
     });
 }

@@ -37,6 +37,8 @@ describe('an allergy that the user typed', () => {
     ['nightshades', 'aubergine, paprika, chips, red pepper', 'sweet potato, black pepper'],
     ['allergic to kiwi and mango', 'kiwifruit, mango chutney', 'apple'],
     ['penuts', 'peanut butter', 'peas'],
+    ['lactos', 'milk', 'parmesan'],
+    ['fruits exotiques', 'mango, ananas', 'apple'],
     ['sesamee', 'tahini', 'salami'],
     ['mushroms', 'shiitake', 'spinach'],
     ['Zorblax', 'ground zorblax, ZORBLAXES', 'carrot'],

@@ -102,7 +102,10 @@ function avoiding(avoided: readonly Food[]): Pick<OwnTerm, 'isIn' | 'mayBe'> {
 export const readOwnTerm = remember((term): OwnTerm => {
   const words = splitWords(term).filter((word) => !ABOUT_ALLERGY.has(word.stem));
   const unknown = unknownWords(words, families().findIn(words));
-  const misspelt = unknown.length > 0 ? new Set([keyOf(words), ...unknown.map((word) => word.stem)]) : [];
+  const misspelt =
+    unknown.length > 0
+      ? new Set([keyOf(words), ...unknown.flatMap(({ stem, spelling }) => [stem, spelling])])
+      : [];
   const meanings = [words, ...[...misspelt].flatMap(corrections).map(wordsOfKey)].map(meaningOf);
   const contents = meanings.flatMap((meaning) => meaning.contents);
   const avoided = meanings.flatMap((meaning) => meaning.foods);

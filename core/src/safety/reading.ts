@@ -1,5 +1,6 @@
 import type { Food } from '../food/food';
-import { foodsOf, hiddenMentions } from '../food/matching/mentions';
+import { foodsOf, hiddenMentions, isLeftOut } from '../food/matching/mentions';
+import { splitName } from '../food/matching/misspellings';
 import { findMentionsInName } from '../food/matching/names';
 import type { Span } from '../food/matching/phrase-book';
 import { findMentionsInProse, type ProseMention } from '../food/matching/prose';
@@ -25,6 +26,8 @@ export interface Sighting extends Span {
 
 const DEFINITE = stemSet('the this your remaining le la les l cette ce votre');
 const MAKING = stemSet('make form get have to into obtenir former');
+/** American recipes drop the article: "stir in stock". */
+const ADDING = stemSet('add in');
 const BRINGS_IN = stemSet('with and or of some plus avec et ou de');
 const MOST_WORDS_BACK = 4;
 
@@ -36,13 +39,14 @@ function refersBack(words: readonly Word[], { from, isMixture }: ProseMention): 
   for (let place = from - 1; place >= Math.max(0, from - MOST_WORDS_BACK); place--) {
     const stem = words[place]?.stem ?? '';
     if (BRINGS_IN.has(stem) || words[place + 1]?.afterBreak) return false;
-    if (DEFINITE.has(stem) || (isMixture && MAKING.has(stem))) return true;
+    if (DEFINITE.has(stem) || (isMixture ? MAKING : ADDING).has(stem)) return true;
   }
   return false;
 }
 
 function sight(text: string, words: readonly Word[], mentions: readonly ProseMention[]): Sighting[] {
-  return applyClaims(words, mentions).map((mention) => ({
+  const present = mentions.filter((mention) => !isLeftOut(words, mention));
+  return applyClaims(words, present).map((mention) => ({
     from: mention.from,
     to: mention.to,
     food: mention.food,
@@ -57,8 +61,8 @@ function sight(text: string, words: readonly Word[], mentions: readonly ProseMen
 }
 
 export const readName = remember((name) => {
-  const words = splitWords(name);
-  return sight(name, words, findMentionsInName(words));
+  const words = splitName(name);
+  return sight(name, words, findMentionsInName(name, words));
 });
 
 export const readProse = remember((text) => {

@@ -1,10 +1,11 @@
 import { isHouseholdGood } from '../food/matching/find-food';
 import { foodNames } from '../food/matching/food-names';
+import { splitName } from '../food/matching/misspellings';
 import type { Span } from '../food/matching/phrase-book';
 import { lazy, remember } from '../food/matching/remember';
 import { HINTS } from '../food/matching/vocabulary/ambiguous-words';
 import { DESCRIBING_WORDS } from '../food/matching/vocabulary/describing-words';
-import { isNumber, splitWords, stemSet, type Word } from '../food/matching/words';
+import { isNumber, stemSet, type Word } from '../food/matching/words';
 import { ingredientNames, type CheckedRecipe } from './checked-recipe';
 import { namesDish } from './dish-names';
 import { findClaims } from './free-from';
@@ -27,7 +28,7 @@ export const isRecognised = remember((name): boolean => {
   const named = readName(name).filter(({ isHint }) => !isHint);
   if (named.length === 0 || named.some(({ food }) => food.traits.includes('varies'))) return false;
   if (PICTOGRAM.test(name) || isHouseholdGood(name)) return false;
-  const words = splitWords(name);
+  const words = splitName(name);
   return unknownWords(words, [...named, ...findClaims(words)]).length === 0 && !namesDish(words, named);
 });
 

@@ -41,6 +41,10 @@ describe('the food that a name means', () => {
     ['pepper', 'black-pepper'],
     ['peppers', 'bell-pepper'],
     ['leftover roast chicken', 'cooked-chicken'],
+    ['avacado', 'avocado'],
+    ['brocolli', 'broccoli'],
+    ['chiken breast', 'chicken-breast'],
+    ['penut butter', 'peanut-butter'],
     ['canned tuna', 'tinned-tuna'],
   ])('%s is %s', (name, id) => {
     expect(findFood(name)?.id).toBe(id);
@@ -59,13 +63,20 @@ describe('the food that a name means', () => {
     ]);
   });
 
-  it.each(['', '  ', '???', 'zorblax', 'nutty bars', 'the green one', 'constructor'])(
-    '"%s" is no food',
-    (name) => {
-      expect(findFood(name)).toBeUndefined();
-      expect(isHouseholdGood(name)).toBe(false);
-    },
-  );
+  it.each([
+    '',
+    '  ',
+    '???',
+    'zorblax',
+    'nutty bars',
+    'the green one',
+    'constructor',
+    'a cool place',
+    'courgett',
+  ])('"%s" is no food', (name) => {
+    expect(findFood(name)).toBeUndefined();
+    expect(isHouseholdGood(name)).toBe(false);
+  });
 
   it.each(['bleach', 'lemon washing-up liquid', 'chicken cat food', 'GEL DOUCHE AMANDE'])(
     '%s is a household good',

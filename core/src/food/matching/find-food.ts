@@ -1,14 +1,14 @@
 import { HOUSEHOLD_GOODS } from '../catalogue';
 import type { Food } from '../food';
 import { isKindOf } from './kinds';
-import { findMentions, foodsOf, type Mention } from './mentions';
+import { findMentions, foodsOf, isLeftOut, type Mention } from './mentions';
+import { splitName } from './misspellings';
 import { PhraseBook, within } from './phrase-book';
 import { lazy, remember } from './remember';
 import { splitWords, stemSet, type Word } from './words';
 
 /** What follows one of these is an extra or an alternative: tuna in oil, yaourt à la fraise. */
 const JOINING_WORDS = stemSet('or with without in for from plus such like on ou avec sans pour de à en');
-const WITHOUT = stemSet('without no sans');
 
 const householdGoods = lazy(() => PhraseBook.listing(HOUSEHOLD_GOODS));
 
@@ -17,9 +17,9 @@ function namesHouseholdGood(words: readonly Word[], mentions: readonly Mention[]
   return !householdGoods().findIn(words).every(within(mentions));
 }
 
-function isAbsent(words: readonly Word[], { from, to }: Mention): boolean {
-  const isFreeOf = words[to]?.stem === 'free' && words[to + 1]?.stem !== 'range';
-  return isFreeOf || WITHOUT.has(words[from - 1]?.stem ?? '');
+function isAbsent(words: readonly Word[], mention: Mention): boolean {
+  const isFreeOf = words[mention.to]?.stem === 'free' && words[mention.to + 1]?.stem !== 'range';
+  return isFreeOf || isLeftOut(words, mention);
 }
 
 /** The foods up to the first comma or joining word that follows one. */
@@ -37,7 +37,7 @@ function firstRun(words: readonly Word[], mentions: readonly Mention[]): Mention
 
 /** The one food that a typed, printed or recipe name means. */
 export const findFood = remember((name): Food | undefined => {
-  const words = splitWords(name);
+  const words = splitName(name);
   const mentions = findMentions(words);
   if (namesHouseholdGood(words, mentions)) return undefined;
 
@@ -54,7 +54,7 @@ export const findFood = remember((name): Food | undefined => {
 
 /** Every food that a name mentions: walnut bread gives walnut and bread. */
 export function findFoods(text: string): Food[] {
-  const words = splitWords(text);
+  const words = splitName(text);
   return foodsOf(findMentions(words).filter((mention) => !isAbsent(words, mention)));
 }
 

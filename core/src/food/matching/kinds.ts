@@ -15,6 +15,10 @@ export function isKindOf(food: Food, id: string): boolean {
   return wider !== undefined && isKindOf(wider, id);
 }
 
+export function isFlesh({ category }: Food): boolean {
+  return category === 'meat' || category === 'fish';
+}
+
 export function namesOf({ name, plural, french, synonyms }: Food): string[] {
   return [name, ...(plural ? [plural] : []), french, ...synonyms];
 }

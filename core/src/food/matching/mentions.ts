@@ -1,9 +1,18 @@
 import type { Food } from '../food';
 import { closestNames, foodNames, type Language } from './food-names';
-import { foodById, isKindOf } from './kinds';
-import { within, type Span } from './phrase-book';
-import { BEFORE_FRENCH_BAR, CUTS, FALSE_FRIENDS, HINTS, ROOTS, SHAPES } from './vocabulary/ambiguous-words';
-import { isNumber, keyOf, type Word } from './words';
+import { foodById, isFlesh, isKindOf } from './kinds';
+import { PhraseBook, within, type Span } from './phrase-book';
+import { lazy } from './remember';
+import {
+  BEFORE_FRENCH_BAR,
+  CUTS,
+  FALSE_FRIENDS,
+  HINTS,
+  NEVER_FOOD,
+  ROOTS,
+  SHAPES,
+} from './vocabulary/ambiguous-words';
+import { isNumber, keyOf, stemSet, type Word } from './words';
 
 export interface Mention extends Span {
   food: Food;
@@ -14,6 +23,26 @@ export interface Mention extends Span {
 
 export function isOr(word: Word | undefined): boolean {
   return word?.stem === 'or' || word?.stem === 'ou';
+}
+
+const ORDINARY = stemSet('regular normal ordinary standard plain real dairy cow wheat classique ordinaire');
+
+/** "Vegan butter (or regular)" lets the ordinary food back in without naming it. */
+export function offersOrdinary(words: readonly Word[], mentions: readonly Mention[]): boolean {
+  const rest = words.slice(mentions[mentions.length - 1]?.to);
+  return rest.some(
+    ({ stem }, place) => ORDINARY.has(stem) && (isOr(rest[place - 1]) || isOr(rest[place - 2])),
+  );
+}
+
+const WITHOUT = stemSet('without no sans');
+const NEGATIONS = stemSet('not t no never pas jamais');
+
+/** "Sans noix" brings no nuts. "With or without nuts" and "never without nuts" do, and "no-egg pasta" is pasta. */
+export function isLeftOut(words: readonly Word[], { from, to }: Span): boolean {
+  const before = words[from]?.afterBreak ? '' : (words[from - 1]?.stem ?? '');
+  if (!WITHOUT.has(before) || (before === 'no' && to - from > 1) || isOr(words[from - 2])) return false;
+  return !words.slice(0, from - 1).some(({ stem }) => NEGATIONS.has(stem));
 }
 
 function mentionsOf(phrase: readonly Word[], span: Span): Mention[] {
@@ -64,11 +93,13 @@ function onlyDescribes(words: readonly Word[], mention: Mention, neighbour: Ment
   const stem = words[mention.from]?.stem ?? '';
   const { name, category, traits } = neighbour.food;
   if (SHAPES.has(stem)) return follows || link?.stem === 'of';
-  if (CUTS.has(stem)) return category === 'meat' || category === 'fish';
+  if (CUTS.has(stem)) return isFlesh(neighbour.food);
   if (stem === 'sauce') return follows && name.endsWith(' sauce');
   if (stem === 'paste') return follows && traits.includes('condiment') && category === 'other';
   return follows && isKindOf(neighbour.food, mention.food.id);
 }
+
+const neverFood = lazy(() => PhraseBook.listing(NEVER_FOOD));
 
 function isFalseFriend(words: readonly Word[], place: number): boolean {
   const [before, word] = [words[place - 1], words[place]];
@@ -95,8 +126,15 @@ export function hiddenMentions(words: readonly Word[], { from, to }: Span): Ment
 
 /** Every food that the words name or hint at, in reading order. A phrase hides the shorter ones inside it. */
 export function findMentions(words: readonly Word[]): Mention[] {
+  // "À café" is a spoon, and "au café" a flavour.
+  const isNoFood = within(
+    neverFood()
+      .findIn(words)
+      .filter(({ from }) => words[from]?.spelling !== 'au'),
+  );
   const phrases = foodNames()
     .findIn(words)
+    .filter((phrase) => !isNoFood(phrase))
     .filter(({ from, to }) => to - from > 1 || !isFalseFriend(words, from));
 
   const isNamed = within(phrases);
@@ -108,6 +146,8 @@ export function findMentions(words: readonly Word[]): Mention[] {
   const replaced = new Set(shared.map(({ from }) => from));
   const named = phrases
     .flatMap(({ from, to }) => mentionsOf(words.slice(from, to), { from, to }))
+    // "Chestnut or button mushrooms" offers no chestnuts.
+    .filter(({ from }) => !replaced.has(from) || words[from]?.spelling !== 'chestnut')
     .map((mention) => (replaced.has(mention.from) ? { ...mention, isHint: true } : mention));
   const abridged = phrases.filter(({ meaning }) => meaning[0]?.isAbridged);
   return named

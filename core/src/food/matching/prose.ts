@@ -20,7 +20,7 @@ const comparisons = lazy(() => PhraseBook.listing(PROSE.COMPARISONS));
 /** "Walnut-sized" and "nut-like", but not "a nut like almond". */
 function isLikeness(text: string, word: Word | undefined): boolean {
   if (!word || word.afterBreak || !PROSE.LIKENESSES.has(word.stem)) return false;
-  return word.stem === 'sized' || text[word.start - 1] === '-';
+  return word.stem.startsWith('size') || text[word.start - 1] === '-';
 }
 
 /** Where the walnut of "the size of a large walnut" stands. */
@@ -33,6 +33,12 @@ function comparedPlaces(words: readonly Word[]): Set<number> {
     }
   }
   return places;
+}
+
+/** A test of whether a food is only named for its looks or its smell. */
+export function comparedIn(text: string, words: readonly Word[]): (mention: Mention) => boolean {
+  const compared = comparedPlaces(words);
+  return ({ from, to }) => compared.has(from) || isLikeness(text, words[to]);
 }
 
 function isVerb(words: readonly Word[], { from, to }: Mention, followsFood: boolean): boolean {
@@ -69,15 +75,16 @@ function judgeSpelling(words: readonly Word[], place: number): boolean | undefin
 export function findMentionsInProse(text: string, words: readonly Word[]): ProseMention[] {
   const isOrdinary = within(notFood().findIn(words));
   const isMixture = within(mixtures().findIn(words));
-  const compared = comparedPlaces(words);
+  const isCompared = comparedIn(text, words);
   return findMentions(words)
     .filter((mention, place, mentions) => {
       const { from, to } = mention;
       const verdict = to - from === 1 ? judgeSpelling(words, from) : undefined;
       if (verdict !== undefined) return verdict;
-      const isComparison = compared.has(from) || isLikeness(text, words[to]);
       return (
-        !isOrdinary(mention) && !isComparison && !isVerb(words, mention, mentions[place - 1]?.to === from)
+        !isOrdinary(mention) &&
+        !isCompared(mention) &&
+        !isVerb(words, mention, mentions[place - 1]?.to === from)
       );
     })
     .map((mention) => ({

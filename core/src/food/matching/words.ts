@@ -81,8 +81,9 @@ export function splitWords(text: string): Word[] {
     const gap = text.slice(end, start);
     end = start + written.length;
     const { spelling, stem } = readWord(written);
-    const afterBreak = gap !== '' && gap !== ' ' && BREAK.test(gap);
-    const previous = afterBreak ? undefined : words[words.length - 1];
+    const last = words[words.length - 1];
+    const afterBreak = gap !== '' && gap !== ' ' && BREAK.test(gap) && last?.stem !== 'st';
+    const previous = afterBreak ? undefined : last;
     // The s of "goat's" and the la of "à la crème" tell no two foods apart.
     const isSilent =
       previous && (spelling === 's' || (FRENCH_ARTICLES.has(spelling) && FRENCH_LINKS.has(previous.stem)));

@@ -6,7 +6,7 @@ export const ADDITIVES = foodGroup(
     {
       name: 'gelatine',
       french: 'gélatine',
-      synonyms: 'gelatin, gelatine leaf, aspic, collagen, collagène',
+      synonyms: 'gelatin, gelatine leaf, aspic, collagen, collagène, E441, knox',
       madeWith: ['pork', 'beef'],
       pieceGrams: 2,
       pack: [20, 'g'],
@@ -34,7 +34,7 @@ export const ADDITIVES = foodGroup(
       name: 'whey',
       french: 'lactosérum',
       synonyms: `whey protein, whey powder, whey protein powder, petit-lait, casein, caseinate, caséine,
-        milk protein, lactalbumin`,
+        milk protein, lactalbumin, ferments lactiques, lactoglobulin, lactoferrin`,
       pieceGrams: 30,
       allergens: ['milk'],
       dietClasses: ['lactose'],
@@ -73,7 +73,7 @@ export const ADDITIVES = foodGroup(
     {
       name: 'cochineal',
       french: 'cochenille',
-      synonyms: 'carmine, carmin, shellac',
+      synonyms: "carmine, carmin, shellac, E120, E904, confectioner's glaze",
       picture: 'droplet',
       pieceGrams: 1,
       pack: [30, 'ml'],
@@ -83,6 +83,7 @@ export const ADDITIVES = foodGroup(
     {
       name: 'beeswax',
       french: "cire d'abeille",
+      synonyms: 'E901, lanolin, propolis',
       picture: 'honey-pot',
       pack: [100, 'g'],
       dietClasses: ['animal'],

@@ -79,7 +79,7 @@ export const COLD_MEATS = foodGroup(
     {
       name: 'beef jerky',
       french: 'bœuf séché',
-      synonyms: 'jerky, biltong',
+      synonyms: 'jerky, biltong, Slim Jim',
       madeWith: ['beef'],
       category: 'dry-goods',
       aisle: 'snacks',
@@ -100,9 +100,9 @@ export const COLD_MEATS = foodGroup(
       picture: 'jar',
       pieceGrams: 180,
       pack: [180, 'g'],
-      allergens: ['gluten', 'egg', 'milk', 'tree-nut', 'sulphite'],
+      allergens: ['gluten', 'egg', 'milk', 'sulphite'],
       dietClasses: ['meat', 'pork', 'alcohol', 'lactose'],
-      traits: ['red-meat'],
+      traits: ['red-meat', 'varies'],
       per100g: [325, 14.6, 1.9, 0.8, 28.7, 10.6, 0.1, 1.58],
     },
     {

@@ -58,8 +58,9 @@ export const CURED_SAUSAGES = foodGroup(
       synonyms: `saucisson sec, saucisse sèche, dry sausage, rosette de Lyon, fuet, rosette de porc,
         jésus de Lyon`,
       madeWith: ['pork', 'garlic'],
-      allergens: ['milk', 'tree-nut'],
+      allergens: ['milk'],
       openedDays: 21,
+      traits: ['red-meat', 'varies'],
       per100g: [418, 24.2, 5.5, 2.5, 33.1, 11.3, 0.7, 4.75],
     },
     {
@@ -93,7 +94,7 @@ export const CURED_SAUSAGES = foodGroup(
     {
       name: 'mortadella',
       french: 'mortadelle',
-      synonyms: 'bologna, baloney, polony, leberkäse',
+
       madeWith: ['pork', 'pistachio'],
       pieceGrams: 15,
       pack: [100, 'g'],

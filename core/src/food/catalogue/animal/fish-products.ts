@@ -51,7 +51,7 @@ export const FISH_PRODUCTS = foodGroup(
       name: 'surimi',
       french: 'surimi',
       synonyms: `crab stick, crabstick, seafood stick, imitation crab, imitation crabmeat,
-        bâtonnet de crabe, kamaboko, fish ball, narutomaki`,
+        bâtonnet de crabe, kamaboko, fish ball, narutomaki, eomuk, chikuwa`,
       picture: 'fish-cake-with-swirl',
       pieceGrams: 17,
       pack: [200, 'g'],

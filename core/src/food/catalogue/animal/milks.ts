@@ -15,7 +15,7 @@ export const MILKS = foodGroup(
       name: 'milk',
       french: 'lait',
       synonyms: `cow's milk, cow milk, dairy milk, lait de vache, dairy, laitage, produit laitier, milch,
-        leche`,
+        leche, doodh`,
       openedDays: 3,
       per100g: [48, 3.4, 5, 4.9, 1.6, 1, 0, 0.09],
     },
@@ -30,7 +30,7 @@ export const MILKS = foodGroup(
     {
       name: 'semi-skimmed milk',
       french: 'lait demi-écrémé',
-      synonyms: 'semi-skimmed, low-fat milk, lowfat milk, reduced-fat milk',
+      synonyms: 'semi-skimmed, low-fat milk, lowfat milk, reduced-fat milk, lait 1/2 écrémé',
       kindOf: 'milk',
       openedDays: 3,
       per100g: [48, 3.4, 5, 4.9, 1.6, 1, 0, 0.09],
@@ -78,7 +78,7 @@ export const MILKS = foodGroup(
     {
       name: 'buttermilk',
       french: 'babeurre',
-      synonyms: 'lait ribot, lait fermenté, soured milk, sour milk, laban',
+      synonyms: 'lait ribot, lait fermenté, soured milk, sour milk, laban, chaas, chaach, leben, doogh',
       pieceGrams: 300,
       pack: [300, 'ml'],
       per100g: [36, 3.3, 3.9, 3.9, 0.5, 0.3, 0.1, 0.11],
@@ -94,6 +94,7 @@ export const MILKS = foodGroup(
     {
       name: 'evaporated milk',
       french: 'lait concentré non sucré',
+      synonyms: 'carnation',
       category: 'dry-goods',
       aisle: 'baking',
       picture: 'canned-food',
@@ -105,7 +106,7 @@ export const MILKS = foodGroup(
     {
       name: 'condensed milk',
       french: 'lait concentré sucré',
-      synonyms: 'lait concentré, lait condensé',
+      synonyms: 'lait concentré, lait condensé, milkmaid, eagle brand',
       category: 'dry-goods',
       aisle: 'baking',
       picture: 'canned-food',
@@ -118,7 +119,7 @@ export const MILKS = foodGroup(
       name: 'milk powder',
       french: 'lait en poudre',
       synonyms: `powdered milk, dried milk, dry milk, dry milk powder, milk solids, poudre de lait,
-        buttermilk powder, khoya`,
+        buttermilk powder, khoya, khoa, mawa, malted milk`,
       category: 'dry-goods',
       aisle: 'baking',
       pieceGrams: 10,

@@ -21,6 +21,7 @@ export const OFFAL = foodGroup(
     {
       name: 'liver',
       french: 'foie',
+      synonyms: 'kaleji',
       dietClasses: ['meat', 'pork'],
       traits: ['red-meat'],
       per100g: [136, 21, 3.3, 0, 4.3, 1.7, 0, 0.15],

@@ -48,7 +48,7 @@ export const SEMI_HARD_CHEESES = foodGroup(
       name: "sheep's cheese",
       french: 'fromage de brebis',
       synonyms: `sheep's milk cheese, ewe's cheese, ewe's milk cheese, brebis, etorki, tomme de brebis,
-        pérail, berkswell`,
+        pérail, berkswell, petit basque, p'tit basque, brin d'amour, fleur du maquis, paški sir`,
       per100g: [393, 21.8, 0.7, 0.2, 33.6, 24, 0, 1.61],
     },
     {
@@ -128,7 +128,8 @@ export const SEMI_HARD_CHEESES = foodGroup(
       name: 'processed cheese',
       french: 'fromage fondu',
       synonyms: `american cheese, cheese single, cheese triangle, cheese spread, velveeta, dairylea,
-        laughing cow, vache qui rit, apéricube, cheez whiz, string cheese, cheestrings, toastinette`,
+        laughing cow, vache qui rit, apéricube, cheez whiz, string cheese, cheestrings, toastinette,
+        cheese string, kraft single, ficello`,
       pieceGrams: 20,
       openedDays: 14,
       per100g: [246, 13.8, 5.3, 5, 18.5, 12.3, 0, 2.46],

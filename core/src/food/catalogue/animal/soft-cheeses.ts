@@ -22,7 +22,8 @@ export const SOFT_CHEESES = foodGroup(
     {
       name: 'camembert',
       french: 'camembert',
-      synonyms: 'caprice des dieux, tunworth',
+      synonyms: `caprice des dieux, tunworth, waterloo, wigmore, baron bigod, cœur de lion,
+        pavé d'affinois, harbison`,
       pieceGrams: 250,
       pack: [250, 'g'],
       dietClasses: ['lactose'],

@@ -45,7 +45,7 @@ export const VEAL_AND_LAMB = foodGroup(
       name: 'lamb',
       french: 'agneau',
       synonyms: `lamb neck, collier d'agneau, sauté d'agneau, noisette d'agneau, selle d'agneau, hogget,
-        méchoui`,
+        méchoui, lamb noisette, noisette of lamb, backstrap, baron d'agneau`,
       kindOf: 'meat',
       per100g: [128, 20, 0.5, 0, 5.1, 2, 0, 0.12],
       cooked: [169, 26.8, 0, 0, 6.8, 2.6, 0, 0.19],
@@ -108,6 +108,7 @@ export const VEAL_AND_LAMB = foodGroup(
     {
       name: 'mutton',
       french: 'mouton',
+      synonyms: 'gosht, maas, mangsho, boti, paya',
       kindOf: 'meat',
       madeWith: ['lamb'],
       per100g: [228, 17.3, 0.1, 0, 17.6, 8.1, 0, 0.21],

@@ -98,7 +98,7 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'monkfish',
       french: 'lotte',
-      synonyms: 'anglerfish, baudroie, queue de lotte',
+      synonyms: 'anglerfish, baudroie, queue de lotte, noix de lotte',
       per100g: [67, 15.1, 0, 0, 0.7, 0.2, 0.1, 0.19],
       cooked: [98, 23, 0, 0, 0.7, 0.2, 0, 0.06],
     },
@@ -146,7 +146,8 @@ export const WHITE_FISH = foodGroup(
       french: 'loup de mer',
       synonyms: `seabass, bass, striped bass, branzino, branzini, bar, loup, barramundi, corvina, corbina,
         meagre, weakfish, croaker, drum, spot, spigola, ombrine, mulloway, snook, tripletail,
-        filet de maigre, filet de bar, pavé de bar, bar commun, bar rayé, bar de ligne, corb`,
+        filet de maigre, filet de bar, pavé de bar, bar commun, bar rayé, bar de ligne, corb, bhetki,
+        barra, jewfish, striper`,
       per100g: [86, 19.1, 0.9, 0, 0.7, 0.2, 0, 0.23],
       cooked: [151, 22.2, 1, 0, 6.5, 1.3, 0, 0.17],
     },
@@ -161,14 +162,15 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'snapper',
       french: 'vivaneau',
-      synonyms: 'red snapper, tilefish, hogfish, parrotfish, triggerfish, onaga, opakapaka, monchong',
+      synonyms: `red snapper, tilefish, hogfish, parrotfish, triggerfish, onaga, opakapaka, monchong,
+        red emperor, coral trout, nannygai, leatherjacket, luderick, karimeen, capitaine, thiof`,
       per100g: [94, 20.5, 0, 0, 1.3, 0.3, 0, 0.16],
       cooked: [121, 26.3, 0, 0, 1.7, 0.4, 0, 0.14],
     },
     {
       name: 'grouper',
       french: 'mérou',
-      synonyms: 'wreckfish, cobia, wrasse, tautog, blackfish, hapuka, trevalla',
+      synonyms: 'wreckfish, cobia, wrasse, tautog, blackfish, hapuka, trevalla, blue-eye',
       per100g: [85, 18.6, 0.7, 0, 0.9, 0.2, 0, 0.13],
     },
     {
@@ -221,7 +223,8 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'dogfish',
       french: 'roussette',
-      synonyms: 'huss, rock salmon, saumonette, shark, requin, tope, mako, aiguillat, émissole',
+      synonyms: `huss, rock salmon, saumonette, shark, requin, tope, mako, aiguillat, émissole,
+        gummy shark`,
       per100g: [98, 23.3, 0, 0, 0.5, 0.1, 0, 0.31],
     },
     {

@@ -16,7 +16,8 @@ export const YOGURTS = foodGroup(
       plural: 'yogurts',
       french: 'yaourt',
       synonyms: `plain yogurt, natural yogurt, whole milk yogurt, yaourt nature, yogourt, yoghourt,
-        joghurt, dahi, activia, bifidus, oikos, dannon, chobani`,
+        joghurt, dahi, activia, bifidus, oikos, dannon, chobani, danone, yoplait, müller corner,
+        perle de lait`,
       per100g: [50, 3.8, 4.3, 4, 1.7, 1.1, 0, 0.1],
     },
     {
@@ -80,7 +81,7 @@ export const YOGURTS = foodGroup(
     {
       name: 'fromage blanc',
       french: 'fromage blanc',
-      synonyms: 'fromage frais, faisselle, faiselle',
+      synonyms: 'fromage frais, faisselle, faiselle, Fjord',
       pieceGrams: 100,
       per100g: [76, 7.1, 3.9, 3.9, 3.2, 2.1, 0, 0.09],
     },

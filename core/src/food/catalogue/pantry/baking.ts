@@ -108,7 +108,7 @@ export const RAISING_AND_SETTING = foodGroup(
     {
       name: 'soya lecithin',
       french: 'lécithine de soja',
-      synonyms: 'soy lecithin, lecithin, lécithine',
+      synonyms: 'soy lecithin, lecithin, lécithine, E322',
       madeWith: ['soya-beans'],
       allergens: ['soy'],
       per100g: [779, 0, 8, 3.3, 83, 12.6, 0, 0.04],

@@ -25,7 +25,7 @@ export const CAKE_TOPPINGS = foodGroup(
     {
       name: 'marzipan',
       french: "pâte d'amande",
-      synonyms: 'almond paste, massepain',
+      synonyms: 'almond paste, massepain, persipan',
       madeWith: ['almond'],
       pieceGrams: 250,
       pack: [250, 'g'],

@@ -38,7 +38,7 @@ export const DRIED_HERBS = foodGroup(
       name: 'bay leaf',
       plural: 'bay leaves',
       french: 'feuille de laurier',
-      synonyms: 'bay, laurel, laurier',
+      synonyms: 'bay, laurel, laurier, tej patta',
       pieceGrams: 0.2,
       pack: [5, 'g'],
       traits: ['basic', 'condiment'],

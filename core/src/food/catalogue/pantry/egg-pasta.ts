@@ -41,8 +41,8 @@ export const EGG_PASTA = foodGroup(
     {
       name: 'fresh pasta',
       french: 'pâtes fraîches',
-      synonyms: `fresh egg pasta, fresh tagliatelle, fresh fettuccine, fresh linguine,
-        fresh spaghetti, fresh penne, pasta dough, tagliatelles fraîches`,
+      synonyms: `fresh egg pasta, fresh tagliatelle, fresh fettuccine, fresh linguine, fresh spaghetti,
+        fresh penne, pasta dough, tagliatelles fraîches, sfoglia`,
       kindOf: 'pasta',
       category: 'other',
       aisle: 'chilled',

@@ -36,7 +36,7 @@ export const GLUTEN_GRAINS = foodGroup(
       name: 'semolina',
       french: 'semoule',
       synonyms: `semolina flour, semola, durum flour, farina, cream of wheat, sooji, suji, rava,
-        semoule de blé`,
+        semoule de blé, upma`,
       per100g: [350, 13, 69.8, 1, 1.3, 0.2, 3.7, 0],
       cooked: [164, 6.4, 31, 3.4, 0.9, 0.2, 2.8, 0.04],
     },
@@ -129,7 +129,7 @@ export const OTHER_GRAINS = foodGroup(
     {
       name: 'millet',
       french: 'millet',
-      synonyms: 'fonio, teff',
+      synonyms: 'fonio, teff, ragi, bajra',
       per100g: [360, 11.8, 64.3, 0.5, 4.2, 0.7, 8.5, 0.01],
       cooked: [116, 3.8, 22.4, 0.1, 1, 0.2, 1.3, 0.01],
     },
@@ -142,6 +142,7 @@ export const OTHER_GRAINS = foodGroup(
     {
       name: 'sorghum',
       french: 'sorgho',
+      synonyms: 'jowar',
       per100g: [349, 10.6, 65.4, 2.5, 3.5, 0.6, 6.7, 0.01],
       cooked: [116, 3.8, 22.4, 0.1, 1, 0.2, 1.3, 0.01],
     },
@@ -166,7 +167,7 @@ export const OTHER_GRAINS = foodGroup(
     {
       name: 'tapioca',
       french: 'tapioca',
-      synonyms: 'tapioca pearls, sago, perles du Japon',
+      synonyms: 'tapioca pearls, sago, perles du Japon, sabudana',
       madeWith: ['cassava'],
       pieceGrams: 250,
       pack: [250, 'g'],

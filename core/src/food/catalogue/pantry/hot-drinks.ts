@@ -68,7 +68,8 @@ export const HOT_DRINKS = foodGroup(
     {
       name: 'drinking chocolate',
       french: 'chocolat en poudre',
-      synonyms: 'hot chocolate, hot cocoa, chocolate powder, Nesquik, Banania, chocolat chaud',
+      synonyms: `hot chocolate, hot cocoa, chocolate powder, Nesquik, Banania, chocolat chaud, Milo,
+        Horlicks, Ovaltine, Ovomaltine, Bournvita`,
       madeWith: ['cocoa-powder'],
       pieceGrams: 500,
       pack: [500, 'g'],

@@ -155,6 +155,8 @@ export const JUICES = foodGroup(
       pieceGrams: 250,
       pack: [750, 'ml'],
       allergens: ['milk'],
+      traits: ['varies'],
+      dietClasses: ['lactose'],
       per100g: [60, 0.6, 12.9, 11.7, 0.3, 0.2, 1.1, 0.01],
     },
     {

@@ -21,7 +21,7 @@ export const NOODLES = foodGroup(
     {
       name: 'egg noodles',
       french: 'nouilles aux œufs',
-      synonyms: 'lo mein noodles, chow mein noodles, Hokkien noodles, wonton noodles, lokshen',
+      synonyms: 'lo mein noodles, chow mein noodles, Hokkien noodles, wonton noodles, lokshen, mee pok',
       kindOf: 'noodles',
       allergens: ['gluten', 'egg'],
       per100g: [371, 13, 71, 0.5, 3, 1, 4, 0.99],

@@ -120,7 +120,7 @@ export const OILS = foodGroup(
     {
       name: 'sesame oil',
       french: 'huile de sésame',
-      synonyms: 'sesame seed oil, gingelly oil, huile sésame',
+      synonyms: 'sesame seed oil, gingelly oil, huile sésame, nallennai',
       madeWith: ['sesame-seeds'],
       allergens: ['sesame'],
       per100g: [900, 0, 0, 0, 100, 14.9, 0, 0],
@@ -180,6 +180,7 @@ export const OILS = foodGroup(
     {
       name: 'mustard oil',
       french: 'huile de moutarde',
+      synonyms: 'sarson ka tel',
       allergens: ['mustard'],
       per100g: [900, 0, 0, 0, 100, 7.3, 0, 0],
     },

@@ -60,7 +60,7 @@ export const SALT_AND_PEPPER = foodGroup(
     {
       name: 'MSG',
       french: 'glutamate',
-      synonyms: 'monosodium glutamate, Ajinomoto',
+      synonyms: 'monosodium glutamate, Ajinomoto, E621',
       pieceGrams: 100,
       pack: [100, 'g'],
       per100g: [49, 1.8, 4.1, 0, 2.5, 0, 1.2, 87.5],
@@ -159,7 +159,8 @@ export const DRIED_CHILLIES = foodGroup(
       name: 'chilli powder',
       french: 'piment en poudre',
       synonyms: `chili powder, chile powder, red chilli powder, red chile powder, ground chilli,
-        ground chile, ancho powder, ancho chile powder, chipotle powder, piment moulu`,
+        ground chile, ancho powder, ancho chile powder, chipotle powder, piment moulu, lal mirch,
+        deggi mirch, kashmiri mirch, kashmiri chilli powder`,
       madeWith: ['chilli'],
       per100g: [376, 12, 29.4, 10.3, 17.3, 3.3, 27.2, 0.07],
     },

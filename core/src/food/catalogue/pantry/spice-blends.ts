@@ -32,6 +32,7 @@ export const SPICE_BLENDS = foodGroup(
     {
       name: 'garam masala',
       french: 'garam masala',
+      synonyms: 'biryani masala, chana masala powder, pav bhaji masala, kitchen king',
       madeWith: [
         'cumin',
         'ground-coriander',
@@ -206,7 +207,8 @@ export const SPICE_BLENDS = foodGroup(
     {
       name: 'gomasio',
       french: 'gomasio',
-      synonyms: 'gomashio, sesame salt, everything bagel seasoning',
+      synonyms: `gomashio, sesame salt, everything bagel seasoning, everything seasoning, EBTB,
+        everything but the bagel`,
       madeWith: ['sesame-seeds'],
       pieceGrams: 100,
       pack: [100, 'g'],

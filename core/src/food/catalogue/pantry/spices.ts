@@ -40,7 +40,7 @@ export const SPICES = foodGroup(
     {
       name: 'cinnamon',
       french: 'cannelle',
-      synonyms: 'ground cinnamon',
+      synonyms: 'ground cinnamon, dalchini',
       traits: ['basic', 'condiment'],
       per100g: [243, 4, 27.5, 2.2, 1.2, 0.3, 53.1, 0.03],
     },
@@ -84,7 +84,7 @@ export const SPICES = foodGroup(
     {
       name: 'cloves',
       french: 'clous de girofle',
-      synonyms: 'ground cloves, whole cloves, girofle',
+      synonyms: 'ground cloves, whole cloves, girofle, laung',
       pieceGrams: 0.1,
       per100g: [335, 6, 31.6, 2.4, 13, 4, 33.9, 0.69],
     },
@@ -118,7 +118,7 @@ export const SPICES = foodGroup(
     {
       name: 'fennel seeds',
       french: 'graines de fenouil',
-      synonyms: 'ground fennel, fennel pollen',
+      synonyms: 'ground fennel, fennel pollen, saunf',
       madeWith: ['fennel'],
       per100g: [327, 15.8, 12.5, 12.5, 14.9, 0.5, 39.8, 0.22],
     },
@@ -143,7 +143,7 @@ export const SPICES = foodGroup(
     {
       name: 'mustard seeds',
       french: 'graines de moutarde',
-      synonyms: 'sénevé',
+      synonyms: 'sénevé, rai, sarson, kadugu, mohri',
       allergens: ['mustard'],
       per100g: [327, 12.6, 37.8, 2.1, 7.8, 2.6, 27.7, 0.06],
     },
@@ -165,7 +165,7 @@ export const SPICES = foodGroup(
     {
       name: 'saffron',
       french: 'safran',
-      synonyms: 'saffron threads, saffron strands',
+      synonyms: 'saffron threads, saffron strands, kesar',
       picture: 'blossom',
       pieceGrams: 0.1,
       pack: [1, 'g'],

@@ -14,7 +14,7 @@ export const SPIRITS = foodGroup(
     {
       name: 'brandy',
       french: 'cognac',
-      synonyms: 'Armagnac, grappa, pisco, marc de Bourgogne',
+      synonyms: 'Armagnac, grappa, pisco, marc de Bourgogne, Hennessy, Courvoisier, Metaxa',
       per100g: [222, 0, 0.8, 0, 0, 0, 0, 0],
     },
     {
@@ -28,28 +28,29 @@ export const SPIRITS = foodGroup(
     {
       name: 'fruit brandy',
       french: 'eau-de-vie',
-      synonyms: `kirsch, kirschwasser, cherry brandy, pear brandy, plum brandy, apricot brandy,
-        slivovitz, schnapps`,
+      synonyms: `kirsch, kirschwasser, cherry brandy, pear brandy, plum brandy, apricot brandy, slivovitz,
+        schnapps, gnôle, feni`,
       madeWith: ['cherry', 'pear', 'plum'],
       per100g: [233, 0, 0.6, 0, 0, 0, 0, 0],
     },
     {
       name: 'rum',
       french: 'rhum',
-      synonyms: 'dark rum, white rum, spiced rum, cachaça, Bacardi, arrack',
+      synonyms: `dark rum, white rum, spiced rum, cachaça, Bacardi, arrack, Captain Morgan, Havana Club,
+        Myers's`,
       per100g: [234, 0, 0, 0, 0, 0, 0, 0],
     },
     {
       name: 'whisky',
       french: 'whisky',
       synonyms: `whiskey, bourbon, Scotch whisky, Scotch, rye whiskey, rye whisky, malt whisky,
-        single malt, Jack Daniel's`,
+        single malt, Jack Daniel's, Jameson, Jim Beam, Maker's Mark, Laphroaig`,
       per100g: [252, 0, 0.1, 0.1, 0, 0, 0, 0],
     },
     {
       name: 'vodka',
       french: 'vodka',
-      synonyms: 'aquavit, grain alcohol, liquor, everclear, moonshine, baijiu',
+      synonyms: 'aquavit, grain alcohol, liquor, everclear, moonshine, baijiu, Smirnoff, Absolut',
       per100g: [250, 0, 0, 0, 0, 0, 0, 0],
     },
     {
@@ -91,7 +92,7 @@ export const LIQUEURS = foodGroup(
       french: 'liqueur',
       synonyms: `Chartreuse, Bénédictine, Galliano, St-Germain, elderflower liqueur, crème de menthe,
         crème de cacao, crème de violette, Southern Comfort, génépi, jägermeister, midori, strega, tuaca,
-        licor`,
+        licor, Get 27, Marie Brizard`,
       per100g: [225, 0.1, 25.4, 17.4, 0.2, 0.1, 0, 0.02],
     },
     {
@@ -107,7 +108,7 @@ export const LIQUEURS = foodGroup(
       name: 'fruit liqueur',
       french: 'crème de cassis',
       synonyms: `blackcurrant liqueur, raspberry liqueur, cherry liqueur, maraschino liqueur,
-        peach schnapps, Chambord, crème de framboise, crème de mûre, crème de pêche`,
+        peach schnapps, Chambord, crème de framboise, crème de mûre, crème de pêche, Luxardo, Heering`,
       kindOf: 'liqueur',
       madeWith: ['blackcurrant', 'raspberry', 'cherry', 'peach'],
       per100g: [245, 0, 41, 40.9, 0, 0, 0, 0],
@@ -165,7 +166,8 @@ export const LIQUEURS = foodGroup(
     {
       name: 'bitter aperitif',
       french: 'apéritif amer',
-      synonyms: "Campari, Aperol, amaro, Cynar, Fernet, Suze, Picon, Pimm's, Pimms",
+      synonyms: `Campari, Aperol, amaro, Cynar, Fernet, Suze, Picon, Pimm's, Pimms, Averna, Montenegro,
+        Ramazzotti`,
       per100g: [137, 0.1, 11.3, 11.1, 0, 0, 0, 0.04],
     },
     {

@@ -169,7 +169,7 @@ export const TINNED_VEGETABLES = foodGroup(
       name: 'water chestnut',
       plural: 'water chestnuts',
       french: "châtaigne d'eau",
-      synonyms: 'waterchestnut',
+      synonyms: "waterchestnut, marron d'eau",
       pieceGrams: 9,
       pack: [225, 'g'],
       per100g: [19, 1.6, 1.9, 1.9, 0.3, 0.1, 1.2, 0.19],

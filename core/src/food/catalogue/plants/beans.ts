@@ -49,7 +49,7 @@ export const TINNED_BEANS = foodGroup(
     {
       name: 'kidney beans',
       french: 'haricots rouges',
-      synonyms: 'red kidney beans, red beans',
+      synonyms: 'red kidney beans, red beans, rajma',
       kindOf: 'beans',
       per100g: [108, 8.3, 13, 1, 1, 0.4, 7, 0.68],
     },
@@ -106,7 +106,7 @@ export const TINNED_BEANS = foodGroup(
     {
       name: 'baked beans',
       french: 'haricots blancs à la tomate',
-      synonyms: 'beans in tomato sauce, beanz, haricots à la sauce tomate',
+      synonyms: 'beans in tomato sauce, beanz, haricots à la sauce tomate, Heinz beans',
       madeWith: ['white-beans', 'tomato', 'onion'],
       per100g: [80, 4.8, 11.7, 3, 0.5, 0.2, 5, 0.87],
     },

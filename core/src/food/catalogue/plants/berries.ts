@@ -35,7 +35,7 @@ export const BERRIES = foodGroup(
       name: 'raspberry',
       plural: 'raspberries',
       french: 'framboise',
-      synonyms: 'loganberry, tayberry',
+      synonyms: 'loganberry, tayberry, rasberry',
       kindOf: 'mixed-berries',
       picture: 'strawberry',
       pieceGrams: 1.9,

@@ -119,7 +119,7 @@ export const CABBAGES = foodGroup(
       name: 'cauliflower',
       plural: 'cauliflowers',
       french: 'chou-fleur',
-      synonyms: 'cauliflower rice, riced cauliflower, cauliflower steak, cauli',
+      synonyms: 'cauliflower rice, riced cauliflower, cauliflower steak, cauli, gobi, gobhi',
       picture: 'broccoli',
       pieceGrams: 588,
       per100g: [25, 1.8, 2.1, 1.7, 0.7, 0.2, 2.2, 0.01],

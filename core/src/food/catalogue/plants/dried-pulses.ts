@@ -129,7 +129,7 @@ export const DRIED_PULSES = foodGroup(
     {
       name: 'soya beans',
       french: 'fèves de soja',
-      synonyms: 'soy, soya, soja, soybeans, soy beans, graines de soja, soy nuts, okara',
+      synonyms: 'soya, soja, soybeans, soy beans, graines de soja, soy nuts, okara',
       allergens: ['soy'],
       per100g: [441, 40, 20.9, 7.3, 19.9, 2.9, 9.3, 0.01],
     },

@@ -29,7 +29,8 @@ export const FRESH_HERBS = foodGroup(
     {
       name: 'coriander',
       french: 'coriandre',
-      synonyms: 'cilantro, fresh coriander, coriander leaves, Chinese parsley, culantro',
+      synonyms: `cilantro, fresh coriander, coriander leaves, Chinese parsley, culantro, dhania, dhaniya,
+        hara dhania`,
       kindOf: 'herbs',
       per100g: [22, 2.1, 0.9, 0.9, 0.5, 0, 2.8, 0.12],
     },
@@ -50,7 +51,7 @@ export const FRESH_HERBS = foodGroup(
     {
       name: 'mint',
       french: 'menthe',
-      synonyms: 'spearmint, peppermint, mint leaves',
+      synonyms: 'spearmint, peppermint, mint leaves, pudina',
       kindOf: 'herbs',
       per100g: [58, 3.5, 5.3, 5.3, 0.8, 0.2, 7.4, 0.08],
     },

@@ -168,7 +168,7 @@ export const COOKING_LEAVES = foodGroup(
     {
       name: 'spinach',
       french: 'épinards',
-      synonyms: "baby spinach, leaf spinach, pousses d'épinards",
+      synonyms: "baby spinach, leaf spinach, pousses d'épinards, palak",
       pieceGrams: 340,
       openedDays: 2,
       per100g: [33, 2.7, 3.1, 0.5, 0.4, 0.1, 2.6, 0.2],

@@ -105,7 +105,7 @@ export const MEAT_SUBSTITUTES = foodGroup(
       name: 'plant-based slices',
       french: 'tranches végétales',
       synonyms: `vegan ham, vegan bacon, plant-based bacon, tempeh bacon, jambon végétal,
-        lardons végétaux`,
+        lardons végétaux, Tofurky`,
       picture: 'bacon',
       pieceGrams: 100,
       pack: [100, 'g'],

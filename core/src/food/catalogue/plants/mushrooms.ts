@@ -15,7 +15,7 @@ export const MUSHROOMS = foodGroup(
       plural: 'mushrooms',
       french: 'champignon',
       synonyms: `button mushroom, white mushroom, closed cup mushroom, champignon de Paris,
-        champignon blanc, champignon de couche`,
+        champignon blanc, champignon de couche, champis, shrooms, duxelles`,
       per100g: [21, 2.1, 1.8, 1.6, 0.4, 0.1, 1, 0.1],
       cooked: [38, 4.4, 4.5, 0, 0.6, 0.2, 0.9, 0.03],
     },

@@ -139,7 +139,7 @@ export const ROOTS = foodGroup(
       name: 'ginger',
       french: 'gingembre',
       synonyms: `root ginger, ginger root, gingerroot, fresh ginger, gingembre frais, ginger juice,
-        noix de gingembre`,
+        noix de gingembre, adrak`,
       picture: 'ginger-root',
       pieceGrams: 25,
       pack: [100, 'g'],

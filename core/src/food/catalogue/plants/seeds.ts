@@ -14,7 +14,7 @@ export const SEEDS = foodGroup(
       name: 'sesame seeds',
       french: 'graines de sésame',
       synonyms: `sesame, black sesame, white sesame, benne, benne seeds, gingelly, til seeds, goma,
-        ajonjoli`,
+        ajonjoli, til, ellu, sésamo, sesam`,
       pieceGrams: 100,
       pack: [100, 'g'],
       allergens: ['sesame'],
@@ -56,7 +56,7 @@ export const SEEDS = foodGroup(
     {
       name: 'poppy seeds',
       french: 'graines de pavot',
-      synonyms: 'poppyseed, pavot',
+      synonyms: 'poppyseed, pavot, khus khus, posto',
       pieceGrams: 100,
       pack: [100, 'g'],
       per100g: [534, 21.2, 13.7, 3, 41.6, 4.5, 10, 0.07],
@@ -65,7 +65,7 @@ export const SEEDS = foodGroup(
       name: 'tahini',
       french: 'tahin',
       synonyms: `tahina, tehina, tahiné, sesame paste, sesame seed paste, sesame butter, crème de sésame,
-        purée de sésame, pâte de sésame, tehini`,
+        purée de sésame, pâte de sésame, tehini, nerigoma, zhi ma jiang`,
       madeWith: ['sesame-seeds'],
       aisle: 'condiments',
       picture: 'jar',
@@ -79,7 +79,7 @@ export const SEEDS = foodGroup(
     {
       name: 'sunflower seed butter',
       french: 'purée de graines de tournesol',
-      synonyms: 'sunflower butter, sunbutter',
+      synonyms: 'sunflower butter, sunbutter, sun butter',
       madeWith: ['sunflower-seeds'],
       aisle: 'condiments',
       picture: 'jar',
@@ -99,6 +99,12 @@ export const SEEDS = foodGroup(
       french: 'graines de melon',
       synonyms: 'egusi, watermelon seeds',
       per100g: [618, 35.6, 5.4, 1.4, 49.1, 8.7, 6, 0.02],
+    },
+    {
+      name: 'lotus seeds',
+      french: 'graines de lotus',
+      synonyms: 'makhana, fox nut',
+      per100g: [360, 11.8, 64.3, 0.5, 4.2, 0.7, 8.5, 0.01],
     },
   ],
 );

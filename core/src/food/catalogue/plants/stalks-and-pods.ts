@@ -116,7 +116,7 @@ export const PODS = foodGroup(
     {
       name: 'peas',
       french: 'petits pois',
-      synonyms: 'garden peas, green peas, English peas, sweet peas, shelled peas, pois',
+      synonyms: 'garden peas, green peas, English peas, sweet peas, shelled peas, pois, matar',
       per100g: [81, 5.4, 11.4, 5.7, 0.4, 0.1, 5.1, 0.01],
       cooked: [61, 5.8, 4.7, 1.7, 0.9, 0.2, 5.8, 0.02],
     },
@@ -150,7 +150,7 @@ export const PODS = foodGroup(
     {
       name: 'edamame',
       french: 'edamame',
-      synonyms: 'edamame beans, green soybeans, green soya beans',
+      synonyms: 'edamame beans, green soybeans, green soya beans, mukimame',
       madeWith: ['soya-beans'],
       category: 'dry-goods',
       aisle: 'frozen',
@@ -249,7 +249,7 @@ export const VEGETABLE_MIXES = foodGroup(
       name: 'soffritto',
       french: 'mirepoix',
       synonyms: `soffritto mix, soup greens, soup vegetables, julienne de légumes,
-        légumes pour pot-au-feu, légumes pour potage, holy trinity`,
+        légumes pour pot-au-feu, légumes pour potage, holy trinity, mire poix`,
       madeWith: ['onion', 'carrot', 'celery', 'leek'],
       picture: 'carrot',
       allergens: ['celery'],

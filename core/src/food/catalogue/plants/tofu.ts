@@ -29,7 +29,7 @@ export const TOFU_AND_SEITAN = foodGroup(
     {
       name: 'silken tofu',
       french: 'tofu soyeux',
-      synonyms: 'soft tofu',
+      synonyms: 'soft tofu, silken',
       madeWith: ['soya-beans'],
       pieceGrams: 300,
       pack: [300, 'g'],
@@ -74,7 +74,7 @@ export const TOFU_AND_SEITAN = foodGroup(
       name: 'textured soya protein',
       french: 'protéine de soja texturée',
       synonyms: `textured vegetable protein, textured soy protein, TVP, soy protein, soya protein,
-        soya chunks, soy curls, protéine de soja`,
+        soya chunks, soy curls, protéine de soja, Nutrela, meal maker`,
       madeWith: ['soya-beans'],
       category: 'dry-goods',
       aisle: 'grains',

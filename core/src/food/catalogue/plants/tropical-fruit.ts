@@ -160,7 +160,7 @@ export const TROPICAL_FRUIT = foodGroup(
       name: 'coconut',
       plural: 'coconuts',
       french: 'noix de coco',
-      synonyms: 'fresh coconut, coconut meat, coconut flesh, coco',
+      synonyms: 'fresh coconut, coconut meat, coconut flesh, coco, noix coco, nariyal, copra',
       picture: 'coconut',
       pieceGrams: 397,
       traits: [],

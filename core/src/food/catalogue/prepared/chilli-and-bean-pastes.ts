@@ -85,7 +85,7 @@ export const CHILLI_AND_BEAN_PASTES = foodGroup(
     {
       name: 'miso',
       french: 'miso',
-      synonyms: 'miso paste, white miso, red miso, shiro miso, pâte miso, doenjang, soybean paste',
+      synonyms: 'miso paste, white miso, red miso, shiro miso, pâte miso, doenjang, soybean paste, taucheo',
       madeWith: ['soya-beans', 'rice'],
       picture: 'jar',
       allergens: ['gluten', 'soy'],

@@ -90,7 +90,9 @@ export const COOKING_PASTES = foodGroup(
     {
       name: 'sulphites',
       french: 'sulfites',
-      synonyms: 'sulphur dioxide, sulfur dioxide, metabisulphite, metabisulfite, campden tablet',
+      synonyms: `sulphur dioxide, sulfur dioxide, metabisulphite, metabisulfite, campden tablet, E220,
+        E221, E222, E223, E224, E226, E227, E228, bisulphite, bisulfite, disulfite, anhydride sulfureux,
+        dioxyde de soufre`,
       category: 'dry-goods',
       aisle: 'baking',
       allergens: ['sulphite'],

@@ -66,7 +66,7 @@ export const FILLED_PASTA = foodGroup(
     {
       name: 'instant noodles',
       french: 'nouilles instantanées',
-      synonyms: 'ramen, instant ramen, pot noodle, cup noodles, ramyeon',
+      synonyms: 'ramen, instant ramen, pot noodle, cup noodles, ramyeon, Rice-A-Roni',
       madeWith: ['noodles'],
       category: 'dry-goods',
       aisle: 'grains',

@@ -13,7 +13,7 @@ export const ICES = foodGroup(
     {
       name: 'ice cream',
       french: 'glace',
-      synonyms: 'icecream, crème glacée, gelato, semifreddo',
+      synonyms: "icecream, crème glacée, gelato, semifreddo, Häagen-Dazs, Ben and Jerry's",
       allergens: ['egg', 'soy', 'milk'],
       dietClasses: ['lactose'],
       traits: ['varies'],
@@ -46,6 +46,8 @@ export const ICES = foodGroup(
     {
       name: 'kulfi',
       french: 'kulfi',
+      synonyms: `kheer, payasam, phirni, rasmalai, ras malai, rabri, shrikhand, thandai, ladoo, laddu,
+        peda, soan papdi, barfi, burfi`,
       madeWith: ['pistachio', 'almond', 'cardamom'],
       pieceGrams: 70,
       pack: [4, 'pcs'],
@@ -88,6 +90,7 @@ export const ICES = foodGroup(
       synonyms: 'popsicle, ice pop, granita, granité',
       picture: 'shaved-ice',
       pack: [4, 'pcs'],
+      traits: ['varies'],
       per100g: [84, 0.2, 20.5, 19.4, 0.2, 0.1, 0.3, 0.02],
     },
   ],

@@ -15,13 +15,14 @@ export const MUSTARDS = foodGroup(
     {
       name: 'mustard',
       french: 'moutarde',
-      synonyms: 'yellow mustard, brown mustard, american mustard, prepared mustard, senf',
+      synonyms: `yellow mustard, brown mustard, american mustard, prepared mustard, senf, Gulden's,
+        moutarde de Meaux`,
       per100g: [151, 6.9, 4.3, 1.7, 11.2, 1.1, 0.5, 6.3],
     },
     {
       name: 'Dijon mustard',
       french: 'moutarde de Dijon',
-      synonyms: 'dijon, dijon-style mustard, moutarde forte, grey poupon',
+      synonyms: 'dijon, dijon-style mustard, moutarde forte, grey poupon, Maille',
       kindOf: 'mustard',
       per100g: [151, 6.9, 4.3, 1.7, 11.2, 1.1, 0.5, 6.3],
     },
@@ -36,7 +37,7 @@ export const MUSTARDS = foodGroup(
     {
       name: 'English mustard',
       french: 'moutarde anglaise',
-      synonyms: 'hot mustard, chinese mustard, karashi, savora',
+      synonyms: "hot mustard, chinese mustard, karashi, savora, Colman's, Keen's",
       kindOf: 'mustard',
       madeWith: ['turmeric'],
       pack: [100, 'g'],

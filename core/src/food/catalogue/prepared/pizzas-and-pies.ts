@@ -70,13 +70,23 @@ export const PIZZAS_AND_PIES = foodGroup(
     {
       name: 'sausage roll',
       plural: 'sausage rolls',
-      french: 'friand',
+      french: 'friand à la viande',
       synonyms: 'feuilleté à la viande, feuilleté',
       madeWith: ['sausage'],
       pieceGrams: 100,
       pack: [4, 'pcs'],
       allergens: ['gluten', 'egg', 'soy', 'milk', 'mustard', 'sulphite'],
       dietClasses: ['meat', 'pork', 'lactose'],
+      per100g: [354, 9.6, 27.3, 1.2, 22.6, 10.6, 1.6, 1.55],
+    },
+    // A savoury pastry in France, and an almond cake in Australia.
+    {
+      name: 'friand',
+      plural: 'friands',
+      french: 'friand',
+      allergens: ['gluten', 'egg', 'soy', 'milk', 'tree-nut', 'mustard', 'sulphite'],
+      dietClasses: ['meat', 'pork', 'lactose'],
+      traits: ['varies'],
       per100g: [354, 9.6, 27.3, 1.2, 22.6, 10.6, 1.6, 1.55],
     },
     {
@@ -159,7 +169,7 @@ export const PIZZAS_AND_PIES = foodGroup(
     {
       name: 'stuffing',
       french: 'farce',
-      synonyms: 'stuffing mix',
+      synonyms: 'stuffing mix, stove top, paxo',
       madeWith: ['onion', 'sage', 'chestnut'],
       pieceGrams: 50,
       pack: [170, 'g'],

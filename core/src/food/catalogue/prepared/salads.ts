@@ -90,6 +90,14 @@ export const SALADS = foodGroup(
       per100g: [130, 4.5, 8.9, 1.2, 8.3, 0.8, 0.2, 1.08],
     },
     {
+      name: 'coronation chicken',
+      french: 'poulet coronation',
+      madeWith: ['chicken', 'mayonnaise', 'curry-powder', 'raisins', 'almond'],
+      allergens: ['egg', 'milk', 'tree-nut', 'celery', 'mustard', 'sulphite'],
+      dietClasses: ['meat', 'lactose'],
+      per100g: [130, 4.5, 8.9, 1.2, 8.3, 0.8, 0.2, 1.08],
+    },
+    {
       name: 'pasta salad',
       french: 'salade de pâtes',
       madeWith: ['pasta', 'tomato'],

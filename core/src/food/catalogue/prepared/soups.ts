@@ -132,7 +132,7 @@ export const SOUPS = foodGroup(
       french: 'chaudrée',
       synonyms: 'clam chowder',
       madeWith: ['potato', 'sweetcorn'],
-      allergens: ['gluten', 'fish', 'milk', 'celery', 'mollusc'],
+      allergens: ['gluten', 'crustacean', 'fish', 'milk', 'celery', 'mollusc'],
       dietClasses: ['meat', 'pork', 'lactose'],
       per100g: [50, 4.1, 2.7, 0.9, 2.4, 0.8, 0.8, 0.91],
     },

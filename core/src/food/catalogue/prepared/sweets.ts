@@ -28,7 +28,7 @@ export const SWEETS = foodGroup(
     {
       name: 'nut brittle',
       french: 'nougatine',
-      synonyms: 'brittle, peanut brittle',
+      synonyms: 'brittle, peanut brittle, chikki',
       madeWith: ['almond'],
       pack: [100, 'g'],
       allergens: ['peanut', 'milk', 'tree-nut', 'sesame'],
@@ -49,11 +49,12 @@ export const SWEETS = foodGroup(
     {
       name: 'halva',
       french: 'halva',
-      synonyms: 'halvah, halwa, helva, pasteli, barfi, burfi',
+      synonyms: 'halvah, halwa, helva, pasteli',
       madeWith: ['tahini', 'pistachio'],
       pieceGrams: 30,
       pack: [250, 'g'],
-      allergens: ['peanut', 'tree-nut', 'sesame'],
+      allergens: ['gluten', 'peanut', 'milk', 'tree-nut', 'sesame'],
+      dietClasses: ['lactose'],
       per100g: [437, 7, 69.3, 60.8, 13.9, 1.2, 3.3, 0.04],
     },
     {

@@ -49,7 +49,8 @@ export const TABLE_SAUCES = foodGroup(
     {
       name: 'mayonnaise',
       french: 'mayonnaise',
-      synonyms: "mayo, kewpie, hellmann's, miracle whip, salad cream, sauce frites, mayonaise, dijonnaise",
+      synonyms: `mayo, kewpie, hellmann's, miracle whip, salad cream, sauce frites, mayonaise, dijonnaise,
+        Best Foods`,
       madeWith: ['egg', 'lemon'],
       pack: [400, 'g'],
       allergens: ['egg', 'mustard'],
@@ -95,7 +96,8 @@ export const TABLE_SAUCES = foodGroup(
     {
       name: 'burger sauce',
       french: 'sauce burger',
-      synonyms: 'fry sauce, sauce samouraï, sauce andalouse, sauce algérienne',
+      synonyms: `fry sauce, sauce samouraï, sauce andalouse, sauce algérienne, comeback sauce,
+        yum yum sauce`,
       madeWith: ['mayonnaise', 'tomato', 'onion', 'gherkin', 'chilli'],
       allergens: ['gluten', 'egg', 'soy', 'celery', 'mustard'],
       openedDays: 30,
@@ -140,7 +142,7 @@ export const TABLE_SAUCES = foodGroup(
     {
       name: 'Worcestershire sauce',
       french: 'sauce Worcestershire',
-      synonyms: 'worcestershire, worcester sauce, sauce anglaise, lea and perrins',
+      synonyms: 'worcestershire, worcester sauce, sauce anglaise, lea and perrins, worcester',
       madeWith: ['anchovy', 'tamarind', 'onion', 'garlic'],
       pieceGrams: 5,
       pack: [150, 'ml'],

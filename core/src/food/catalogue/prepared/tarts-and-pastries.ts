@@ -20,6 +20,7 @@ export const TARTS_AND_PASTRIES = foodGroup(
       pieceGrams: 60,
       pack: [4, 'pcs'],
       allergens: ['gluten', 'egg', 'soy', 'milk'],
+      traits: ['varies'],
       per100g: [404, 7.2, 39.4, 10.7, 23.7, 9.5, 2, 1.11],
     },
     {
@@ -138,6 +139,7 @@ export const TARTS_AND_PASTRIES = foodGroup(
       pieceGrams: 150,
       pack: [400, 'g'],
       allergens: ['gluten', 'milk'],
+      traits: ['varies'],
       per100g: [226, 1.7, 35.4, 19, 8.2, 5.4, 1.9, 0.11],
     },
     {
@@ -156,7 +158,7 @@ export const TARTS_AND_PASTRIES = foodGroup(
       name: 'pancake',
       plural: 'pancakes',
       french: 'crêpe',
-      synonyms: 'hotcake, drop scone, dutch baby, blintz, crespelle, blintzes, kaiserschmarrn',
+      synonyms: 'hotcake, drop scone, dutch baby, blintz, crespelle, blintzes, kaiserschmarrn, pikelet',
       picture: 'pancakes',
       pieceGrams: 50,
       pack: [6, 'pcs'],

@@ -6,6 +6,11 @@ export const FALSE_FRIENDS = new Set(
     farinés, moulé, moulés, pêché, pêchés, fruité, fruités, râpé, râpés, vanillé, vanillés, mâché, caillé, rôti, rôtis`),
 );
 
+/** Measures and tins, which turn up in a list of ingredients as well as in a step. */
+export const NEVER_FOOD = splitList(`à soupe, à café, à thé, à dessert, à moka, dessert spoon, soup spoon,
+  verre à moutarde, al dente, wafer thin, le moule, un moule, pour les moules, cake tin, cake pan, loaf tin, loaf pan,
+  muffin tin, muffin pan, pie dish, pie plate, pie tin, pie pan, tart tin, tart pan, cookie sheet, plastic wrap`);
+
 /** "Un beau bar" is a sea bass, and "a nutty bar" is not. */
 export const BEFORE_FRENCH_BAR = stemSet('un le les de à et ou avec deux beau gros petit');
 
@@ -44,11 +49,14 @@ export const HINTS = new Map([
 
 /** Parts of a word that give away a food which the catalogue lacks: lionfish, currywurst, "peanutbutter". */
 export const ROOTS: readonly (readonly [root: RegExp, foodId: string])[] = [
-  [/peanut|cacahu|arachid/, 'peanut'],
-  [/almond|walnut|hazelnut|cashew|pecan|pistac|pralin|noisett/, 'nuts'],
-  [/sesam/, 'sesame-seeds'],
+  [/pea?nut|cacah|arachid/, 'peanut'],
+  [/almond|wal+nut|haz[ael]+nut|cashew|pecan|pista[cs]|pralin|noiset|macadam/, 'nuts'],
+  [/sea?sam/, 'sesame-seeds'],
   [/shrimp|prawn|lobster|^crab(?!apple)/, 'shellfish'],
   [/^(?!selfish).+fish$/, 'fish'],
+  [/^fish(ball|pie|paste|sauce)/, 'surimi'],
+  [/fleisch/, 'meat'],
+  [/^ovo|^egg(?!pl)./, 'egg'],
   [/.bread$|^wheat/, 'bread'],
   [/.cake$/, 'cake'],
   [/cheese(?!cloth)/, 'cheese'],
@@ -64,17 +72,30 @@ export const HINTS_IN_NAMES = new Map([
   ...hints('nuts', 'nutty'),
 ]);
 
-/** What a word means in a name that has no other food: "bones", "a loin", "2 jaunes". */
+/** Meat, in a name that has no animal: "bones", "jarret demi-sel". */
+export const BODY_PARTS = stemSet(`bone boneless carcass loin leg shoulder belly shin hock knuckle carcasse
+  désossé désossée cuisse épaule jarret poitrine aiguillette manchon palette`);
+
+/** What a word means in a name that has no food: "a roast", "2 jaunes", anything "scaled and gutted". */
 export const HINTS_WHEN_ALONE = new Map([
   ...hints(
     'meat',
-    `bone carcass blood heart fat skin loin leg shoulder neck belly saddle rack joint roast flank skirt tenders
-      brochette tartare carpaccio confit buffalo os carcasse sang carré fond rôti côte cuisse épaule jarret collier
-      poitrine aiguillette pilon manchon cœur langue ris rosette sheep horse brain game`,
+    `blood heart fat skin neck saddle rack joint roast flank skirt tenders brochette tartare carpaccio confit
+      buffalo os sang carré fond rôti côte collier pilon cœur langue ris rosette sheep horse brain game travers
+      devon fritz kebob kabob fryer smokies allumettes canette pied`,
   ),
-  ...hints('fish', 'fillet darne julienne maigre'),
-  ...hints('egg', 'whites jaunes'),
-  ...hints('cheese', 'swiss jack fondue'),
-  ...hints('mixed-drink', 'cocktail punch spirits'),
-  ...hints('pasta', 'shells elbows'),
+  ...hints('fish', 'fillet darne julienne maigre scaled gutted filleted écaillé écaillée vidé vidée'),
+  ...hints('shellfish', 'debearded shucked deveined claw tentacle steamers muscles couteau'),
+  ...hints('egg', 'whites jaunes blancs'),
+  ...hints('cheese', 'swiss jack fondue tasty oaxaca râpé tome rind grated crumbled'),
+  ...hints('mixed-drink', 'cocktail punch spirits shot jigger cl verre bouteille fizz'),
+  ...hints('pasta', 'shells elbows spirals'),
+  ...hints('milk', 'condensed evaporated skim skimmed whipping'),
+  ...hints('pastry', 'crust croûte'),
+  ...hints('corn-puffs', 'curly'),
 ]);
+
+/** Everyday words that sound like a food. */
+export const NOT_MISSPELT = `absolute barely crumbly delicate place current friend desert desire funnel mandolin maroon organ pressure sandy stack
+  creamier fruitier lavish winner poison barbe basque batteur broche compte craquette forme lavage longue marteau
+  maillet molle panier raison roulette sulfate trèfle`;

@@ -89,12 +89,24 @@ const ORIGINS = `british english scottish irish welsh cornish french italian spa
   normand normande normandie provence savoie alsace espagne italie maroc norvège écosse atlantique pacifique
   méditerranée méditerranéenne nord origine`;
 
+/** What people note beside a food in their own fridge. */
+const FRIDGE_NOTES = `last rest going gone nearly almost wilting limp soggy wrinkly wrinkled bendy tired
+  squishy mushy shrivelled sprouting expires expiring expired before soon today tomorrow yesterday
+  night week monday tuesday wednesday thursday friday saturday sunday fridge freezer cupboard pantry shelf
+  drawer door plant allotment market butcher fishmonger deli counter kids children jardin potager marché
+  frigo congélateur placard hier demain finir flétri flétrie fatigué fatiguée abîmé abîmée enfant boucher
+  poissonnier molle longue sad v nub heel bout fond clamshell tri color colour couleur nitrite`;
+
 const SHOPS_AND_BRANDS = `tesco sainsbury asda morrisons waitrose aldi lidl coop co op iceland ocado m marks
   spencer walmart kroger costco kirkland safeway publix wegmans trader joe finest essential value select
   signature carrefour auchan leclerc intermarché monoprix franprix casino picard u repère marque heinz kraft
   danone yoplait président lactel candia elle vire galbani arla müller fage yeo valley anchor herta fleury
   michon bonduelle cassegrain panzani barilla lustucru cecco mutti napolina tilda amora knorr ducros
-  schwartz mccormick morton diamond kosher quaker kellogg alpro bjorg`;
+  schwartz mccormick morton diamond kosher quaker kellogg alpro bjorg coles woolworths woolies iga difference specially
+  selected special irresistible deluxe organics richmond birds eye birdseye tillamook sargento cabot oscar mayer
+  land o lakes driscoll tyson perdue butterball hormel hillshire dole del monte hunt goya daisy horizon
+  eggland amul bega devondale cravendale pilgrims onken entremont bridel loué charal gaulois paysan soignon
+  société florette aucy findus labeyrie aoste madrange laitière nestlé smart price duchy fairlife`;
 
 export const DESCRIBING_WORDS = [
   GRAMMAR,
@@ -104,5 +116,6 @@ export const DESCRIBING_WORDS = [
   PREPARATION,
   QUALITIES,
   ORIGINS,
+  FRIDGE_NOTES,
   SHOPS_AND_BRANDS,
 ].join(' ');

@@ -5,24 +5,25 @@ const EVERYDAY_WORDS = `spot, bar, lieu, dab, drum, char, vive, rave, cos, coco,
   brittle, gummy, liquor, infusion, nectar, sauce, marinade, glaze, dip, spread, paste, seasoning,
   condiment, juice, syrup, salad, salade, dessert, takeaway, takeout, casserole, patty`;
 
-const TURNS_OF_PHRASE = `le moule, un moule, du moule, au moule, votre moule, chaque moule, moule à cake,
-  moule à tarte, moule à gâteau, moule à muffins, moule à manqué, moule à charlotte, moule à soufflé,
-  moule à madeleines, moule beurré, plat à gratin, plat à tarte, rouleau à pâtisserie, plaque à pâtisserie,
-  cuillère à soupe, cuillerée à soupe, cuillère à café, cuillerée à café, à soupe, à café, cake tin,
-  cake pan, cake tester, cake stand, cake rack, pie dish, pie plate, pie tin, pie pan, pie weights,
-  tart tin, tart pan, flan tin, flan dish, quiche dish, muffin tin, muffin pan, muffin tray, muffin cup,
-  muffin case, cupcake case, loaf tin, loaf pan, cookie sheet, cookie cutter, cookie scoop, biscuit cutter,
-  pastry brush, pastry bag, pastry cutter, pastry blender, pastry scraper, pastry wheel, dough hook,
-  pizza stone, pizza cutter, pizza wheel, pizza peel, bread knife, bread board, butter knife, steak knife,
-  oyster knife, cheese grater, cheese cloth, fish slice, fish spatula, egg slice, egg cup, egg timer,
-  ice cream scoop, ice cream maker, ice cream machine, waffle iron, gratin dish, soufflé dish, custard cup,
-  pudding basin, soup bowl, soup pot, soup plate, soup spoon, pasta bowl, pasta pot, large stock pot,
-  in a stock pot, gravy boat, sandwich bag, sandwich tin, meat thermometer, meat mallet, candy thermometer,
-  jelly roll pan, swiss roll tin, jam jar, nut milk bag, milk pan, wine glass, wine bottle, coffee grinder,
-  coffee filter, tea towel, baking beans, melon baller, plastic wrap, cling wrap, ice bath, fish out,
+const TURNS_OF_PHRASE = `du moule, au moule, votre moule, chaque moule, moule à cake, moule à tarte,
+  moule à gâteau, moule à muffins, moule à manqué, moule à charlotte, moule à soufflé, moule à madeleines,
+  moule beurré, plat à gratin, plat à tarte, rouleau à pâtisserie, plaque à pâtisserie, cake tester,
+  cake stand, cake rack, pie weights, flan tin, flan dish, quiche dish, muffin tray, muffin cup,
+  muffin case, cupcake case, cookie cutter, cookie scoop, biscuit cutter, pastry brush, pastry bag,
+  pastry cutter, pastry blender, pastry scraper, pastry wheel, dough hook, pizza stone, pizza cutter,
+  pizza wheel, pizza peel, bread knife, bread board, butter knife, steak knife, oyster knife,
+  cheese grater, cheese cloth, fish slice, fish spatula, egg slice, egg cup, egg timer, ice cream scoop,
+  ice cream maker, ice cream machine, waffle iron, gratin dish, soufflé dish, custard cup, pudding basin,
+  soup bowl, soup pot, soup plate, soup spoon, pasta bowl, pasta pot, large stock pot, in a stock pot,
+  gravy boat, sandwich bag, sandwich tin, meat thermometer, meat mallet, candy thermometer,
+  jelly roll pan, swiss roll tin, jam jar, nut milk bag, milk pan, wine glass, wine bottle,
+  coffee grinder, coffee filter, tea towel, baking beans, melon baller, cling wrap, ice bath, fish out,
   fish them out, fish it out, use-by date, the terrine, a terrine, terrine dish, terrine mould,
   terrine mold, une terrine, la terrine, bain de glace, best-before date, its date, their date, too tart,
-  very tart, nut-brown, hazelnut brown, couleur noisette`;
+  very tart, nut-brown, hazelnut brown, couleur noisette, brownie tin, brownie pan, trifle bowl,
+  trifle dish, sundae glass, sundae dish, cereal bowl, noix de pâte, noisette de pâte,
+  chestnut in color, chestnut in colour, chestnut brown, couleur marron, devienne noisette,
+  devient noisette, soit noisette, nut allergy, peanut allergy`;
 
 export const NOT_FOOD_IN_PROSE = [EVERYDAY_WORDS, TURNS_OF_PHRASE].flatMap(splitList);
 
@@ -49,8 +50,11 @@ export const AFTER_ORDER = stemSet('until together in over for lightly briefly g
 /** The food after one of these is only a comparison. */
 export const COMPARISONS = splitList(`size of, consistency of, thickness of, colour of, color of, resemble,
   resembling, look like, as thick as, as big as, taille d'un, taille d'une, grosseur d'un, grosseur d'une,
-  consistance d'un, consistance d'une`);
-export const COMPARISON_FILLERS = stemSet('a an small large big thick thin fine coarse');
+  consistance d'un, consistance d'une, texture of, smell like, smell of, odeur de, goût de,
+  parfum de, as large as, gros comme, grosse comme`);
+export const COMPARISON_FILLERS = stemSet(
+  'a an un une de small large big thick thin fine coarse smooth creamy toasted roasted petite grosse',
+);
 
 /** The food before one of these is only a comparison. */
 export const LIKENESSES = stemSet('size sized shaped coloured colored like');

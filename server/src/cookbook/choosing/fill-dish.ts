@@ -10,9 +10,7 @@ const MOST_TO_FINISH = 1.5;
 /** Raw meat and fish do not keep once opened, so each person may get up to this much of a pack. */
 const MOST_RAW = { grams: 260, portions: 2.05 };
 /** With this much of the usual amount at home, nobody goes shopping. */
-const ENOUGH = { exact: 0.85, essential: 0.6, optional: 0.5, accent: 0.25 };
-/** Nobody can buy more leftovers, so a dish makes do with this much. */
-const ENOUGH_LEFTOVERS = 0.4;
+const ENOUGH = { exact: 0.85, essential: 0.6, optional: 0.5, leftovers: 0.4, accent: 0.25 };
 /** Any less of a food would be lost in the dish. */
 const LEAST_SHARE = 0.2;
 /** A food makes room for another only if that is about as urgent. */
@@ -110,11 +108,13 @@ function choose(
   wanted: number,
   taken: readonly Helping[],
 ): Supply[] {
-  const leastLeftovers = slot.essential || slot.worthBuying ? wanted * ENOUGH_LEFTOVERS : 0;
+  const isCountedOn = slot.essential || slot.worthBuying;
+  // What cannot be topped up is passed over when there is too little of it.
+  const least = wanted * (isCountedOn ? ENOUGH.leftovers : Number(slot.exact));
   const chosen: Supply[] = [];
   for (const supply of suitable) {
     const { ingredient, portions } = supply;
-    if (portions < leastLeftovers && ingredient.handling.leftover) continue;
+    if (portions < least && (!isCountedOn || ingredient.handling.leftover)) continue;
     if (isNewTo(chosen, ingredient) && isNewTo(taken, ingredient)) chosen.push(supply);
     if (chosen.length === slot.upTo) break;
   }

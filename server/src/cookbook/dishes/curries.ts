@@ -33,7 +33,7 @@ export const CURRIES = dishesOf('curry', {
     },
     steps: [
       `${START} {brown main}. {fry onion}.`,
-      'Stir in {anyGarlic+anyGinger+anyChilli+currySpice} and cook for 1 minute. Add {tomatoes+water} and cook for 5 minutes, crushing with a spoon.',
+      'Stir in {garlic+anyGinger+anyChilli+currySpice} and cook for 1 minute. Add {tomatoes+water} and cook for 5 minutes, crushing with a spoon.',
       '{simmer main+veg}. Season with {bare salt}.',
       COOK_RICE,
       SERVE,
@@ -48,7 +48,7 @@ export const CURRIES = dishesOf('curry', {
       coconut,
     },
     steps: [
-      `${START} {brown main}. {fry onion}. Stir in {anyGarlic+anyGinger+anyChilli+currySpice} and cook for 1 minute.`,
+      `${START} {brown main}. {fry onion}. Stir in {garlic+anyGinger+anyChilli+currySpice} and cook for 1 minute.`,
       'Pour in {coconut} with half as much water and bring to a gentle simmer. {simmer main+potato+veg}. Season with {bare anyLime+salt}.',
       COOK_RICE,
       'Serve[ with {riceOrNaan}| in bowls][, scattered with {anyCoriander}].',
@@ -147,7 +147,7 @@ export const CURRIES = dishesOf('curry', {
     },
     steps: [
       `${START} {fry onion}. {brown mince}, breaking it up.`,
-      'Stir in {anyGarlic+anyGinger+anyChilli+currySpice} and cook for 1 minute, then add {tomatoes+water}.',
+      'Stir in {garlic+anyGinger+anyChilli+currySpice} and cook for 1 minute, then add {tomatoes+water}.',
       '{simmer mince+veg}. Season with {bare salt}.',
       COOK_RICE,
       SERVE,

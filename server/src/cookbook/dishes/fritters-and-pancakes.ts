@@ -62,7 +62,7 @@ export const FRITTERS = dishesOf('fritters', {
     title: 'Spiced {veg} fritters',
     minutesPerServing: 3,
     slots: {
-      veg: need('onion red-onion carrot cabbage spinach courgette potato kale', 1.8, { upTo: 3, ...GRATED }),
+      veg: need('onion red-onion carrot cabbage spinach courgette potato kale', 1.3, { upTo: 3, ...GRATED }),
       flour: need('gram-flour', 2, EXACT),
       water: need('water', 0.5),
       oil: need('vegetable-oil oil', 3),
@@ -135,7 +135,7 @@ export const FRITTERS = dishesOf('fritters', {
       veg: spare('carrot beetroot cooked-beetroot', 0.5, GRATED),
       herbs: nice('parsley coriander mint dill', 1.3, { upTo: 2 }),
       flour: need(`${FLOURS} gram-flour`, 0.6, EXACT),
-      bread: nice('pitta flatbread burger-bun'),
+      bread: nice('pitta flatbread burger-bun', 1, { cut: 'slices' }),
       salad,
       dip: nice(`${YOGURTS} hummus tzatziki`),
     },

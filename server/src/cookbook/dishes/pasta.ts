@@ -110,7 +110,7 @@ export const PASTA_DISHES = dishesOf('pasta', {
       cream,
     },
     steps: [
-      'Heat {fat} in a wide pan over a fairly high heat. {fry meat+veg}. Stir in {anyGarlic+thyme} and cook for 1 minute.',
+      'Heat {fat} in a wide pan over a fairly high heat. {fry meat+veg}. Stir in {garlic+thyme} and cook for 1 minute.',
       BOIL_ALONGSIDE,
       'Stir {cream+greens} into the wide pan with a splash of the water and let it bubble gently for 2 minutes. Season with {seasoning}.',
       'Toss {pasta} through the sauce. Serve[ topped with {anyParmesan+anyParsley}| at once].',
@@ -260,11 +260,12 @@ export const PASTA_DISHES = dishesOf('pasta', {
         upTo: 2,
       }),
       meat: spare('bacon chorizo prosciutto', 0.8),
+      cheese: nice('parmesan cheddar goat-s-cheese feta'),
     },
     steps: [
       'Heat half of {moreOil} in a wide non-stick pan over a medium heat. {fry gnocchi}. Tip onto a plate.',
-      'Heat the rest of {moreOil}. {fry meat+veg}. Stir in {anyGarlic+thyme} and cook for 1 minute.',
-      'Return {gnocchi} to the pan and toss together. Season with {seasoning}. Serve[ topped with {anyParmesan}| at once].',
+      'Heat the rest of {moreOil}. {fry meat+veg}. Stir in {garlic+thyme} and cook for 1 minute.',
+      'Return {gnocchi} to the pan and toss together. Season with {seasoning}. Serve[ topped with {cheese}| at once].',
     ],
   },
   'filled-pasta': {

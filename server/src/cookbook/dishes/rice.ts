@@ -190,7 +190,7 @@ export const RICE_DISHES = dishesOf('rice', {
       main: need(DARK_BEANS),
       rice: need(RICE),
       tomatoes: need(`${TOMATOES} tinned-tomatoes`, 0.8),
-      eggs: spare('egg'),
+      eggs: spare('egg', 1, { exact: true }),
     },
     steps: [
       'Heat half of {moreOil} in a saucepan over a medium heat. {fry onion}. Add {main+tomatoes+anyGarlic+cumin+salt} and simmer for 10 minutes, until thick.',

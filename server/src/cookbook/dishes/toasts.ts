@@ -42,7 +42,7 @@ export const TOASTS = dishesOf('toast', {
       greens: spare('spinach kale chard wild-garlic', 0.7),
       bread,
       cream: spare(SAUCE_CREAMS),
-      eggs: spare('egg'),
+      eggs: spare('egg', 1, { exact: true }),
     },
     steps: [
       'Heat {fat} in a large frying pan over a fairly high heat. {fry veg+greens}.',

@@ -189,7 +189,7 @@ export const WRAP_DISHES = dishesOf('wrap', {
     },
     steps: [
       `${WARM_WRAPS} Spread with {spread}.`,
-      'Lay {main+salad} down the middle. Season with {bare anyLemon+pepper}.',
+      'Lay {main+salad+leaves} down the middle. Season with {bare anyLemon+pepper}.',
       'Fold up tightly and cut in half.',
     ],
   },

@@ -2,7 +2,8 @@ import { g, ml, pcs, pinch, tbsp, tsp, type HandlingTable } from './handling';
 
 const FRESH: HandlingTable = {
   'parsley coriander mint dill herbs': { portion: g(8), prep: 'chop #' },
-  'chervil lovage': { like: 'parsley', portion: g(5), prep: 'chop #' },
+  chervil: { like: 'parsley', portion: g(5), prep: 'chop #' },
+  lovage: { like: 'thyme', portion: g(1.5), prep: 'finely chop #' },
   tarragon: { portion: g(3), prep: 'chop #' },
   chives: { portion: g(6), prep: 'snip #' },
   'basil thai-basil shiso': { portion: g(8), prep: 'tear the leaves from #' },

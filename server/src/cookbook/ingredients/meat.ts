@@ -50,7 +50,7 @@ const POULTRY: HandlingTable = {
     ...ON_THE_BONE,
   },
   'chicken-wing': { portion: g(280), roast: 40, ...ON_THE_BONE },
-  'whole-chicken guinea-fowl capon turkey-leg goose': {
+  'whole-chicken guinea-fowl capon turkey-leg': {
     like: 'whole-chicken',
     ...joint(20, 45, ON_THE_BONE),
   },

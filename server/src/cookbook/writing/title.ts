@@ -7,11 +7,17 @@ const SCRAP_PORTIONS = 0.25;
 
 const size = ({ amount, ingredient }: Helping) => amount.grams / ingredient.portionGrams;
 
+/** One chop stays one chop, but one tomato is chopped into several. */
+const isOnePiece = ({ amount, ingredient }: Helping) =>
+  amount.unit === 'pcs' && amount.quantity <= 1 && ingredient.food.aisle !== 'produce';
+
 function naming(template: string, filled: FilledDish, mostFoods: number): string {
   return fillTemplate(template, (slotNames, verb) => {
     const names = slotNames
       .flatMap((name) => helpingsIn(filled, [name]).sort((a, b) => size(b) - size(a)))
-      .map(({ ingredient }) => ingredient.titled[verb === 'some' ? 'several' : 'one']);
+      .map(
+        (helping) => helping.ingredient.titled[verb === 'some' && !isOnePiece(helping) ? 'several' : 'one'],
+      );
     if (names.length === 0) return undefined;
     return listOf([...new Set(names)].slice(0, verb === 'one' ? 1 : mostFoods));
   });

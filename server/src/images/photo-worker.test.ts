@@ -8,7 +8,7 @@ afterEach(() => worker.close());
 function start(idleMs = 60_000) {
   worker = new PhotoWorker({ name: 'moody', besideUrl, mostWaiting: 2, idleMs });
   return (order, signal = new AbortController().signal) =>
-    worker.run(Buffer.from(order), signal).catch((error) => error);
+    worker.run(async () => Buffer.from(order), signal).catch((error) => error);
 }
 
 function isRunning(pid) {

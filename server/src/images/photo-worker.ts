@@ -16,7 +16,7 @@ interface WorkerOptions {
 const WORKER_ENVIRONMENT = { MALLOC_ARENA_MAX: '2', ORT_DISABLE_TELEMETRY: '1' };
 
 interface Job<Result> {
-  photo: Buffer;
+  loadPhoto(): Promise<Buffer>;
   resolve(result: Result): void;
   reject(reason: unknown): void;
 }
@@ -30,14 +30,14 @@ export class PhotoWorker<Result> {
 
   constructor(private readonly options: WorkerOptions) {}
 
-  async run(photo: Buffer, signal: AbortSignal): Promise<Result> {
+  async run(loadPhoto: () => Promise<Buffer>, signal: AbortSignal): Promise<Result> {
     signal.throwIfAborted();
     if (this.waiting.length >= this.options.mostWaiting) {
       throw new Refusal('unavailable', 'Many photos are being read right now. Try again in a moment.');
     }
     const settled = new AbortController();
     return new Promise<Result>((resolve, reject) => {
-      const job = { photo, resolve, reject };
+      const job = { loadPhoto, resolve, reject };
       signal.addEventListener('abort', () => this.drop(job, signal.reason), { signal: settled.signal });
       this.waiting.push(job);
       this.startNext();
@@ -53,11 +53,14 @@ export class PhotoWorker<Result> {
   private startNext(): void {
     if (this.running) return;
     clearTimeout(this.idleTimer);
-    this.running = this.waiting.shift();
-    if (this.running) {
+    const job = (this.running = this.waiting.shift());
+    if (job) {
       this.child ??= this.startChild();
       this.child.ref();
-      this.child.send(this.running.photo);
+      job.loadPhoto().then(
+        (photo) => job === this.running && this.child?.send(photo),
+        (error: unknown) => this.drop(job, error),
+      );
     } else {
       this.child?.unref();
       this.idleTimer = setTimeout(() => this.stopChild(), this.options.idleMs).unref();

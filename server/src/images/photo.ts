@@ -39,9 +39,11 @@ async function uprightSizeOf(bytes: Buffer) {
 async function heicToJpeg(bytes: Buffer): Promise<Buffer> {
   await uprightSizeOf(bytes);
   const deadline = AbortSignal.timeout(HEIC_DEADLINE_MS);
-  const jpeg = await heicDecoder.run(bytes, deadline).catch((error: unknown) => {
-    throw deadline.aborted ? new Refusal('timeout', 'This photo took too long to open. Try again.') : error;
-  });
+  const jpeg = await heicDecoder
+    .run(async () => bytes, deadline)
+    .catch((error: unknown) => {
+      throw deadline.aborted ? new Refusal('timeout', 'This photo took too long to open. Try again.') : error;
+    });
   return jpeg ?? refuseAsDamaged();
 }
 

@@ -45,6 +45,11 @@ describe("a line's name", () => {
     ['MOZZAREL. 125G', 'Mozzarella'],
     ['BNLS CHKN BRST', 'Boneless chicken breast'],
     ['STRWBRY YOGURT', 'Strawberry yogurt'],
+    ['YOGURT VANILLA', 'Vanilla yogurt'],
+    ['PRESIDENT BEURRE DX 250G', 'Unsalted butter'],
+    ['DELISSE FRAISE X4', 'Delisse fraise'],
+    ['CITRON JNE FILET 500G', 'Yellow lemons'],
+    ['MAIS DOUX', 'Maïs doux'],
     ['PEPPER BELL RED', 'Bell pepper red'],
   ])('%s is %s', (label, name) => {
     expect(lineFor(label).name).toBe(name);
@@ -84,6 +89,7 @@ describe("a line's name", () => {
 describe("a line's shelf life", () => {
   it.each([
     ['CREME UHT 30% 3X20CL', {}, 'dry-goods'],
+    ['BAR.FARFALLE 500G', {}, 'dry-goods'],
     ['CREME FRAICHE', {}, 'dairy'],
     ['HARICOTS VERTS 4/4', {}, 'dry-goods'],
     ['THON NAT 140G', {}, 'dry-goods'],
@@ -94,6 +100,19 @@ describe("a line's shelf life", () => {
     ['LE BON BRAYON', { section: 'CREMERIE' }, 'dairy'],
   ])('%s %j is that of %s', (label, more, category) => {
     expect(lineFor(label, more).category).toBe(category);
+  });
+});
+
+describe('a line comes in', () => {
+  it.each(['SAC CABAS', 'CONSIGNE BOUTEILLE', 'GEL DCHE VANILLE', 'CROQ CHAT SAUMON', 'FELIX SACHET BOEUF'])(
+    'unticked for %s',
+    (label) => {
+      expect(lineFor(label).included).toBe(false);
+    },
+  );
+
+  it.each(['LANGUES DE CHAT', 'HOT DOG BUNS', 'PERSIL PLAT', 'ZORGLUB 200G'])('ticked for %s', (label) => {
+    expect(lineFor(label).included).toBe(true);
   });
 });
 

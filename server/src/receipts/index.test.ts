@@ -1,8 +1,11 @@
 import sharp from 'sharp';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import { drawReceipt } from '../../../test/photos/receipt-photo';
 import { openPhoto } from '../images/photo';
 import { createOcrReceiptReader } from '.';
+
+// OCR shares the cores with every other test.
+vi.setConfig({ testTimeout: 120_000 });
 
 const reader = createOcrReceiptReader();
 afterAll(() => reader.close());

@@ -18,7 +18,7 @@ export function createOcrReceiptReader(): ReceiptReader {
   });
   return {
     async read(photo, today, signal) {
-      const rows = await ocr.run(await photo.toJpeg(PHOTO_PIXELS), signal);
+      const rows = await ocr.run(() => photo.toJpeg(PHOTO_PIXELS), signal);
       return describeReceipt(parseReceipt(rows), today);
     },
     close: async () => ocr.close(),

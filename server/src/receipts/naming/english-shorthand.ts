@@ -35,7 +35,7 @@ export const ENGLISH_SHORTHAND = `
 
 /** Own brands, packaging and grades, which say nothing about what is inside. */
 export const ENGLISH_NOISE = `
-  gv, great value, ks, kirkland, sig, sig sel, s sel, signature, luc, lucerne, kro, kroger, pub, publix, gg, good&gather,
+  gv, great value, ks, kirkland, sig, sig sel, s sel, signature, kro, kroger, pub, publix, gg, good&gather,
   mktside, marketside, wfm, tj, tjs, tj's, winco, tesco, js, sainsbury's, sainsburys, ttd, sstc, asda, morrisons,
   waitrose, wr, ess, m&s, coop, co op, aldi, lidl, spar, dunnes,
   pkg, pk, pack, ea, each, loose, lse, punnet, pnnt, tub, btl, bulk, xl, xxl, np, cv, lb, oz, ct`;

@@ -50,7 +50,5 @@ export const FRENCH_SHORTHAND = `
 export const FRENCH_NOISE = `
   crf, crfm, carrefour, carf, crf cl, crf classic, crf extra, simpl, reflets de france, fqc, auchan, auc, pouce,
   u, bien vu, prix mini, eco+, marque repere, monoprix, mpx, monop, franprix, fpx, casino, leader price, lp,
-  cora, picard, lidl, aldi, netto, top budget, tb, paturages, chabrior, chab, monique ranou, ranou, jean roze,
-  saint eloi, odyssee, ivoria, paquito, fiorini, delisse, tradilege, notre jardin, turini, milbona, envia,
-  saint alby, bq, bqt, barq, barquette, sht, sachet, sach, pqt, paquet, bte, btl, blle, bouteille, brk, pet,
+  cora, picard, lidl, aldi, netto, top budget, tb, bq, bqt, barq, barquette, sht, sachet, sach, pqt, paquet, bte, btl, blle, bouteille, brk, pet,
   vrac, pce, piece, la piece, kg, le kg, ls, uvc, uvci, mg, france, origine, lot, pack, promo`;

@@ -6,7 +6,6 @@ const MISREAD_FROM: Record<string, string> = {
   u: 'v',
   v: 'uy',
   h: 'mn',
-  n: 'm',
   m: 'h',
   i: 'tl',
   l: 'i',

@@ -1,4 +1,5 @@
 import { ALLERGENS, DIETS, findFood, findFoods, findNameConflicts, isKindOf } from '@zestover/core';
+import { withoutMaker } from './makers';
 import { translate } from './translate';
 
 const EVERY_RESTRICTION = { allergies: [...ALLERGENS], intolerances: ['lactose'], diets: [...DIETS] };
@@ -29,7 +30,8 @@ interface Wording {
 /** Plain English where that provably means the same, and else the label's own words. */
 export function nameProduct({ spelt, isFrench, isSeveral, proposed }: Wording): string {
   if (proposed) return keepsContents(proposed, spelt) ? proposed : `${proposed} (${spelt})`;
-  const english = isFrench ? translate(spelt, isSeveral) : undefined;
-  const food = findFood(spelt);
-  return english && food && findFood(english) === food && keepsContents(english, spelt) ? english : spelt;
+  const plain = withoutMaker(spelt);
+  const food = findFood(plain);
+  const meansTheSame = (name = '') => food && findFood(name) === food && keepsContents(name, spelt);
+  return [isFrench ? translate(plain, isSeveral) : undefined, plain].find(meansTheSame) ?? spelt;
 }

@@ -31,7 +31,7 @@ const SIZE = new RegExp(
 );
 const PIECES = new RegExp(
   String.raw`(?:(?<!\p{L})x ?|(?<=\p{L})x|\blot (?:de )?)(\d\d?)(?![\d%])|` +
-    String.raw`(?<![\d.,/])(\d\d?) ?(?:(?<![2-9]\d)x|ct|pk|pack|pcs?|pces?|p|tr|tranches|'s|(doz(?:en)?))(?![\p{L}\d])`,
+    String.raw`(?<![\d.,/])(\d\d?) ?(?:(?<![2-9]\d)x|ct|pk|pack|pcs?|pces?|p|t|tr|tranches|'s|(doz(?:en)?))(?![\p{L}\d])`,
   'iu',
 );
 const LEADING_PIECES =

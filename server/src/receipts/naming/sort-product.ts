@@ -5,12 +5,13 @@ import { sectionKind } from '../sections';
 export type NamedLine = PrintedLine & { name: string };
 
 const CHARGE =
-  /\b(deposit|consignes?|crv|redemp|pfand|livraison|delivery|frais de|fee|levy|donation|dons?|arrondi|eco part)\b/;
+  /\b(deposit|consignes?|crv|redemp|pfand|livraison|delivery|frais de|fee|levy|donation|dons?|arrondi|rounding|eco part)\b/;
 /** Words that the catalogue leaves out because a recipe may use them. A till means the goods. */
 const GOODS_ON_A_TILL = new RegExp(
   '^(sacs?|bags?)( \\S+)?$|\\b(gain|tide|dawn|dove|bounce|cascade|crest|equate|always|axe|fairy|finish|comfort|skip|' +
-    'signal|lotus|okay|nana|felix|chats?|chiens?|cat|piles?|fleurs|flowers|bouquet|roses|cards?|livres?|books?|foil|pads?)\\b',
+    'signal|lotus|okay|nana|piles?|fleurs|flowers|bouquet|roses|cards?|livres?|books?|foil|pads?)\\b',
 );
+const PET_FOOD = /\b(felix|(?<!langues? de )chats?|chiens?|fido|kitekat|ultima)\b/;
 const BOTTLE_OF_DRINK = /\b(25|33|70|75) ?cl\b|\b(ao[cp]|igp|chateau|brut)\b/;
 /** Most countries tax some of these like other goods. */
 const TAXED_AISLES: readonly (Aisle | undefined)[] = ['drinks', 'snacks', 'frozen', 'baking', 'bakery'];
@@ -32,7 +33,7 @@ export function taxTellsFood(lines: readonly NamedLine[]): boolean {
 export function isFood({ name, label, section, isFood, taxedAs }: NamedLine, trustsTax: boolean): boolean {
   const food = findFood(name);
   const shelf = sectionKind(section);
-  if (isHouseholdGood(name) || isHouseholdGood(label)) return false;
+  if (isHouseholdGood(name) || isHouseholdGood(label) || PET_FOOD.test(foldText(name))) return false;
   if (isFood !== undefined) return isFood;
   if (!food && CHARGE.test(foldText(label))) return false;
   if (shelf === 'household') return taxedAs !== 'other' && isRecognised(name);

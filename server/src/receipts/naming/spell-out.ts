@@ -1,4 +1,4 @@
-import { findFood, foldText, FOODS, isKindOf } from '@zestover/core';
+import { findFood, foldText, FOODS, isKindOf, type Aisle } from '@zestover/core';
 import { isKnown, mendWord } from './mend-word';
 import type { Vocabulary } from './vocabulary';
 
@@ -7,6 +7,20 @@ const TOKEN =
 const DEPARTMENT_LETTER = /^\p{L}-(?=\w{4})(?!bone)/u;
 const LONGEST_SHORTHAND = 3;
 const LETTERS_FOR: Record<string, string[]> = { 0: ['o'], 1: ['i', 'l'], 5: ['s'], 8: ['b'], 9: ['g'] };
+
+const FLAVOURS = 'vanilla chocolate caramel honey maple cinnamon mint pepper garlic herb chilli coffee'.split(
+  ' ',
+);
+const FLAVOURED_AISLES: (Aisle | undefined)[] = [
+  'dairy',
+  'meat',
+  'fish',
+  'chilled',
+  'frozen',
+  'bakery',
+  'drinks',
+  'snacks',
+];
 
 const singular = (phrase: string) => foldText(phrase).replace(/e?s?$/, '');
 const FOOD_NAMES = new Set(FOODS.flatMap((food) => [food.name, ...food.synonyms]).map(singular));
@@ -26,13 +40,9 @@ function withoutStrayDigits(token: string, vocabulary: Vocabulary): string[] {
 function expandShorthand(label: string, vocabulary: Vocabulary): string[] {
   const printed = label.toLowerCase().replace(DEPARTMENT_LETTER, '').match(TOKEN) ?? [];
   const tokens = printed.flatMap((token) => withoutStrayDigits(token, vocabulary));
+  const unaccented = (token: string) => token.replace(/\p{L}+/gu, foldText);
   const meaningOf = (length: number) =>
-    vocabulary.shorthand.get(
-      tokens
-        .slice(0, length)
-        .join(' ')
-        .replace(/\p{L}+/gu, foldText),
-    );
+    vocabulary.shorthand.get(tokens.slice(0, length).map(unaccented).join(' '));
 
   const words: string[] = [];
   while (tokens.length > 0) {
@@ -47,22 +57,24 @@ function expandShorthand(label: string, vocabulary: Vocabulary): string[] {
   return words;
 }
 
-/** English tills often put the noun first: "PEPPER BELL" is no peppercorn. */
-function inSpokenOrder(printed: readonly string[]): string[] {
-  const words = [...printed];
-  const isName = (from: number) => FOOD_NAMES.has(singular(`${words[from]} ${words[from + 1]}`));
-  const [first, second] = words;
+/** English tills often put the noun first: PEPPER BELL is no peppercorn, and YOGURT VANILLA no spice. */
+function inSpokenOrder(words: readonly string[]): readonly string[] {
+  const [first = '', second = '', ...others] = words;
+  const isName = (...pair: (string | undefined)[]) => FOOD_NAMES.has(singular(pair.join(' ')));
   if (
-    first &&
     second &&
-    FOOD_NAMES.has(singular(`${second} ${first}`)) &&
-    !isName(0) &&
-    !isName(1) &&
+    isName(second, first) &&
+    !isName(first, second) &&
+    !isName(second, others[0]) &&
     !findFood(second)
   ) {
-    words.splice(0, 2, second, first);
+    return [second, first, ...others];
   }
-  return words;
+  const [last = '', ...product] = [words.at(-1), ...words.slice(0, -1)];
+  const flavour = findFood(last);
+  const isFlavour = FLAVOURS.includes(last) || flavour?.category === 'fruit';
+  const takesFlavour = FLAVOURED_AISLES.includes(findFood(product.join(' '))?.aisle);
+  return isFlavour && takesFlavour && findFood(words.join(' ')) === flavour ? [last, ...product] : words;
 }
 
 function write(words: readonly string[], { isFrench, spellings }: Vocabulary): string {
@@ -80,5 +92,6 @@ export function spellOut(label: string, vocabulary: Vocabulary): string {
   );
   // A guess may add to what the label names, but never turn it into another food.
   const [named, guess] = [findFood(certain), findFood(guessed)];
-  return !named || (guess && isKindOf(guess, named.id)) ? guessed : certain;
+  const narrows = named && guess && (isKindOf(guess, named.id) || guess.name.endsWith(` ${named.name}`));
+  return !named || narrows ? guessed : certain;
 }

@@ -7,7 +7,7 @@ const ADJECTIVES = `bio organic, nature plain, frais fresh, fraîche fresh, surg
   rouge red, vert green, jaune yellow, blanc white, blanche white, fermier farm, fin fine, gros large, mini mini,
   gala Gala, golden Golden, conférence Conference, hass Hass, grappe vine, ronde round,
   pur pure, supérieur premium, uht UHT, gazeuse sparkling, plein_air free-range, vierge_extra extra_virgin`;
-const NOUNS = 'filet fillet, filets fillets, pavé steak, pavés steaks, dés pieces, tablette bar';
+const NOUNS = 'filet fillet, filets fillets, pavé steak, pavés steaks, tablette bar';
 
 function pairsOf(list: string): [french: string, english: string][] {
   return list.split(/,\s+/).map((pair) => {
@@ -57,9 +57,15 @@ function partsOf(words: readonly string[]): Part[] | undefined {
 export function translate(french: string, isSeveral: boolean): string | undefined {
   const parts = partsOf(wordsOf(french));
   if (!parts) return undefined;
+  const [head] = parts.flatMap((part) => ('food' in part ? part.food : []));
+  // Only butter is unsalted when doux, and a filet of lemons is a net.
+  if (/\bdoux\b/.test(french) && !/\bbeurre\b/.test(french)) return undefined;
+  const takesNouns = head?.aisle !== 'produce';
+
   const adjectives = parts.flatMap((part) => ('adjective' in part ? part.adjective : []));
   const nouns = parts
     .filter((part) => 'food' in part || 'noun' in part)
+    .filter((part) => 'food' in part || takesNouns)
     .map((part, place) =>
       'noun' in part ? part.noun : (place === 0 && isSeveral && part.food.plural) || part.food.name,
     );

@@ -1,24 +1,24 @@
 import * as onnx from 'onnxruntime-node';
 import { DetectionService, Image, type OrtInferenceSession, type OrtModule } from 'paddleocr';
-import sharp from 'sharp';
 import { textFinder } from './networks';
+import { edit } from './picture';
 import { distance, midpoint, type Point, type TextBox } from './text-box';
 
 /** The network takes sides that are multiples of this. */
 const TILE = 32;
 const LONGEST_SIDE = 250 * TILE;
 
+/** A bent line fills little of its box, and at a glance even a blur of small print is of use. */
+const CERTAINTY = {
+  level: { boxScoreThreshold: 0.3 },
+  'any-way': { boxScoreThreshold: 0.15, textPixelThreshold: 0.2, minimumAreaThreshold: 8 },
+};
+
 const detection = new DetectionService(onnx as OrtModule, textFinder as OrtInferenceSession, {
   maxSideLength: LONGEST_SIDE,
   maxSideLimit: LONGEST_SIDE,
-  boxScoreThreshold: 0.45,
-  scoreMode: 'slow',
   unclipRatio: 1.6,
 });
-
-export function edit({ data, width, height }: Image) {
-  return sharp(data, { raw: { width, height, channels: 1 } });
-}
 
 function toBox([a, b, c, d]: readonly [Point, Point, Point, Point], mayStand: boolean): TextBox {
   const lying = { start: midpoint(a, d), end: midpoint(b, c), height: distance(a, d) };
@@ -34,7 +34,7 @@ export async function findText(picture: Image, pixels: number, lines: 'level' | 
   const rgb = await edit(picture).resize(width, height, { fit: 'fill' }).raw().toBuffer();
   const restore = ({ x, y }: Point) => ({ x: (x * picture.width) / width, y: (y * picture.height) / height });
 
-  const found = await detection.run(new Image(width, height, 3, rgb));
+  const found = await detection.run(new Image(width, height, 3, rgb), CERTAINTY[lines]);
   return found.flatMap(({ points }) =>
     points ? [toBox(points.map(restore) as typeof points, lines === 'any-way')] : [],
   );

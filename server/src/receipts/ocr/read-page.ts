@@ -1,22 +1,23 @@
-import { Image } from 'paddleocr';
-import sharp, { type Sharp } from 'sharp';
-import { edit, findText } from './find-text';
+import type { Image } from 'paddleocr';
+import sharp from 'sharp';
+import { findText } from './find-text';
+import { areaAround, edit, pixelsIn, toGrey, turnBack } from './picture';
 import { readText } from './read-text';
 import { angleOf, isLong, lengthOf, median, type ReadBox, type TextBox } from './text-box';
 import { tidyBoxes } from './tidy-boxes';
 
 const GLANCE_PIXELS = 500_000;
-const MOST_SEARCH_PIXELS = 1_300_000;
-/** The height, in pixels, at which lines are found best and at which they are read. */
-const LINE_HEIGHT = { finding: 26, reading: 48 };
-const MARGIN_LINES = 5;
+const SEARCH_PIXELS = { least: 700_000, most: 1_300_000 };
+const READING_PIXELS = 4_000_000;
+/** In pixels. */
+const BEST_LINE_HEIGHT = 26;
+/** A glance misses more print than a search, so more is kept around what it found. */
+const SPARE = { glance: 0.2, search: 0.04 };
+const MOST_TILT = Math.PI / 60;
 const SAMPLE_BOXES = 4;
 const LEAST_CONFIDENCE = 0.55;
 
-async function toPicture(edited: Sharp): Promise<Image> {
-  const { data, info } = await edited.greyscale().raw().toBuffer({ resolveWithObject: true });
-  return new Image(info.width, info.height, 1, data);
-}
+const lineHeightOf = (lines: readonly TextBox[]) => median(lines.map((box) => box.height));
 
 /** Angles are doubled for the average, so that a line counts the same from either end. */
 function commonAngle(boxes: readonly TextBox[]): number {
@@ -38,40 +39,57 @@ async function readingAngle(picture: Image, lines: readonly TextBox[]): Promise<
   return lead >= 0 ? angle : angle + Math.PI;
 }
 
-function areaAround(picture: Image, boxes: readonly TextBox[], margin: number) {
-  function span(axis: 'x' | 'y', size: number) {
-    const places = boxes.flatMap(({ start, end }) => [start[axis], end[axis]]);
-    const from = Math.max(0, Math.floor(Math.min(...places) - margin));
-    return [from, Math.min(size, Math.ceil(Math.max(...places) + margin)) - from] as const;
-  }
-  const [left, width] = span('x', picture.width);
-  const [top, height] = span('y', picture.height);
-  return { left, top, width, height };
+/** Cuts out the print and turns it upright. Print that was small in the picture gets a second glance. */
+async function glance(
+  picture: Image,
+  mayRepeat = true,
+): Promise<{ page: Image; lineHeight: number } | undefined> {
+  const boxes = await findText(picture, GLANCE_PIXELS, 'any-way');
+  if (boxes.length === 0) return undefined;
+  const area = areaAround(picture, boxes, SPARE.glance);
+  const cut = edit(picture).extract(area);
+  if (mayRepeat && pixelsIn(area) < pixelsIn(picture) / 2) return glance(await toGrey(cut), false);
+
+  const lines = boxes.filter(isLong);
+  if (lines.length === 0) return undefined;
+  const scale = Math.min(1, Math.sqrt(READING_PIXELS / pixelsIn(area)));
+  const lineHeight = scale * lineHeightOf(lines);
+  const print = await toGrey(cut.resize(Math.ceil(area.width * scale)));
+  return { page: await turnBack(print, await readingAngle(picture, lines)), lineHeight };
 }
 
-/** A glance finds the print and its angle. It is then cut out, turned upright and searched closely. */
-export async function readPage(photo: Buffer): Promise<ReadBox[]> {
-  const whole = await toPicture(sharp(photo));
-  const glanced = await findText(whole, GLANCE_PIXELS, 'any-way');
-  const lines = glanced.filter(isLong);
-  if (lines.length === 0) return [];
+/** Searches once more if the glance has left the print tilted or small. */
+async function search(
+  page: Image,
+  lineHeight: number,
+  mayRepeat = true,
+): Promise<{ page: Image; boxes: TextBox[] }> {
+  const wanted = pixelsIn(page) * (BEST_LINE_HEIGHT / lineHeight) ** 2;
+  const pixels = Math.max(SEARCH_PIXELS.least, Math.min(SEARCH_PIXELS.most, wanted));
+  const boxes = await findText(page, pixels, 'level');
+  const lines = boxes.filter(isLong);
+  if (!mayRepeat || lines.length === 0) return { page, boxes };
 
-  const lineHeight = median(lines.map((box) => box.height));
-  const area = areaAround(whole, glanced, MARGIN_LINES * lineHeight);
-  const scale = Math.min(1, LINE_HEIGHT.reading / lineHeight);
-  const cut = await toPicture(
-    edit(whole)
-      .extract(area)
-      .resize(Math.ceil(area.width * scale)),
+  const area = areaAround(page, boxes, SPARE.search);
+  const bestZoom = Math.min(
+    BEST_LINE_HEIGHT / lineHeightOf(lines),
+    Math.sqrt(SEARCH_PIXELS.most / pixelsIn(area)),
   );
-  const degrees = Math.round(((await readingAngle(whole, lines)) * 180) / Math.PI);
-  const page = await toPicture(edit(cut).rotate(-degrees, { background: 'white' }));
+  const isSmall = Math.sqrt(pixels / pixelsIn(page)) < 0.8 * bestZoom;
+  if (!isSmall && Math.abs(commonAngle(lines)) < MOST_TILT) return { page, boxes };
+  const closer = await turnBack(await toGrey(edit(page).extract(area)), commonAngle(lines));
+  return search(closer, lineHeightOf(lines), false);
+}
 
-  const zoom = LINE_HEIGHT.finding / (lineHeight * scale);
-  const pixels = Math.min(MOST_SEARCH_PIXELS, page.width * page.height * zoom ** 2);
+export async function readPage(photo: Buffer): Promise<ReadBox[]> {
+  const glanced = await glance(await toGrey(sharp(photo)));
+  if (!glanced) return [];
+  const { page, boxes } = await search(glanced.page, glanced.lineHeight);
+
+  const lineHeight = lineHeightOf(boxes);
   const read: ReadBox[] = [];
-  for (const box of tidyBoxes(page, await findText(page, pixels, 'level'))) {
-    const { text, confidence } = await readText(page, box);
+  for (const box of tidyBoxes(page, boxes)) {
+    const { text, confidence } = await readText(page, box, lineHeight);
     if (confidence >= LEAST_CONFIDENCE) read.push({ ...box, text });
   }
   return read;

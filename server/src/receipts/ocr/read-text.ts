@@ -17,10 +17,12 @@ interface Letter {
   spaceChance: number;
 }
 
-function cutStrip(picture: Image, box: TextBox): Image {
+function cutStrip(picture: Image, box: TextBox, lineHeight: number): Image {
   const length = Math.max(lengthOf(box) + box.height / 4, box.height);
   const corner = (along: number, down: number) => pointIn(box, (along * length) / 2, (down * box.height) / 2);
-  const width = Math.min(WIDEST_STRIP, Math.ceil((STRIP_HEIGHT * length) / box.height));
+  // The box of a bent line is tall. Shrunk in proportion, its letters would be too narrow to read.
+  const letterHeight = Math.min(box.height, 1.1 * lineHeight);
+  const width = Math.min(WIDEST_STRIP, Math.ceil((STRIP_HEIGHT * length) / letterHeight));
   return picture
     .cropRotated([corner(-1, -1), corner(1, -1), corner(1, 1), corner(-1, 1)])
     .resize({ width, height: STRIP_HEIGHT });
@@ -59,8 +61,8 @@ function spell(letters: readonly Letter[]): string {
     .trim();
 }
 
-export async function readText(picture: Image, box: TextBox) {
-  const strip = cutStrip(picture, box);
+export async function readText(picture: Image, box: TextBox, lineHeight = box.height) {
+  const strip = cutStrip(picture, box, lineHeight);
   const grey = Float32Array.from(strip.data, (shade) => shade / 127.5 - 1);
   const colours = new Float32Array(3 * grey.length);
   for (const channel of [0, 1, 2]) colours.set(grey, channel * grey.length);

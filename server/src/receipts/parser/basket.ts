@@ -1,6 +1,6 @@
-import { findFood, foldText } from '@zestover/core';
+import { foldText } from '@zestover/core';
 import type { Row } from './row';
-import { kindOf, type RowKind } from './row-kind';
+import { kindOf, namesGoods, type RowKind } from './row-kind';
 
 export interface Product extends Row {
   section?: string;
@@ -19,7 +19,7 @@ export interface Basket {
   /** Those without a price are rows of words, which may be products whose price was not read. */
   products: Product[];
   discounts: Discount[];
-  /** Prices without a word beside them, each with the product above it. */
+  /** Amounts that are left out unless the total calls for them, each with the product above it. */
   strays: (Discount & { row: Row })[];
   subtotals: number[];
   taxes: number[];
@@ -49,14 +49,10 @@ export function productNamedIn(text: string, products: readonly Product[]): Prod
 /** OCR turns "2 @ 0.69" into "200.69" or "2 0.69". It is a count if it multiplies out to the price. */
 function countIn({ text }: Row, cents?: number): number | undefined {
   const digits = text.replace(/\D/g, '');
-  for (const [countEnd, priceStart] of [
-    [1, 1],
-    [1, 2],
-    [2, 2],
-    [2, 3],
-  ]) {
-    const count = Number(digits.slice(0, countEnd));
-    if (count > 1 && cents && count * Number(digits.slice(priceStart)) === cents) return count;
+  for (const length of [1, 2]) {
+    const count = Number(digits.slice(0, length));
+    const unitPrices = [digits.slice(length), digits.slice(length + 1)].map(Number);
+    if (count > 1 && cents && unitPrices.includes(cents / count)) return count;
   }
   return undefined;
 }
@@ -99,20 +95,29 @@ function addDiscount(basket: Basket, row: Row, above: Product | undefined): void
   if (cents > 0) basket.discounts.push({ cents, product, row });
 }
 
-/** The sum so far shows a total whose words OCR garbled, and a product that is only named like one. */
-function kindBySum(row: KindedRow, basket: Basket, later: readonly KindedRow[]): RowKind {
-  const { kind, cents, label } = row;
-  if (kind === 'product' && cents === sumOf(basket) && !findFood(label)) {
-    const isRepeated = later.some((other) => other.cents === cents);
-    if (basket.products.filter(isPriced).length >= (isRepeated ? 2 : 4)) return 'total';
+/** The figures show a total whose words OCR garbled, and a product that is only named like a total. */
+function kindByFigures(
+  { kind, cents, label }: KindedRow,
+  basket: Basket,
+  later: readonly KindedRow[],
+): RowKind {
+  if (cents === undefined && kind !== 'total') return kind;
+  const sum = sumOf(basket);
+  const nextTotal = later.findIndex(
+    (row) => row.kind === 'total' && (row.cents ?? 0) > Math.max(sum, cents ?? 0),
+  );
+  const goodsFollow = later
+    .slice(0, Math.max(0, nextTotal))
+    .some((row) => row.kind === 'product' && isPriced(row) && namesGoods(row.label));
+
+  if (kind === 'product' && cents && !goodsFollow && !namesGoods(label)) {
+    const prices = basket.products.flatMap((product) => product.cents ?? []);
+    const isPaid = later.some((row) => row.cents === cents && row.label !== label);
+    const isAboutTheSum = Math.abs(cents - sum) < sum / 3 && cents > 1.5 * Math.max(...prices);
+    if ((isPaid && isAboutTheSum) || (cents === sum && prices.length >= (isPaid ? 2 : 4))) return 'total';
   }
-  const isEnd = (kind === 'total' || kind === 'payment') && cents !== undefined;
-  if (isEnd && later.find((other) => other.label && isPriced(other))?.kind === 'product') {
-    const isTotalAbove = (least: number) =>
-      later.some((other) => other.kind === 'total' && (other.cents ?? 0) > least);
-    if (/^total/i.test(label) && cents <= sumOf(basket) && isTotalAbove(sumOf(basket))) return 'subtotal';
-    if (cents !== sumOf(basket) && isTotalAbove(sumOf(basket) + cents)) return 'product';
-  }
+  if ((kind === 'total' || kind === 'payment') && goodsFollow)
+    return /^total/i.test(label) ? 'subtotal' : 'product';
   return kind;
 }
 
@@ -121,18 +126,23 @@ export function readBasket(printed: readonly Row[]): Basket {
   const basket: Basket = { products: [], discounts: [], strays: [], subtotals: [], taxes: [], footer: [] };
   let section: string | undefined;
   let above: Product | undefined;
+  const keepAside = (row: Row) =>
+    row.cents && basket.strays.push({ cents: Math.abs(row.cents), product: above, row });
 
   for (const [place, row] of rows.entries()) {
     const [before, after] = [rows[place - 1], rows[place + 1]];
     const hasBegun = basket.products.some((product) => isPriced(product) || product.workedOutCents);
     const below = rows.slice(place + 1, place + 3).find(({ kind, label }) => kind === 'product' && label);
     if (row.kind === 'product' && !row.label && attachFigures(row, above, below)) continue;
-    row.kind = kindBySum(row, basket, rows.slice(place + 1));
+    row.kind = kindByFigures(row, basket, rows.slice(place + 1));
 
     switch (row.kind) {
       case 'product':
         if (row.label) basket.products.push((above = { ...row, section }));
-        else if (row.cents) basket.strays.push({ cents: row.cents, product: above, row });
+        else keepAside(row);
+        break;
+      case 'note':
+        keepAside(row);
         break;
       case 'heading':
         section = row.label;
@@ -146,6 +156,7 @@ export function readBasket(printed: readonly Row[]): Basket {
       case 'discount':
         if (before?.kind === 'usual-price' || cancel(basket, row, before?.kind === 'cancellation')) break;
         if (hasBegun) addDiscount(basket, row, above);
+        else keepAside(row);
         break;
       case 'subtotal':
       case 'tax':

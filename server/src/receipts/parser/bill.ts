@@ -27,10 +27,12 @@ function amountsOf(rows: readonly KindedRow[], kind: KindedRow['kind']): number[
   });
 }
 
-/** Tills list the taxes, their sum, or both. */
-function addedTax(taxes: readonly number[]): number {
-  const largest = Math.max(0, ...taxes);
-  return add(taxes) % largest === 0 ? largest : add(taxes);
+/** Tills list the taxes, their sum, or both. Some print it on the row of the total. */
+function taxOn({ taxes }: Basket, rows: readonly KindedRow[]): number {
+  const [, besideTotal = 0] = /\btax +\$?(\d*\.\d\d)/i.exec(rows[0]?.label ?? '') ?? [];
+  const amounts = [...taxes, ...amountsOf(rows, 'tax'), Math.round(Number(besideTotal) * 100)];
+  const largest = Math.max(...amounts);
+  return add(amounts) % largest === 0 ? largest : add(amounts);
 }
 
 /** A coupon block further down may name the product that a discount was for. */
@@ -43,36 +45,32 @@ function lateDiscount(cents: number, { footer, products }: Basket): Discount {
 export function readBills(basket: Basket, taxIsAdded: boolean): Bill[] {
   const { footer } = basket;
   const paidAt = footer.findIndex((row) => row.kind === 'payment' && row.cents !== undefined);
-  const beforePayment = paidAt < 0 ? footer : footer.slice(0, paidAt);
-  const payments = amountsOf(footer, 'payment');
-  const subtotals = [...basket.subtotals.slice(-1), ...amountsOf(beforePayment, 'subtotal')];
-  const taxBesideTotal = footer
-    .slice(0, 1)
-    .flatMap((row) => (/\btax\b/i.test(row.text) && /\d*\.\d\d/.exec(row.label)) || []);
-  const tax = addedTax([
-    ...basket.taxes,
-    ...amountsOf(beforePayment, 'tax'),
-    ...taxBesideTotal.map((amount) => Math.round(Number(amount) * 100)),
-  ]);
-  const late = amountsOf(beforePayment, 'discount').map((cents) => lateDiscount(cents, basket));
+  const sums = paidAt < 0 ? footer : footer.slice(0, paidAt);
+  const tax = taxOn(basket, sums);
+  const [tendered = 0, change = 0] = amountsOf(footer, 'payment');
+  const subtotals = [...basket.subtotals.slice(-1), ...amountsOf(sums, 'subtotal')];
+  const workedOut = [tendered - change, ...subtotals.map((cents) => cents + (taxIsAdded ? tax : 0))];
+  const everyAmount = [...footer.map((row) => row.cents), ...workedOut];
 
-  // A later, higher total includes cash back.
-  const totals = amountsOf(beforePayment, 'total').filter((cents, _, [first = 0]) => cents <= first + tax);
-  const [tendered = 0, change = 0] = payments;
-  const withTax = subtotals.map((cents) => cents + (taxIsAdded ? tax : 0));
-  const printed = [...totals.toReversed(), tendered - change, tendered, ...withTax].filter(
-    (cents) => cents > 0,
-  );
-  const everyAmount = [...footer.map((row) => row.cents), tendered - change, ...withTax];
-  const discountsLowerTheTotal = new Set(totals).size > 1;
-  return printed.flatMap((total) =>
-    (taxIsAdded ? [tax, 0] : [0, tax]).flatMap((tax) =>
-      (discountsLowerTheTotal ? [late, []] : [[], late]).map((lateDiscounts) => ({
-        total,
-        tax,
-        lateDiscounts,
-        isConfirmed: everyAmount.filter((cents) => cents === total).length > 1,
-      })),
-    ),
-  );
+  function billsFor(total: number, lateDiscounts: Discount[] = []): Bill[] {
+    const isConfirmed = everyAmount.filter((cents) => cents === total).length > 1;
+    const taxes = taxIsAdded ? [tax, 0] : [0, tax];
+    return total > 0 ? taxes.map((tax) => ({ total, tax, lateDiscounts, isConfirmed })) : [];
+  }
+
+  // A later total counts first only if tax or discounts lead to it. It may also hold cash back or savings.
+  const totals = amountsOf(sums, 'total');
+  const [first = 0, ...later] = totals;
+  const discounts = amountsOf(sums, 'discount');
+  const [lowered, taxed] = [first - add(discounts), first + tax];
+  return [
+    ...([...later, tendered].includes(lowered)
+      ? billsFor(
+          lowered,
+          discounts.map((cents) => lateDiscount(cents, basket)),
+        )
+      : []),
+    ...(later.includes(taxed) ? billsFor(taxed) : []),
+    ...[...totals, ...workedOut, tendered].flatMap((total) => billsFor(total)),
+  ];
 }

@@ -190,6 +190,21 @@ describe('French tills', () => {
     expect(receipt.addsUp).toBe(true);
   });
 
+  it('does not take a shelf named after its food for a product', () => {
+    const { summary } = readPaper(`
+      BEURRE
+      BEURRE DOUX U 250G  2,50 e 11
+      OEUFS
+      OEUFS PLEIN AIR U X6  2,00 e 11
+      TOTAL 2 Article(s)  4,50 e`);
+    expect(summary).toEqual(['Unsalted butter, 250 g, 2.5', 'Free-range eggs, 6 pcs, 2']);
+  });
+
+  it('keeps a product that is labelled as an offer', () => {
+    const { lines } = readPaper('PROMO POULET FERMIER  7,90\nLAIT  1,10\nTOTAL  9,00');
+    expect(lines.map((line) => line.priceEur).sort()).toEqual([1.1, 7.9]);
+  });
+
   it('does not take a pack size for what the scales showed', () => {
     const { summary } = readPaper(`
       POMMES DE TERRE 2,50KG  2 x 3,00  6,00

@@ -9,6 +9,8 @@ import { readTaxCodes } from './tax-codes';
 
 const MOST_ROWS = 3 * LIMITS.receiptLines;
 const TAX_IS_ADDED = ['USD', 'CAD'];
+/** Some shops head each shelf with its food, in bare capitals: OEUFS, PATES. */
+const LIKE_A_HEADING = /^[^a-z\d]+$/;
 const FIRST_COLUMN = /^(\d\d?|[A-Z]) +\W*(?=.{3})|^(\d)\*/;
 
 /** Keeps the priced rows, and those among them that name a food. The rest is letterhead and small talk. */
@@ -16,8 +18,13 @@ function likelyProducts(rows: readonly Product[]): Product[] {
   for (const row of rows) row.cents ??= row.workedOutCents;
   const first = rows.findIndex(({ cents }) => cents !== undefined);
   if (first < 0) return [];
-  return rows.filter(({ cents, label, isSmudged }, place) => {
+  const headings = rows
+    .slice(first)
+    .filter((row) => row.cents === undefined && !row.isSmudged && LIKE_A_HEADING.test(row.label));
+  return rows.filter((row, place) => {
+    const { cents, label, isSmudged } = row;
     if (cents !== undefined) return true;
+    if (headings.length > 2 && headings.includes(row)) return false;
     return place > first ? isSmudged || findFood(label) : place === first - 1 && isSmudged && findFood(label);
   });
 }
@@ -29,8 +36,8 @@ function joinWrappedNames(rows: readonly Product[]): Product[] {
   for (const [place, { cents, label }] of rows.entries()) {
     const above = rows[place - 1];
     const [firstWord = ''] = label.split(' ');
-    if (cents === undefined && above && above.label.length + firstWord.length >= width)
-      above.label += ` ${label}`;
+    const wouldNotHaveFitted = above && above.label.length + firstWord.length >= width;
+    if (cents === undefined && wouldNotHaveFitted && !LIKE_A_HEADING.test(label)) above.label += ` ${label}`;
   }
   return products;
 }

@@ -1,6 +1,6 @@
-import { findFood, isHouseholdGood } from '@zestover/core';
 import { sumOf, type Basket, type Product } from './basket';
 import { goodsOn, type Bill } from './bill';
+import { namesGoods } from './row-kind';
 
 /** Another way to read one part of the basket, and by how many cents it would change the sum. */
 interface Repair {
@@ -11,16 +11,21 @@ interface Repair {
 
 /** Digits that worn print turns into each other. */
 const LOOKALIKE_DIGITS = ['08', '06', '09', '17', '14', '27', '38', '39', '35', '56', '58', '59', '68', '89'];
+const USUAL_PRICE_CENTS = 500;
 const MOST_PAIRED_REPAIRS = 40;
 
 function reprice(product: Product, cents: number): Repair {
   return { part: product, change: cents - (product.cents ?? 0), apply: () => (product.cents = cents) };
 }
 
-/** A price without words is a nameless product or a discount, and a pen stroke can pass for a minus sign. */
+/** A stray amount may be a product or a discount, and a pen stroke can pass for a minus sign. */
 function reinstatements(basket: Basket): Repair[] {
   const strays = basket.strays.flatMap((stray) => [
-    { part: stray, change: stray.cents, apply: () => basket.products.push(stray.row) },
+    {
+      part: stray,
+      change: stray.cents,
+      apply: () => basket.products.push({ ...stray.row, cents: stray.cents }),
+    },
     { part: stray, change: -stray.cents, apply: () => basket.discounts.push(stray) },
   ]);
   const ticked = basket.discounts.flatMap((discount) => {
@@ -59,7 +64,7 @@ function backedRepairs(basket: Basket): Repair[] {
 function strikeOuts(basket: Basket): Repair[] {
   return basket.products.flatMap((product, place) => {
     const { label, cents } = product;
-    if (!cents || findFood(label) || isHouseholdGood(label)) return [];
+    if (!cents || namesGoods(label)) return [];
     const discount = { cents, product: basket.products[place - 1] };
     const strike = () => (basket.products = basket.products.filter((other) => other !== product));
     return [
@@ -88,10 +93,14 @@ function repairsFor(gap: number, basket: Basket, isConfirmed: boolean): Repair[]
 
   // These could fit by chance, so each is taken only when no other of its kind would do.
   const unpriced = basket.products.filter(({ cents }) => cents === undefined && gap > 0);
+  // A larger gap is more likely several products that are out of the picture.
+  const isOnePrice = gap <= Math.max(USUAL_PRICE_CENTS, ...basket.products.map(({ cents = 0 }) => cents));
   const smudged = unpriced.filter(({ isSmudged }) => isSmudged);
   const guesses = [
     strikeOuts(basket),
-    ...[smudged, unpriced].map((products) => products.map((product) => reprice(product, gap))),
+    ...[smudged, isOnePrice ? unpriced : []].map((products) =>
+      products.map((product) => reprice(product, gap)),
+    ),
   ];
   if (isConfirmed && unpriced.length === 0) guesses.push(misreadDigits(basket));
   const onlyFit = guesses

@@ -1,4 +1,4 @@
-import { findFoods, foldText, isHouseholdGood } from '@zestover/core';
+import { findFood, foldText, isHouseholdGood } from '@zestover/core';
 import { isHeading, namesSection } from '../sections';
 import type { Row } from './row';
 
@@ -55,15 +55,23 @@ const CANCELLATION = anyOf(
 const NOTE = anyOf(`you saved?, economises?, economies?, dont, eco part[a-z]*, deee, soit, prix au, cagnotte,
   cagnottes, fidelite, fid, solde, cumul[a-z]*, gagnes?, ticket e leclerc, vignettes?, vign, points?, eligibles?,
   tare, rounding, arrondi, tel, telephone, siret, ouvert, horaires, lundi, samedi, dimanche, uhr, capital,
-  caisse [0-9]+, caissiere?, cashier, member, date, nombre de lignes`);
+  caisse [0-9]+, caissiere?, cashier, member, date, nombre de lignes, for$`);
 const ITEM_COUNT = anyOf('articles?, items');
 
 const TILL_WORDS = [TOTAL, DUE, TAX, PAYMENT, DISCOUNT, USUAL_PRICE, NOTE, ITEM_COUNT];
+const TILL_PHRASES = [
+  'regular price',
+  'card savings',
+  'subtotal',
+  'sous total',
+  'montant du',
+  'remise immediate',
+];
 const DEPOSIT = anyOf('deposit, consignes?, crv, redemp, pfand');
 
 /** Carte Noire is coffee and Total is a yogurt. */
-function namesGoods(label: string): boolean {
-  return findFoods(label).length > 0 || isHouseholdGood(label) || DEPOSIT.test(foldText(label));
+export function namesGoods(label: string): boolean {
+  return findFood(label) !== undefined || isHouseholdGood(label) || DEPOSIT.test(foldText(label));
 }
 
 /** The label holds little but the till's own words, unlike "CASH VALLEY HONEY ROAST". */
@@ -72,21 +80,34 @@ function isMostly(tillWords: RegExp, label: string): boolean {
   return (others.match(/[a-z]{4,}/g) ?? []).length <= 1 && !/\d ?(g|kg|[cm]?l|oz)\b/.test(others);
 }
 
-function kindOfSum({ label }: Row, words: string): RowKind {
+function kindOfSum(words: string): RowKind {
   if (SUBTOTAL.test(words)) return 'subtotal';
   if (DUE.test(words)) return 'total';
   if (DISCOUNT.test(words)) return /apres|after/.test(words) ? 'total' : 'note';
   if (TAX.test(words) && !/incl|ttc/.test(words)) return 'tax';
-  return namesSection(label) ? 'subtotal' : 'total';
+  return namesSection(words) ? 'subtotal' : 'total';
 }
 
-export function kindOf(row: Row): RowKind {
-  const { label, cents, text } = row;
+/** Worn print garbles the till's own words past any list of look-alikes: "Reaul ar Pr.l.ce". */
+function mendTillPhrase(label: string): string {
+  const letters = foldText(label).replaceAll(' ', '');
+  const phrase = TILL_PHRASES.find((words) => {
+    const wanted = [...words.replace(' ', '')];
+    const inPlace = wanted.filter((letter, place) =>
+      letters.slice(Math.max(0, place - 1), place + 2).includes(letter),
+    );
+    return Math.abs(letters.length - wanted.length) <= 1 && inPlace.length >= 0.75 * wanted.length;
+  });
+  return phrase && !namesGoods(label) ? phrase : label;
+}
+
+export function kindOf({ label: printed, cents, grams, text }: Row): RowKind {
+  const label = mendTillPhrase(printed);
   const words = foldText(label);
   const isSum = TOTAL.test(words) || DUE.test(words) || /^s/.test(SUBTOTAL.exec(words)?.[0] ?? '');
   if (CANCELLATION.test(words)) return 'cancellation';
   if (cents !== undefined && cents < 0) return isSum && !namesGoods(label) ? 'note' : 'discount';
-  if (cents === undefined && !row.grams && isHeading(text)) return 'heading';
+  if (cents === undefined && !grams && isHeading(text)) return 'heading';
   if (!isSum && !TILL_WORDS.some((tillWords) => tillWords.test(words))) return 'product';
 
   const opens = (tillWords: RegExp) => tillWords.exec(words)?.index === 0;
@@ -94,7 +115,7 @@ export function kindOf(row: Row): RowKind {
   if (namesGoods(label) && !opens(DISCOUNT) && !opens(NOTE)) return 'product';
   if (NOTE.test(words) && !(opens(DISCOUNT) && /^re/.test(words))) return 'note';
   if (USUAL_PRICE.test(words) && isMostly(USUAL_PRICE, label) && opens(USUAL_PRICE)) return 'usual-price';
-  if (isSum) return kindOfSum(row, words);
+  if (isSum) return kindOfSum(words);
   if (DISCOUNT.test(words)) return 'discount';
   if (TAX.test(words) && isMostly(TAX, label)) return 'tax';
   if (PAYMENT.test(words) && isMostly(PAYMENT, label)) return 'payment';

@@ -29,17 +29,21 @@ const MONEY = String.raw`(?<![\d.,])(\d{0,4}[.,]\d\d)`;
 const WEIGHT_UNIT = '(k[g9q]|[l1i]bs?)';
 const PER_UNIT = String.raw`\d?${CURRENCY} *(?:[/7] ?(?:${WEIGHT_UNIT}|u|un|ea|pce?|l)|each|ea|l.unite)(?![a-z])`;
 
+/** "0,922 kg x 2,49 EUR/kg", "2.51 lb @ 1 lb /1.44" */
 const WEIGHED = pattern(
   String.raw`(?:\b(?:net|poids) *:? *)?(?<![\d.,])(\d{0,2}[.,]\d{2,3}) *${WEIGHT_UNIT}(?: net)? *`,
   String.raw`(?:(?:[x*@aà0] *)?(?:1 ?[l1i]b */ *)?${SIGN}${MONEY}(${PER_UNIT})?${CURRENCY})?`,
 );
+/** "4 @ 2/1.00", "4 AT 1 FOR 0.44" */
 const MULTIBUY = pattern(String.raw`(?<!\S)(\d\d?) *(?:@|at) *(\d\d?) *(?:/|for) *${SIGN}${MONEY}`);
+/** "2 x 1,15", "3EA @ 0.29/EA" */
 const COUNTED = pattern(
   String.raw`(?<!\S)(?:qt[ey] *:? *)?(\d\d?)(?:[.,]0+)? *(?:ea|u|un|pcs?|st)? *[x*@] *[ef]?${SIGN}${MONEY}`,
   `(?:${PER_UNIT}|${CURRENCY})(?![a-z%])`,
 );
+/** "1.40 each", "2U 0,85/U" */
 const UNIT_PRICE = pattern(String.raw`(?:(?<!\S)(\d\d?) ?u +)?(?:@ *)?${SIGN}${MONEY}${PER_UNIT}`);
-/** The columns between label and total: a unit price, with the count on either side. */
+/** "2  0,99" or "0,99 x 2": the columns between label and total: a unit price, with the count on either side. */
 const PRICE_COLUMNS = pattern(
   String.raw`(?: +(\d\d?) ?x?)? +${SIGN}${MONEY}${CURRENCY}(?: *[x*]? +(\d\d?)| *[x*](\d\d?))? *$`,
 );
@@ -49,7 +53,9 @@ const PRICE = /(?<![\d.,]\d*[.,]|\d)([-~] ?[$€£ef]? ?)?(\d{1,4}|(?<!\p{L}))[.
 /** After a price come a minus sign, a currency and tax codes, but no unit. */
 const AFTER_PRICE = /^[\d\p{L}]{0,2}(?:[^\p{L}\d/%]+[\p{L}\d]{1,2}){0,3}[^\p{L}\d/%]*$/u;
 const NOT_AFTER_PRICE = /^(?:[.,:]\d|\d? *(?:kg|[l1i]b|oz|[cm]l)\b|l\b)/i;
-const SMUDGED_PRICE = / {2}\$?(?:\d{0,3}[.,:] ?\d|\d{1,3}[.,]|\d{1,2}[ :]?\d\d)(?: +eur)?(?: +\S)?$/i;
+/** Last columns with digits, but neither a word, a size nor an article number. */
+const SMUDGE =
+  / {2}(?=.*\d)(?!.*(?:\d{6}|\d ?(?:k?g|[cm]?l|oz|pk|ct|'s)|x\d))(?:eur|[^a-z]|(?<![a-z])[a-z](?![a-z]))+$/i;
 const VAT_RATE = /(?<!\S)\(?\d\d?[.,]\d\d? ?%\)?(?!\S)/g;
 
 const DIGIT_FOR: Record<string, string> = { I: '1', l: '1', S: '5', B: '8', Z: '2' };
@@ -61,7 +67,7 @@ function mendNumbers(text: string): string {
     .replaceAll('×', 'x')
     .replace(/[−–]/g, '-')
     .replace(/\.{3,}/g, '  ')
-    .replace(/(?<=(?:^| {2})[-$]?\d{1,3})(?: ?[.,;] ?|[.,]{2}|')(?=\d\d(?!\d))/g, '.')
+    .replace(/(?<=(?:^| {2})[-$]?\d{1,3})(?: ?[.,;] ?|[.,]{2}|'|:(?=\d\d +EUR))(?=\d\d(?!\d))/g, '.')
     .replace(/(?<=^|[ $-])(?:[\dO]{1,3}|[IlSB])[.,][\dOoCcDQ(IlSBZ]{2}(?![a-z])/g, asDigits);
 }
 
@@ -152,6 +158,7 @@ function takeCodes(text: string): Pick<Row, 'label' | 'codes'> {
     .replace(/^(?:\S{1,2} +)?\d{5,}(?= )/, keep)
     .replace(/(?: +\d{6,}|\d{10,}) *[a-z]{0,2}$/i, keep)
     .replace(/(?: {2,}(?:[a-z]{1,2}|\d\d?[.,]\d\d? ?%))+ *$/i, keep)
+    .replace(SMUDGE, '')
     .replace(/^\W*(?:wt |(?:sc|mr|vc|cl|mc) {2})/i, '')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d%)\]#]+$/gu, '');
   return { label: hasWord(label) ? label : '', codes };
@@ -164,16 +171,14 @@ export function readRow(printed: string): Row {
     .trim();
   const { rest, ...amount } = takeAmount(mendNumbers(text));
   const price = findPrice(rest);
-  const { rest: beforePrice, ...columns } = price
-    ? takePriceColumns(price.before, price.cents)
-    : { rest: rest.replace(SMUDGED_PRICE, '') };
+  const { rest: beforePrice, ...columns } = price ? takePriceColumns(price.before, price.cents) : { rest };
   const [leading = '', leadingCount] = LEADING_COUNT.exec(beforePrice.trim()) ?? [];
   const { label, codes } = takeCodes(beforePrice.trim().slice(leading.length));
   return {
     text,
     label,
     cents: price?.cents,
-    isSmudged: !price && SMUDGED_PRICE.test(rest),
+    isSmudged: !price && SMUDGE.test(rest),
     count: Number(leadingCount) || undefined,
     ...(amount.grams ? {} : columns),
     ...amount,

@@ -12,7 +12,7 @@ function essentials(dishIds: string, contents: readonly Content[]) {
 const HOMEMADE = new Map([
   ...essentials(
     `paella jambalaya biryani thai-curry gazpacho minestrone caponata coleslaw stuffed-tomatoes sorbet chips crisps
-      hash-brown taco kebab jelly stock vegetable-stock sweets pate pistou stuffed-vine-leaves curry-sauce`,
+      hash-brown taco kebab jelly stock vegetable-stock sweets pate pistou stuffed-vine-leaves curry-sauce halva`,
     [],
   ),
   ...essentials('omelette scrambled-eggs macaroon', ['egg']),

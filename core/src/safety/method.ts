@@ -53,10 +53,12 @@ export function readMethod(recipe: CheckedRecipe): Sighting[] {
     }
     if (!refersBack) return false;
     if (listed.some(({ plainKey }) => plainKey === key)) return true;
-    const namesakes = listed
-      .filter(({ stems }) => stems.join(' ').includes(key))
-      .flatMap(({ foods }) => foods);
-    if (namesakes.some((each) => isKindOf(each, SHORT_FOR.get(key) ?? ''))) return true;
+    const meant = SHORT_FOR.get(key);
+    if (meant) {
+      return listed.some(
+        ({ stems, foods }) => stems.join(' ').includes(key) && foods.some((each) => isKindOf(each, meant)),
+      );
+    }
     return (
       SHORT_NAMES.has(key) &&
       listed.some(

@@ -12,10 +12,10 @@ const SHORTEST_MISSPELLING = 5;
 
 const VERB = /(ed|ing)$/;
 
-const oneWordNames = lazy(() =>
+const namesStartingWith = remember((letter) =>
   foodNames()
     .keys()
-    .filter((key) => !key.includes(' ')),
+    .filter((key) => key[0] === letter && !key.includes(' ')),
 );
 const knownWords = lazy(() => {
   const others = stemSet([DESCRIBING_WORDS, NOT_MISSPELT, ...HOUSEHOLD_GOODS].join(' '));
@@ -39,13 +39,11 @@ export function foodNamed(key: string): Food | undefined {
 export const nearNames = remember((stem): string[] => {
   if (stem.length < SHORTEST_MISSPELLING || VERB.test(stem)) return [];
   if (foodNames().get(stem) || knownWords().has(stem)) return [];
-  return oneWordNames()
-    .filter((name) => name[0] === stem[0])
-    .filter(
-      (name) =>
-        isTypoOf(stem, name, typosAllowed(stem), 'whole') ||
-        (name.length === stem.length && undoubled(name) === undoubled(stem)),
-    );
+  return namesStartingWith(stem.charAt(0)).filter(
+    (name) =>
+      isTypoOf(stem, name, typosAllowed(stem), 'whole') ||
+      (name.length === stem.length && undoubled(name) === undoubled(stem)),
+  );
 });
 
 /** People who spell by ear get the consonants right. */
@@ -54,9 +52,12 @@ function soundOf(stem: string): string {
 }
 
 const respell = remember((stem) => {
-  // A word cut short may be the start of anything.
+  // A word that only ends differently may be cut short, or a brand: a Salada is a cracker.
+  const onlyEndsOtherwise = (name: string) =>
+    name.startsWith(stem) || name.slice(0, -1) === stem.slice(0, -1);
   const alike = nearNames(stem).filter(
-    (name) => name.length > SHORTEST_MISSPELLING && !name.startsWith(stem) && soundOf(name) === soundOf(stem),
+    (name) =>
+      name.length > SHORTEST_MISSPELLING && !onlyEndsOtherwise(name) && soundOf(name) === soundOf(stem),
   );
   const closest = alike.filter((name) => isTypoOf(stem, name, 1, 'whole'));
   const [meant = stem, ...rivals] = closest.length > 0 ? closest : alike;

@@ -97,7 +97,7 @@ export const FRESH_CHEESES = foodGroup(
       french: 'fromage à tartiner',
       synonyms: `soft cheese, philadelphia, philly, fromage à la crème, Saint-Moret, St-Moret, kiri,
         carré frais, stracchino, crescenza, robiola, frischkäse, crowdie, caboc, liptauer, obatzda,
-        rondelé, Gervais, alouette, madame loïk`,
+        rondelé, Gervais, alouette, madame loïk, requeijão`,
       pieceGrams: 200,
       pack: [200, 'g'],
       openedDays: 7,

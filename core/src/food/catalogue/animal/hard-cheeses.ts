@@ -109,7 +109,7 @@ export const HARD_CHEESES = foodGroup(
     {
       name: 'emmental',
       french: 'emmental',
-      synonyms: 'emmenthal, emmentaler, emmenthaler, swiss cheese, emmental râpé',
+      synonyms: 'emmenthal, emmentaler, emmenthaler, swiss cheese, emmental râpé, swiss slices',
       per100g: [373, 27.3, 0, 0, 28.8, 19.7, 0, 0.61],
     },
     {

@@ -119,7 +119,7 @@ export const MILKS = foodGroup(
       name: 'milk powder',
       french: 'lait en poudre',
       synonyms: `powdered milk, dried milk, dry milk, dry milk powder, milk solids, poudre de lait,
-        buttermilk powder, khoya, khoa, mawa, malted milk`,
+        buttermilk powder, khoya, khoa, mawa, malted milk, Nido`,
       category: 'dry-goods',
       aisle: 'baking',
       pieceGrams: 10,

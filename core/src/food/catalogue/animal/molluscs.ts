@@ -25,7 +25,7 @@ export const MOLLUSCS = foodGroup(
       plural: 'clams',
       french: 'palourde',
       synonyms: `littleneck, cherrystone, quahog, geoduck, razor clam, vongole, praire, telline, clovisse,
-        amande de mer, pipi, couteau de mer`,
+        amande de mer, pipi, couteau de mer, top neck, topneck`,
       per100g: [80, 11.5, 2.7, 0, 2.6, 0.2, 0, 0.82],
       cooked: [99, 16.2, 5.3, 0, 1.5, 0.1, 0, 1.56],
     },

@@ -64,7 +64,7 @@ export const WHITE_FISH = foodGroup(
     {
       name: 'hake',
       french: 'merlu',
-      synonyms: 'colin, merluza, merluzzo',
+      synonyms: 'colin, merluza, merluzzo, colinot',
       per100g: [83, 17.6, 0, 0, 1.4, 0.2, 0, 0.22],
       cooked: [112, 21.2, 0, 0, 3, 0.9, 0, 0.25],
     },

@@ -17,7 +17,7 @@ export const YOGURTS = foodGroup(
       french: 'yaourt',
       synonyms: `plain yogurt, natural yogurt, whole milk yogurt, yaourt nature, yogourt, yoghourt,
         joghurt, dahi, activia, bifidus, oikos, dannon, chobani, danone, yoplait, müller corner,
-        perle de lait`,
+        perle de lait, yoghart`,
       per100g: [50, 3.8, 4.3, 4, 1.7, 1.1, 0, 0.1],
     },
     {

@@ -43,7 +43,8 @@ export const CAKE_TOPPINGS = foodGroup(
     {
       name: 'sprinkles',
       french: 'vermicelles en sucre',
-      synonyms: 'hundreds and thousands, sugar strands, nonpareils, jimmies, sugar pearls',
+      synonyms: `hundreds and thousands, sugar strands, nonpareils, jimmies, sugar pearls, silver dragées,
+        gold dragées, cachous`,
       pieceGrams: 80,
       pack: [80, 'g'],
       allergens: ['gluten', 'soy'],

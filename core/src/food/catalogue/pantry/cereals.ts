@@ -90,7 +90,7 @@ export const CEREALS = foodGroup(
     {
       name: 'breakfast cereal',
       french: 'céréales',
-      synonyms: 'cereal, Cheerios, Special K, Chex, Miel Pops, Honey Bunches of Oats',
+      synonyms: "cereal, Cheerios, Special K, Chex, Miel Pops, Honey Bunches of Oats, Cap'n Crunch",
       pieceGrams: 375,
       pack: [375, 'g'],
       allergens: ['gluten', 'tree-nut', 'milk'],

@@ -28,8 +28,8 @@ export const GLUTEN_FLOURS = foodGroup(
     {
       name: 'bread flour',
       french: 'farine à pain',
-      synonyms: `strong flour, strong white flour, pizza flour, high-gluten flour,
-        farine de gruau`,
+      synonyms: `strong flour, strong white flour, pizza flour, high-gluten flour, farine de gruau,
+        strong white`,
       kindOf: 'flour',
       per100g: [346, 11, 71.5, 1.5, 1, 0.2, 3.5, 0.03],
     },

@@ -84,7 +84,7 @@ export const PASTA = foodGroup(
       name: 'macaroni',
       french: 'macaroni',
       synonyms: `elbow macaroni, elbow pasta, maccheroni, cavatappi, cellentani, chifferi, pipe rigate,
-        coquillettes, serpentini, pipette`,
+        coquillettes, serpentini, pipette, coudes, cornettes`,
       kindOf: 'pasta',
       per100g: [364, 13.1, 72.7, 2.6, 1.6, 0.3, 2.9, 0.02],
       cooked: [167, 6.7, 31.4, 0.9, 1.1, 0.2, 2.2, 0.05],

@@ -174,7 +174,7 @@ export const DRY_BREADS = foodGroup(
       name: 'crispbread',
       plural: 'crispbreads',
       french: 'pain croustillant',
-      synonyms: 'Ryvita, Wasa, knäckebröd, Cracotte, pain suédois, Cruskit',
+      synonyms: 'Ryvita, Wasa, knäckebröd, Cracotte, pain suédois, Cruskit, Vita-Weat',
       madeWith: ['rye'],
       picture: 'flatbread',
       pieceGrams: 10,

@@ -158,6 +158,7 @@ export const SPICES = foodGroup(
     {
       name: 'celery seeds',
       french: 'graines de céleri',
+      synonyms: 'ajmoda, radhuni',
       madeWith: ['celery'],
       allergens: ['celery'],
       per100g: [334, 19.8, 11.9, 0.6, 14.6, 0.6, 38, 0.04],

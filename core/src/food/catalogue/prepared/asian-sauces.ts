@@ -16,7 +16,7 @@ export const ASIAN_SAUCES = foodGroup(
       french: 'sauce soja',
       synonyms: `soya sauce, light soy, dark soy, light soy sauce, dark soy sauce, shoyu, kikkoman,
         sauce au soja, sauce de soja, sauce soya, maggi, maggi seasoning, ganjang, toyo,
-        Golden Mountain sauce, soy`,
+        Golden Mountain sauce, soy, usukuchi, koikuchi`,
       madeWith: ['soya-beans'],
       pack: [150, 'ml'],
       allergens: ['gluten', 'soy'],

@@ -26,7 +26,7 @@ export const CAKES = foodGroup(
     {
       name: 'cake mix',
       french: 'préparation pour gâteau',
-      synonyms: 'brownie mix, muffin mix, cookie mix, cookie dough',
+      synonyms: "brownie mix, muffin mix, cookie mix, cookie dough, devil's food",
       category: 'dry-goods',
       aisle: 'baking',
       pieceGrams: 425,

@@ -150,7 +150,7 @@ export const PIZZAS_AND_PIES = foodGroup(
       name: 'Yorkshire pudding',
       plural: 'Yorkshire puddings',
       french: 'Yorkshire pudding',
-      synonyms: 'popover',
+      synonyms: 'popover, Yorkshire pud, yorkies',
       pieceGrams: 25,
       pack: [12, 'pcs'],
       allergens: ['gluten', 'egg', 'milk'],

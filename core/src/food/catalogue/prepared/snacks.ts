@@ -33,7 +33,7 @@ export const SNACKS = foodGroup(
       french: 'biscuit salé',
       synonyms: `saltine, cream cracker, water biscuit, water cracker, soda cracker, oyster cracker, ritz,
         tuc, triscuit, biscuit apéritif, gâteau apéritif, cheez-it, wheat thins, goldfish cracker, jatz,
-        sao biscuit, taralli, club cracker`,
+        sao biscuit, taralli, club cracker, Salada`,
       pieceGrams: 7,
       allergens: ['gluten', 'soy', 'milk', 'sesame'],
       dietClasses: ['lactose'],

@@ -101,7 +101,7 @@ export const SWEETS = foodGroup(
       name: 'caramel',
       plural: 'caramels',
       french: 'caramel',
-      synonyms: 'toffee, fudge, butterscotch, butterscotch chips, salted caramel, carambar',
+      synonyms: "toffee, fudge, butterscotch, butterscotch chips, salted caramel, carambar, Werther's",
       pieceGrams: 8,
       allergens: ['soy', 'milk'],
       dietClasses: ['lactose'],
@@ -110,6 +110,7 @@ export const SWEETS = foodGroup(
     {
       name: 'toffee bits',
       french: 'éclats de caramel',
+      synonyms: 'Heath bits, Skor bits',
       madeWith: ['almond'],
       aisle: 'baking',
       pieceGrams: 100,

@@ -8,7 +8,8 @@ export const FALSE_FRIENDS = new Set(
 
 /** Measures and tins, which turn up in a list of ingredients as well as in a step. */
 export const NEVER_FOOD = splitList(`à soupe, à café, à thé, à dessert, à moka, dessert spoon, soup spoon,
-  verre à moutarde, al dente, wafer thin, le moule, un moule, pour les moules, cake tin, cake pan, loaf tin, loaf pan,
+  verre à moutarde, al dente, wafer thin, le moule, un moule, pour les moules,
+  beurrez les moules, beurrer les moules, dans des moules, cake tin, cake pan, loaf tin, loaf pan,
   muffin tin, muffin pan, pie dish, pie plate, pie tin, pie pan, tart tin, tart pan, cookie sheet, plastic wrap`);
 
 /** "Un beau bar" is a sea bass, and "a nutty bar" is not. */
@@ -50,7 +51,7 @@ export const HINTS = new Map([
 /** Parts of a word that give away a food which the catalogue lacks: lionfish, currywurst, "peanutbutter". */
 export const ROOTS: readonly (readonly [root: RegExp, foodId: string])[] = [
   [/pea?nut|cacah|arachid/, 'peanut'],
-  [/almond|wal+nut|haz[ael]+nut|cashew|pecan|pista[cs]|pralin|noiset|macadam/, 'nuts'],
+  [/almond|wal+nut|haz[ael]+nut|cashew|pecan|pista[cs]|pralin|noiset|macadam|giandu/, 'nuts'],
   [/sea?sam/, 'sesame-seeds'],
   [/shrimp|prawn|lobster|^crab(?!apple)/, 'shellfish'],
   [/^(?!selfish).+fish$/, 'fish'],
@@ -87,7 +88,7 @@ export const HINTS_WHEN_ALONE = new Map([
   ...hints('fish', 'fillet darne julienne maigre scaled gutted filleted écaillé écaillée vidé vidée'),
   ...hints('shellfish', 'debearded shucked deveined claw tentacle steamers muscles couteau'),
   ...hints('egg', 'whites jaunes blancs'),
-  ...hints('cheese', 'swiss jack fondue tasty oaxaca râpé tome rind grated crumbled'),
+  ...hints('cheese', 'swiss jack fondue tasty oaxaca râpé tome cottage rind grated crumbled'),
   ...hints('mixed-drink', 'cocktail punch spirits shot jigger cl verre bouteille fizz'),
   ...hints('pasta', 'shells elbows spirals'),
   ...hints('milk', 'condensed evaporated skim skimmed whipping'),

@@ -95,7 +95,8 @@ const FRIDGE_NOTES = `last rest going gone nearly almost wilting limp soggy wrin
   night week monday tuesday wednesday thursday friday saturday sunday fridge freezer cupboard pantry shelf
   drawer door plant allotment market butcher fishmonger deli counter kids children jardin potager marché
   frigo congélateur placard hier demain finir flétri flétrie fatigué fatiguée abîmé abîmée enfant boucher
-  poissonnier molle longue sad v nub heel bout fond clamshell tri color colour couleur nitrite`;
+  poissonnier molle longue sad v nub heel bout fond clamshell tri color colour couleur nitrite
+  slimy month mois`;
 
 const SHOPS_AND_BRANDS = `tesco sainsbury asda morrisons waitrose aldi lidl coop co op iceland ocado m marks
   spencer walmart kroger costco kirkland safeway publix wegmans trader joe finest essential value select

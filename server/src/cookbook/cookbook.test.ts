@@ -101,6 +101,15 @@ describe('two recipes', () => {
     expect(gramsOf('dried-kidney-beans', ...drafts)).toBe(0);
   });
 
+  it('never time white rice when the cook would be handed the brown rice at home', async () => {
+    const avoid = [];
+    for (let round = 0; round < 20; round++) {
+      const drafts = await suggest(named('chicken'), { stock: [item('brown rice', 500, 'g', 100)], avoid });
+      expect(gramsOf('rice', ...drafts)).toBe(0);
+      avoid.push(...drafts.map(({ dish }) => dish));
+    }
+  });
+
   it('put slow vegetables in before quick ones', async () => {
     const [draft] = await suggest(named('chicken thighs', 'potatoes', 'cherry tomatoes'));
     expect(draft.steps.join(' ')).toMatch(

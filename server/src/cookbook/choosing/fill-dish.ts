@@ -8,7 +8,9 @@ import type { Larder, Supply } from './larder';
 /** A slot takes up to this much of its usual amount to finish a pack. */
 const MOST_TO_FINISH = 1.5;
 /** Raw meat and fish do not keep once opened, so each person may get up to this much of a pack. */
-const MOST_RAW = { grams: 260, portions: 2.05 };
+const MOST_RAW = { grams: 260, portions: 1.8 };
+/** A slot for less than this holds a side part of the dish. */
+const MAIN_PORTIONS = 0.8;
 /** With this much of the usual amount at home, nobody goes shopping. */
 const ENOUGH = { exact: 0.85, essential: 0.6, optional: 0.5, leftovers: 0.4, accent: 0.25 };
 /** Any less of a food would be lost in the dish. */
@@ -41,7 +43,7 @@ function helpingFrom(supply: Supply, slot: Slot, portions: number): Helping {
 
 function stretchOf({ exact, portions }: Slot, { handling, portionGrams }: Ingredient): number {
   if (exact) return 1;
-  if (!handling.isRaw) return MOST_TO_FINISH;
+  if (!handling.isRaw || portions < MAIN_PORTIONS) return MOST_TO_FINISH;
   return Math.max(MOST_TO_FINISH, Math.min(MOST_RAW.grams / portionGrams, MOST_RAW.portions) / portions);
 }
 
@@ -132,15 +134,20 @@ function fillFromHome(
   return isShort ? topUp(supplies, slot, wanted - atHome, toBuy) : shareOut(supplies, slot, wanted);
 }
 
+/** Not if it would be linked to a kind of it that is at home but does not suit the slot. */
+function canBeAskedFor(ingredient: Ingredient, taken: readonly Helping[], { widerFoods }: Larder): boolean {
+  return isNewTo(taken, ingredient) && (ingredient.isBasic || !widerFoods.has(ingredient.food));
+}
+
 /** Chooses a food and an amount for each slot, unless the household cannot make the dish. */
 export function fillDish(dish: ReadyDish, larder: Larder, household: Household): FilledDish | undefined {
   const helpings: Helping[] = [];
   for (const slot of dish.slotList) {
     const wanted = slot.portions * household.servings;
-    const suitable = larder.get(slot);
+    const suitable = larder.bySlot.get(slot);
     const supplies = suitable && choose(suitable, slot, wanted, helpings);
     const onOffer = slot.worthBuying ? household.wouldBuy(slot) : undefined;
-    const bought = onOffer && isNewTo(helpings, onOffer.ingredient) ? onOffer : undefined;
+    const bought = onOffer && canBeAskedFor(onOffer.ingredient, helpings, larder) ? onOffer : undefined;
     if (supplies?.length) helpings.push(...fillFromHome(supplies, slot, wanted, bought?.ingredient));
     else if (bought) helpings.push(bought);
     else if (slot.essential) return undefined;

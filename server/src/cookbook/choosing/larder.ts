@@ -1,5 +1,4 @@
-import { findFood } from '@zestover/core';
-import type { FoodAtHome } from '../../parts/recipe-writer';
+import { findFood, type Food, type FoodAtHome } from '@zestover/core';
 import { SLOTS_FOR } from '../dishes';
 import type { Slot } from '../dishes/dish';
 import { INGREDIENTS, type Ingredient } from '../ingredients';
@@ -33,8 +32,12 @@ export interface Supply extends Lot {
   appeal: number;
 }
 
-/** What is at home for each slot, most appealing first. */
-export type Larder = ReadonlyMap<Slot, readonly Supply[]>;
+export interface Larder {
+  /** What is at home for each slot, most appealing first. */
+  bySlot: ReadonlyMap<Slot, readonly Supply[]>;
+  /** The wider foods of all that is at home. A recipe that asked for rice would be linked to the brown rice. */
+  widerFoods: ReadonlySet<Food>;
+}
 
 export function lotOf({ name, amount }: FoodAtHome): Lot | undefined {
   const ingredient = INGREDIENTS.get(findFood(name)?.id ?? '');
@@ -77,11 +80,11 @@ export function stockLarder(lots: readonly ValuedLot[], servings: number): Larde
   for (const valued of lots) addTo(lotsOf, valued.lot.ingredient, valued);
   const supplies = [...lotsOf.values()].map((each) => supplyOf(each, servings));
 
-  const larder = new Map<Slot, Supply[]>();
+  const bySlot = new Map<Slot, Supply[]>();
   for (const supply of supplies.sort((a, b) => b.appeal - a.appeal)) {
-    for (const slot of SLOTS_FOR.get(supply.ingredient) ?? []) addTo(larder, slot, supply);
+    for (const slot of SLOTS_FOR.get(supply.ingredient) ?? []) addTo(bySlot, slot, supply);
   }
-  return larder;
+  return { bySlot, widerFoods: new Set(supplies.flatMap(({ ingredient }) => ingredient.lineage.slice(1))) };
 }
 
 function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {

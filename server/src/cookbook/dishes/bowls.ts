@@ -46,7 +46,7 @@ export const BOWLS = dishesOf('bowl', {
     },
     steps: [
       '{cook rice}.',
-      'Meanwhile, heat {oil} in a frying pan over a medium-high heat. {fry main+anyOnion+peppers+beans}. Stir in {cumin+paprika+salt} with a splash of water and cook for 1 minute.',
+      'Meanwhile, heat {oil} in a frying pan over a medium-high heat. {fry main+anyOnion+peppers}. Stir in {beans+cumin+paprika+salt} with a splash of water and simmer for 4 minutes.',
       'Toss {fresh} with {lime+anyCoriander+anyChilli}.',
       'Share {rice} between bowls and top with {main+beans+fresh}. Finish with {topping}.',
     ],
@@ -108,7 +108,7 @@ export const BOWLS = dishesOf('bowl', {
     slots: {
       dip: star('hummus', 1.4),
       main: need(`chickpeas minced-lamb minced-beef aubergine mushroom cauliflower ${CHICKEN}`),
-      salad: nice(`${TOMATOES} cucumber radish bell-pepper`, 1.4, { upTo: 2 }),
+      salad: nice(`${TOMATOES} cucumber radish bell-pepper`, 1, { upTo: 2 }),
       bread: need(`pitta gluten-free-bread flatbread ${BREADS}`, 1, { cut: 'whole' }),
       topping: spare('pine-nuts pomegranate feta', 0.7),
     },

@@ -42,7 +42,7 @@ export const CURRIES = dishesOf('curry', {
   'coconut-curry': {
     title: 'Mild {main+veg} curry',
     slots: {
-      veg: need(`${CURRY_VEG} broccoli parsnip kale chard`, 1.6, { upTo: 3 }),
+      veg: need(`${CURRY_VEG} broccoli parsnip kale chard`, 1.35, { upTo: 3 }),
       potato: spare(`${POTATOES} yam`, 0.7),
       main: spare(`chickpeas tofu cooked-lentils ${CHICKEN} cooked-chicken`, 0.8),
       coconut,

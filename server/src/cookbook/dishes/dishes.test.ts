@@ -19,15 +19,15 @@ const anyone = tableFor({ ...householdFrom(0, {}).preferences, servings: 2 });
 function cook(dish, chosen, household = anyone) {
   const stars = dish.slotList.filter((slot) => slot.essential && !slot.worthBuying);
   const atHome = [...stars.map((slot) => [slot, suitedTo(slot).find(household.enjoys)]), ...chosen];
-  const larder = new Map(
+  const bySlot = new Map(
     atHome
       .filter(([, ingredient]) => ingredient)
       .map(([slot, ingredient]) => {
         const plenty = { lot: { ingredient, grams: Infinity }, pointsPerGram: 0, bonus: 0 };
-        return [slot, stockLarder([plenty], 2).get(slot)];
+        return [slot, stockLarder([plenty], 2).bySlot.get(slot)];
       }),
   );
-  const filled = fillDish(dish, larder, household);
+  const filled = fillDish(dish, { bySlot, widerFoods: new Set() }, household);
   return filled && { ...filled, draft: writeRecipe(filled, household.preferences) };
 }
 

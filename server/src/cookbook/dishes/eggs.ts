@@ -18,7 +18,7 @@ const cheese = spare(`cheddar ${SALTY_CHEESE} parmesan mozzarella ricotta`);
 
 export const EGG_DISHES = dishesOf('eggs', {
   frittata: {
-    title: ['{meat+veg+cheese} frittata', 'Pan-set {some eggs} with {some meat+veg}'],
+    title: ['{meat+veg+cheese} frittata', 'Italian-style {some eggs} with {some meat+veg}'],
     slots: {
       veg: need(
         `courgette bell-pepper leek mushroom asparagus broccoli peas cherry-tomato spring-onion artichoke-heart roasted-pepper broad-beans padron-pepper ${LEAFY_GREENS}`,

@@ -1,6 +1,6 @@
 // Foods that take one another's place in many dishes. The first that a household eats is the one it buys.
 
-export const ONIONS = 'onion red-onion shallot';
+export const ONIONS = 'onion red-onion shallot pearl-onion';
 export const POTATOES = 'potato new-potato';
 export const TOMATOES = 'tomato cherry-tomato plum-tomato';
 export const ROOTS = 'carrot parsnip turnip swede celeriac kohlrabi jerusalem-artichoke salsify';

@@ -149,7 +149,7 @@ export const FRITTERS = dishesOf('fritters', {
 
 export const PANCAKES = dishesOf('pancakes', {
   'filled-pancakes': {
-    title: ['{filling+cheese} pancakes', 'Thin griddle folds with {some filling}'],
+    title: ['{filling+cheese} pancakes', '{filling} parcels'],
     minutesPerServing: 4,
     slots: {
       milk: need(MILKS, 1.5, EXACT),

@@ -155,7 +155,8 @@ export const GRATINS = dishesOf('gratin', {
     title: ['{mince+veg} lasagne', 'Layered {mince+veg} bake'],
     oven: 190,
     slots: {
-      veg: need(`${SUMMER_VEG} mushroom spinach squash carrot`, 1.5, { upTo: 3 }),
+      veg: need(`${SUMMER_VEG} mushroom spinach squash`, 1.4, { upTo: 3 }),
+      base: spare('carrot celery', 0.4),
       mince: spare(`${MINCE} cooked-lentils soya-mince`, 0.8),
       sheets: need('lasagne-sheet'),
       tomatoes: need('tinned-tomatoes tomato-sauce'),
@@ -163,7 +164,7 @@ export const GRATINS = dishesOf('gratin', {
       topping,
     },
     steps: [
-      'Heat {oil} in a wide pan over a medium-high heat. {fry mince+anyOnion+veg}.',
+      'Heat {oil} in a wide pan over a medium-high heat. {fry mince+anyOnion+base+veg}.',
       'Add {tomatoes+anyGarlic+oregano} with a good splash of water and simmer for 10 minutes. Season with {seasoning}.',
       'Layer the sauce, {sheets} and spoonfuls of {white} in a baking dish, ending with {white}. Scatter with {topping}.',
       `Bake for 35 minutes, until a knife slides through. ${SERVE}`,

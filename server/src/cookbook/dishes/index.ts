@@ -10,10 +10,13 @@ import { FRITTERS, PANCAKES } from './fritters-and-pancakes';
 import { GRATINS } from './gratins';
 import { NOODLE_DISHES } from './noodles';
 import { PAN_DINNERS } from './pan-dinners';
+import { PASTA_WITH_TOMATO } from './pasta-with-tomato';
 import { PASTA_DISHES } from './pasta';
 import { RICE_DISHES } from './rice';
+import { SALADS_WITH_FRUIT } from './salads-with-fruit';
 import { SALADS } from './salads';
 import { SIMPLE_SUPPERS } from './simple-suppers';
+import { BLENDED_SOUPS } from './soups-blended';
 import { SOUPS } from './soups';
 import { STEWS } from './stews';
 import { STIR_FRIES } from './stir-fries';
@@ -46,10 +49,13 @@ export const DISHES: readonly ReadyDish[] = [
   GRATINS,
   NOODLE_DISHES,
   PAN_DINNERS,
+  PASTA_WITH_TOMATO,
   PASTA_DISHES,
   RICE_DISHES,
+  SALADS_WITH_FRUIT,
   SALADS,
   SIMPLE_SUPPERS,
+  BLENDED_SOUPS,
   SOUPS,
   STEWS,
   STIR_FRIES,

@@ -66,7 +66,7 @@ export const PAN_DINNERS = dishesOf('pan', {
     },
     steps: [
       BOIL_SIDES,
-      'Rub {meat} with {oil+thyme+pepper}. Heat a heavy frying pan until hot. {sear meat}. Rest on a warm plate for 5 minutes, then slice any piece that is to be shared.',
+      'Rub {meat} with {oil+thyme+pepper}. Heat a heavy frying pan until hot. {sear meat}. Rest on a warm plate for 5 minutes, then slice thickly.',
       'Crush {potato} lightly in the frying pan[ with {butter+anyParsley}]. Season with {bare salt}. Serve with {meat+side+anyMustard}.',
     ],
   },
@@ -185,7 +185,7 @@ export const PAN_DINNERS = dishesOf('pan', {
     steps: [
       '{cook grain}. Cover to keep warm.',
       'Heat {moreOil} in a large frying pan over a medium-high heat. {sear main}. Lift onto a plate.',
-      '{fry veg+anyGarlic}. Return {main} to the pan with {lemon+oregano+anyOlives} and let it bubble for 1 minute. Season with {seasoning}.',
+      '{fry veg}. Return {main} to the pan with {anyGarlic+lemon+oregano+anyOlives} and let it bubble for 1 minute. Season with {seasoning}.',
       'Serve on {grain}[, scattered with {anyBasil}].',
     ],
   },

@@ -118,7 +118,7 @@ export const RICE_DISHES = dishesOf('rice', {
   'spanish-rice': {
     title: 'Spanish rice with {some meat+seafood+veg}',
     slots: {
-      meat: spare(`${CHICKEN} chorizo pork-loin`, 1, { upTo: 2 }),
+      meat: spare(`${CHICKEN} chorizo pork-loin`, 0.75, { upTo: 2 }),
       seafood: spare(`${PRAWNS} seafood squid white-fish`, 0.7),
       veg: need('bell-pepper green-beans courgette artichoke-heart fennel roasted-pepper', 1.2, { upTo: 2 }),
       tomatoes: need(`${TOMATOES} tinned-tomatoes`, 0.7),

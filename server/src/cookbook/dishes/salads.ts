@@ -3,13 +3,11 @@ import {
   BOILED_EGGS,
   BREADS,
   CHICKEN,
-  CITRUS,
   COOL_TOPPINGS,
   CRUNCHY_VEG,
   DARK_BEANS,
   GRAINS,
   MAYONNAISES,
-  NUTS,
   PALE_BEANS,
   POTATOES,
   SALAD_LEAVES,
@@ -17,15 +15,14 @@ import {
   SALTY_CHEESE,
   SHORT_PASTA,
   SOY_SAUCES,
-  STONE_FRUIT,
   TOMATOES,
   YOGURTS,
 } from './families';
 
-const SLICED = { cut: 'slices' } as const;
-const leaves = need(SALAD_LEAVES, 1.2, { upTo: 2 });
-const DRESSING = 'Whisk {moreOil+acid+anyMustard+salt+pepper} in a large bowl.';
-const WITH_BREAD = 'Serve[ with {bread}| at once].';
+export const SLICED = { cut: 'slices' } as const;
+export const leaves = need(SALAD_LEAVES, 1.2, { upTo: 2 });
+export const DRESSING = 'Whisk {moreOil+acid+anyMustard+salt+pepper} in a large bowl.';
+export const WITH_BREAD = 'Serve[ with {bread}| at once].';
 
 export const SALADS = dishesOf('salad', {
   'village-salad': {
@@ -56,21 +53,6 @@ export const SALADS = dishesOf('salad', {
       'Toss {tomatoes+anyRawOnion+acid+salt} with half of {oil} and leave for 10 minutes, until juicy.',
       'Meanwhile, fry {bread} in the rest of {oil} for 5 minutes, until golden at the edges.',
       'Toss {bread+veg+anyOlives} through {tomatoes} and leave for 5 minutes to soak. Serve[ topped with {main+anyBasil}| at room temperature].',
-    ],
-  },
-  caprese: {
-    title: '{cheese} with {some fruit}[ and {ham}]',
-    slots: {
-      cheese: star('mozzarella', 1.4),
-      fruit: need(`${TOMATOES} peach fig melon`, 1.4, SLICED),
-      ham: spare('prosciutto'),
-      leaves: spare('rocket salad-leaves', 0.7),
-      herb: nice('basil'),
-    },
-    steps: [
-      'Arrange {leaves+fruit+cheese+ham} on a large plate.',
-      'Spoon over {moreOil+acid}. Season with {seasoning}. Leave for 5 minutes to lose the chill of the fridge.',
-      `Scatter with {herb}. ${WITH_BREAD}`,
     ],
   },
   'riviera-salad': {
@@ -117,89 +99,6 @@ export const SALADS = dishesOf('salad', {
       'Heat half of {moreOil} in a frying pan over a medium heat. {fry hot}. Add {bread} and fry for 3 minutes, until crisp.',
       'Meanwhile, poach {eggs} in barely simmering water for 4 minutes, until the whites are set.',
       'Toss {leaves} with the rest of {moreOil+acid+anyMustard}. Tip over everything from the frying pan and top with {eggs+anyParsley}.',
-    ],
-  },
-  'orchard-salad': {
-    title: '{one fruit}, {cheese} and {one leaves} salad',
-    slots: {
-      fruit: need('pear apple grape fig persimmon', 1.3, { upTo: 2, ...SLICED }),
-      leaves: need(`${SALAD_LEAVES} chicory radicchio`, 1.2, { upTo: 2 }),
-      cheese: need('blue-cheese goat-s-cheese brie feta cheddar parmesan', 1.2, SLICED),
-      nuts: nice(`${NUTS} pumpkin-seeds`),
-      celery: spare('celery fennel', 0.6),
-      ham: spare('prosciutto'),
-    },
-    steps: [
-      'Toast {nuts} in a dry pan for 3 minutes, until fragrant.',
-      `${DRESSING} Toss in {fruit+celery+leaves}.`,
-      `Top with {cheese+ham+nuts}. ${WITH_BREAD}`,
-    ],
-  },
-  'summer-fruit-salad': {
-    title: '{one fruit}, {main} and {one leaves} salad',
-    slots: {
-      fruit: star(`strawberry raspberry blueberry blackberry mixed-berries ${STONE_FRUIT}`, 1.1, {
-        upTo: 2,
-        accent: true,
-      }),
-      main: need(`${SALTY_CHEESE} avocado mozzarella`, 1.2),
-      leaves,
-      herb: spare('basil mint'),
-    },
-    steps: [
-      'Toast {anyNuts} in a dry pan for 3 minutes, until fragrant.',
-      'Whisk {moreOil+acid+salt+pepper} in a large bowl. Turn {fruit} gently in it and leave for 5 minutes.',
-      `Fold in {leaves+herb} and top with {main+anyNuts}. ${WITH_BREAD}`,
-    ],
-  },
-  'berry-and-grain-salad': {
-    title: '{grain} salad with {some berries} and {main}',
-    slots: {
-      berries: star('strawberry blueberry blackberry cherry pomegranate', 0.8, { accent: true }),
-      grain: need('quinoa cooked-quinoa pearl-barley'),
-      main: need(`${SALTY_CHEESE} avocado cooked-chicken`),
-      leaves: need('spinach rocket salad-leaves watercress cucumber', 0.7),
-      herb: spare('mint basil'),
-    },
-    steps: [
-      '{precook grain} and leave to cool for 5 minutes.',
-      `${DRESSING} Toss in {grain+leaves+herb}.`,
-      'Top with {berries+main+anyNuts} and serve.',
-    ],
-  },
-  'melon-salad': {
-    title: '{melon} salad with {some main}',
-    slots: {
-      melon: star('melon watermelon', 1.1, { accent: true }),
-      main: need('feta avocado prosciutto mozzarella cooked-prawn', 1.3),
-      cucumber: nice('cucumber'),
-      leaves: spare('rocket salad-leaves watercress', 0.7),
-      herb: spare('mint basil'),
-      sour: nice('vinegar lime lemon'),
-    },
-    steps: [
-      'Whisk {moreOil+sour+pepper} in a large bowl.',
-      'Gently toss in {melon+cucumber+leaves+anyRawOnion}.',
-      `Top with {main+herb}. ${WITH_BREAD}`,
-    ],
-  },
-  'citrus-salad': {
-    title: '{one citrus} and {one veg} salad with {some main}',
-    slots: {
-      citrus: star(CITRUS, 1.3, { upTo: 2, accent: true }),
-      veg: need('fennel cooked-beetroot chicory radicchio avocado watercress rocket carrot radish', 1.2, {
-        upTo: 2,
-        ...SLICED,
-      }),
-      main: need(
-        `${SALTY_CHEESE} chickpeas smoked-mackerel cooked-prawn smoked-salmon cooked-chicken crab`,
-        1.1,
-      ),
-    },
-    steps: [
-      'Whisk {moreOil+acid+salt+pepper} in a large bowl with any juice from the board.',
-      'Toss in {veg+anyRawOnion}, then spread over a plate with {citrus}.',
-      `Top with {main+anyMint}. ${WITH_BREAD}`,
     ],
   },
   'herb-and-grain-salad': {
@@ -279,9 +178,8 @@ export const SALADS = dishesOf('salad', {
       main: spare('tinned-tuna feta tinned-sardines cooked-chicken hard-boiled-egg'),
     },
     steps: [
-      `${DRESSING} Stir in {beans+anyRawOnion} and leave for 5 minutes.`,
-      'Fold in {veg+anyLeaves+anyMint}.',
-      `Top with {main}. ${WITH_BREAD}`,
+      `${DRESSING} Stir in {beans+anyRawOnion+oregano} and leave for 5 minutes.`,
+      'Fold in {veg+anyLeaves+anyMint}. Top with {main}. Serve with {bread}.',
     ],
   },
   'chopped-salad': {
@@ -330,22 +228,6 @@ export const SALADS = dishesOf('salad', {
       'Toast {bread}, top with {cheese+drizzle} and grill for 3 minutes, until melting and browned.',
       `${DRESSING} Toss in {leaves+extra+anyNuts}.`,
       'Pile onto plates and lay the hot slices on top.',
-    ],
-  },
-  'fruit-and-grain-salad': {
-    title: '{grain} salad with {some main} and {some fruit}',
-    slots: {
-      fruit: star(`apple pear grape pomegranate fig persimmon ${STONE_FRUIT} clementine mango`, 0.9, {
-        accent: true,
-      }),
-      grain: need(`${GRAINS} pearl-barley`),
-      main: need(`chickpeas ${SALTY_CHEESE} cooked-chicken`),
-      leaves: nice(`rocket ${SALAD_LEAVES} celery`, 0.8),
-    },
-    steps: [
-      '{precook grain} and leave to cool for 5 minutes.',
-      `${DRESSING} Toss in {grain+fruit+anyRawOnion}.`,
-      'Fold in {main+leaves+anyMint}. Serve[ scattered with {anyNuts}| at room temperature].',
     ],
   },
 });

@@ -30,7 +30,7 @@ export const STEWS = dishesOf('stew', {
     title: 'Slow-cooked {meat} stew with {some roots}',
     slots: {
       meat: star('stewing-beef lamb pork-shoulder duck-leg rabbit'),
-      roots: need(`${ROOTS} mushroom celery leek pearl-onion`, 1.4, { upTo: 3, ...CHUNKS }),
+      roots: need(`${ROOTS} mushroom celery leek pearl-onion quince`, 1.4, { upTo: 3, ...CHUNKS }),
       potato: nice(POTATOES, 1.2, CHUNKS),
       wine: spare('red-wine beer', 1.5),
       puree: spare('tomato-puree'),
@@ -99,7 +99,7 @@ export const STEWS = dishesOf('stew', {
     title: '{main} and {one veg} tagine[ with {some fruit}]',
     slots: {
       main: need(`chickpeas ${CHICKEN_PIECES} chicken-breast lamb merguez`, 1, CHUNKS),
-      veg: need(`carrot ${ORANGE_VEG} ${SUMMER_VEG} turnip parsnip cauliflower quince ${TOMATOES}`, 1.7, {
+      veg: need(`carrot ${ORANGE_VEG} ${SUMMER_VEG} turnip parsnip cauliflower ${TOMATOES}`, 1.7, {
         upTo: 4,
       }),
       fruit: spare('dried-apricot prune date raisins'),

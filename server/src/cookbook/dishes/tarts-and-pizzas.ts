@@ -21,7 +21,7 @@ const PIZZA = {
   ),
   meat: spare('ham salami chorizo prosciutto cooked-chicken tinned-tuna anchovy nduja', 0.8),
   sauce: need('passata tinned-tomatoes tomato-sauce', 0.4),
-  cheese: nice('mozzarella cheddar goat-s-cheese vegan-cheese'),
+  cheese: nice('mozzarella cheddar goat-s-cheese vegan-cheese', 1.2),
   leaves: spare('basil rocket', 0.7),
 };
 
@@ -38,14 +38,14 @@ export const TARTS = dishesOf('tart', {
       meat: spare('bacon ham smoked-salmon salmon tinned-tuna', 0.7),
       pastry: need(`shortcrust-pastry ${PASTRIES}`, 0.7),
       eggs: need('egg', 1, { exact: true }),
-      cream: need(`${CREAMS} milk`, 1.2),
+      cream: need(`${CREAMS} milk`, 1, { exact: true }),
       cheese: spare(`cheddar ${SALTY_CHEESE}`, 0.8),
     },
     steps: [
       'Line a snug tart tin with {pastry}, prick all over and bake for 12 minutes.',
       'Meanwhile, heat {fat} in a frying pan over a medium heat. {fry meat+veg}. Drain in a sieve.',
       'Beat {eggs+cream+salt+pepper} together. Spread {meat+veg+cheese} in the case and pour the mixture over.',
-      `Bake for 25 minutes, until golden and set. ${SERVE}`,
+      `Bake for 30 minutes, until golden and set. ${SERVE}`,
     ],
   },
   'open-tart': {
@@ -121,7 +121,7 @@ export const PIZZAS = dishesOf('pizza', {
     oven: 240,
     slots: { base: need('pizza-dough'), ...PIZZA },
     steps: [
-      'Stretch {base} thin on a lined baking tray. Crush {sauce+oregano+salt} together and spread almost to the edge.',
+      'Stretch {base} thin on lined baking trays. Mix {sauce+oregano+salt}, crushing any lumps, and spread almost to the edge.',
       'Toss {veg} in {oil} and scatter over[ with {meat+cheese}].',
       'Bake for 12 minutes, until the crust is browned and the top is piping hot. Finish with {leaves+anyOlives}.',
     ],
@@ -130,7 +130,7 @@ export const PIZZAS = dishesOf('pizza', {
     title: ['Quick {base} pizzas with {some meat+veg}', 'Crisp {some base} with {some meat+veg}'],
     oven: 220,
     slots: {
-      base: star('flatbread naan tortilla-wrap baguette ciabatta english-muffin bagel', 1.2, SLICED),
+      base: star('flatbread naan tortilla-wrap baguette ciabatta english-muffin bagel', 0.9, SLICED),
       ...PIZZA,
     },
     steps: [
@@ -150,7 +150,7 @@ export const PIZZAS = dishesOf('pizza', {
     },
     steps: [
       'Heat {oil} in a frying pan over a medium heat. {fry slicedOnion+topping}.',
-      'Stretch {base} very thin on a lined baking tray and spread with {cream}. Scatter with {slicedOnion+topping+cheese+pepper}.',
+      'Stretch {base} very thin on lined baking trays and spread with {cream}. Scatter with {slicedOnion+topping+cheese+pepper}.',
       `Bake for 12 minutes, until crisp and browned at the edges. ${SERVE}`,
     ],
   },

@@ -30,7 +30,7 @@ export const TOASTS = dishesOf('toast', {
       sideSalad,
     },
     steps: [
-      'Spread {bread} with {spread}. Layer {cheese+filling} between slices of {bread} and press together.',
+      'Spread {bread} with {spread}. Layer {cheese+filling} between pieces of {bread} and press together.',
       'Heat {fat} in a frying pan over a medium-low heat. Fry for 4 minutes on each side, pressing down, until golden outside and melted within.',
       'Cut in half and serve[ with {sideSalad}| hot].',
     ],

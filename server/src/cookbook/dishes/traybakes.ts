@@ -16,7 +16,7 @@ import {
 const CHUNKS = { cut: 'chunks' } as const;
 const WHOLE = { cut: 'whole' } as const;
 const potato = need(`${POTATOES} sweet-potato`, 1.4, CHUNKS);
-const wedges = spare(`${ONIONS} pearl-onion`, 1, CHUNKS);
+const wedges = spare(ONIONS, 1, CHUNKS);
 
 export const TRAYBAKES = dishesOf('traybake', {
   'chicken-traybake': {

@@ -162,7 +162,7 @@ export const WRAP_DISHES = dishesOf('wrap', {
     ],
   },
   'lettuce-cups': {
-    title: '{main} and {one veg} on crisp {lettuce}',
+    title: '{some main+veg} on crisp {lettuce}',
     slots: {
       lettuce: star('lettuce', 1.3),
       main: need('minced-pork minced-chicken tofu minced-turkey minced-beef cooked-chicken'),

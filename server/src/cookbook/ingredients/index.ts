@@ -3,6 +3,7 @@ import { DAIRY } from './dairy';
 import { FISH } from './fish';
 import { FLAVOURINGS } from './flavourings';
 import { FRUIT } from './fruit';
+import { GREENS } from './greens';
 import { splitIds, type Handling } from './handling';
 import { MEAT } from './meat';
 import { namesOf, type Names } from './names';
@@ -25,7 +26,7 @@ export interface Ingredient extends Names {
   isDear: boolean;
 }
 
-export const HANDLING = [VEGETABLES, FRUIT, MEAT, FISH, DAIRY, STAPLES, FLAVOURINGS, READY_MADE]
+export const HANDLING = [VEGETABLES, GREENS, FRUIT, MEAT, FISH, DAIRY, STAPLES, FLAVOURINGS, READY_MADE]
   .flatMap((table) => Object.entries(table))
   .flatMap(([ids, handling]) => splitIds(ids).map((id) => [id, handling] as const));
 

@@ -20,7 +20,7 @@ function warmed(like: string, portion: Handling['portion']): Handling {
 }
 
 const TO_HEAT: HandlingTable = {
-  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla scotch-egg burrito welsh-rarebit gougere souffle omelette fritter':
+  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla scotch-egg burrito welsh-rarebit gougere souffle omelette fritter croquette':
     baked('quiche', 180, 20),
   'pizza flammekueche': baked('pizza', 230, 12),
   'toastie bruschetta prawn-toast': baked('pizza', 160, 12),
@@ -33,7 +33,7 @@ const TO_HEAT: HandlingTable = {
     35,
   ),
   'fishcake fish-finger scampi': baked('fishcake', 140, 18),
-  'chicken-nugget croquette': baked('chicken-nugget', 130, 18),
+  'chicken-nugget': baked('chicken-nugget', 130, 18),
   'schnitzel cordon-bleu chicken-kiev': {
     ...baked('schnitzel', 140, 30),
     cook: 'bake # for 30 minutes or as the pack says, until cooked through with no pink left',

@@ -106,7 +106,7 @@ const BREADS: HandlingTable = {
   'baguette ciabatta focaccia fougasse cornbread': {
     like: 'bread',
     portion: g(65),
-    prep: { ...LOAF, slices: 'slice #' },
+    prep: { ...LOAF, slices: 'split # and cut into lengths' },
   },
   'sandwich-bread': { like: 'bread', portion: g(65), prep: { ...LOAF, slices: undefined } },
   'bread-roll bagel english-muffin burger-bun hot-dog-bun': {

@@ -93,7 +93,9 @@ function howToTell(helpings: readonly Helping[], method: Method, { inPan }: Stov
   const isAlone = helpings.length === 1 && !helpings.some((helping) => inPan.has(helping));
   const musts = new Set(helpings.flatMap(({ ingredient }) => ingredient.handling.mustBe ?? []));
   const signs = [...musts].map((mustBe) => {
-    const names = helpings.filter(({ ingredient }) => ingredient.handling.mustBe === mustBe).map(shortName);
+    const names = [
+      ...new Set(helpings.filter(({ ingredient }) => ingredient.handling.mustBe === mustBe).map(shortName)),
+    ];
     return isAlone ? mustBe : `the ${listOf(names)} ${isOrAre(names)} ${mustBe}`;
   });
   if (signs.length > 0) return listOf(signs);

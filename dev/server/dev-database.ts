@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
-import { connectDatabase, migrate } from '../../server/src/database';
+import { connectDatabase, openDatabase } from '../../server/src/database';
 import { StartFailure } from '../../server/src/start-failure';
 
 const NO_SUCH_DATABASE = '3D000';
@@ -23,12 +23,10 @@ async function createDatabase(address: string): Promise<void> {
   }
 }
 
-export async function openDevDatabase(address: string, log: Logger): Promise<DataSource> {
-  const database = await connectDatabase(address, log).catch(async (error: Error) => {
+export function openDevDatabase(address: string, log: Logger): Promise<DataSource> {
+  return openDatabase(address, log).catch(async (error: Error) => {
     if ((error.cause as pg.DatabaseError | undefined)?.code !== NO_SUCH_DATABASE) throw error;
     await createDatabase(address);
-    return connectDatabase(address, log);
+    return openDatabase(address, log);
   });
-  await migrate(database);
-  return database;
 }

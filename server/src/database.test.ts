@@ -5,11 +5,10 @@ import { MIGRATIONS } from './migrations';
 
 test('servers that start together migrate once, to exactly what the entities describe, and can go back', async () => {
   const empty = await createDatabase();
-  const servers = await Promise.all([1, 2, 3].map(() => connectDatabase(empty.url)));
-  onTestFinished(() => Promise.all(servers.map((server) => server.destroy())).then(empty.drop));
-  await Promise.all(servers.map(migrate));
+  const database = await connectDatabase(empty.url);
+  onTestFinished(() => database.destroy().then(empty.drop));
+  await Promise.all([1, 2, 3].map(() => migrate(empty.url)));
 
-  const [database] = servers;
   expect(await database.query('TABLE migrations')).toHaveLength(MIGRATIONS.length);
   const { upQueries } = await database.driver.createSchemaBuilder().log();
   expect(upQueries.map(({ query }) => query)).toEqual([]);

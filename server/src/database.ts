@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -16,6 +17,25 @@ import { StartFailure } from './start-failure';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
+const PATIENCE_MS = 10_000;
+/** Longer, so that the pool has closed an idle connection, and PostgreSQL has ended a slow query, by then. */
+const SILENCE_MS = PATIENCE_MS + 1000;
+
+/** pg's own `query_timeout` would hand the connection back to the pool, with its transaction still open. */
+function socketThatHangsUp(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SILENCE_MS, () =>
+    socket.destroy(Object.assign(new Error('The database has gone silent.'), { code: 'ETIMEDOUT' })),
+  );
+}
+
+const TIME_LIMITS: pg.PoolConfig = {
+  stream: socketThatHangsUp,
+  idleTimeoutMillis: PATIENCE_MS,
+  statement_timeout: PATIENCE_MS,
+  // A server that loses power in mid-transaction would otherwise keep its user's turn for hours.
+  idle_in_transaction_session_timeout: PATIENCE_MS,
+};
 
 /** Gives raw rows the contract's types. By default, pg turns a day into midnight on the server's clock. */
 function contractTypes() {
@@ -40,7 +60,12 @@ class PostgresKeyNames extends DefaultNamingStrategy {
   }
 }
 
-export async function connectDatabase(address: string, log?: Logger): Promise<DataSource> {
+/** Without `pool`, a query may take as long as it needs. */
+export async function connectDatabase(
+  address: string,
+  log?: Logger,
+  pool?: pg.PoolConfig,
+): Promise<DataSource> {
   const url = new URL(address);
   // As psql does, take the system user's name when nothing else names one.
   if (!url.username && !url.searchParams.has('user')) pg.defaults.user ||= userInfo().username;
@@ -55,7 +80,7 @@ export async function connectDatabase(address: string, log?: Logger): Promise<Da
     poolSize: POOL_SIZE,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     poolErrorHandler: (err: unknown) => log?.warn({ err }, 'A database connection was lost'),
-    extra: { types: contractTypes(), keepAlive: true },
+    extra: { types: contractTypes(), keepAlive: true, ...pool },
   });
   try {
     return await database.initialize();
@@ -69,11 +94,22 @@ export async function connectDatabase(address: string, log?: Logger): Promise<Da
 }
 
 /** Under a lock, so that several servers can start at the same moment. */
-export async function migrate(database: DataSource): Promise<void> {
-  await database.transaction(async (db) => {
-    await db.query(`SELECT pg_advisory_xact_lock(hashtextextended('migrations', 0))`);
-    await new MigrationExecutor(database, db.queryRunner).executePendingMigrations();
-  });
+export async function migrate(address: string): Promise<void> {
+  const database = await connectDatabase(address);
+  try {
+    await database.transaction(async (db) => {
+      await db.query(`SELECT pg_advisory_xact_lock(hashtextextended('migrations', 0))`);
+      await new MigrationExecutor(database, db.queryRunner).executePendingMigrations();
+    });
+  } finally {
+    await database.destroy();
+  }
+}
+
+/** Migrates, which may take minutes, and then connects for requests, which must never wait for long. */
+export async function openDatabase(address: string, log: Logger): Promise<DataSource> {
+  await migrate(address);
+  return connectDatabase(address, log, TIME_LIMITS);
 }
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -83,8 +119,8 @@ export function isOwnerGone(error: unknown): boolean {
   return error instanceof QueryFailedError && 'code' in error && error.code === FOREIGN_KEY_VIOLATION;
 }
 
-/** A socket's errors, then PostgreSQL's classes for connections, deadlocks, resources and shutdowns. */
-const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|HOSTUNREACH|AI_AGAIN)|08|40|53|55000|57)/;
+/** A socket's errors, then PostgreSQL's for connections, failovers, timeouts, deadlocks, resources and shutdowns. */
+const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|\w+UNREACH|AI_AGAIN)|08|25006|25P03|40|53|55000|57)/;
 /** pg gives these no code. */
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;

@@ -1,19 +1,13 @@
-import { createServer } from './create-server';
-import { connectDatabase, migrate } from './database';
-import { keepRunning, listen, runUntilStopped } from './lifecycle';
-import { createLog } from './log';
-import { partsFromSettings } from './parts-from-settings';
-import { readSettings } from './settings';
+import { Refusal, type Billing } from '@zestover/core';
+import { runUntilStopped } from './lifecycle';
+import { startServer } from './start-server';
 
-await runUntilStopped(async () => {
-  const settings = readSettings(process.env);
-  const log = createLog('info');
-  const database = await connectDatabase(settings.DATABASE_URL, log);
-  await migrate(database);
+/** Until a store's billing is put behind the interface, nobody is a subscriber. */
+const NO_BILLING: Billing = {
+  getPlans: async () => [],
+  purchase: () => Promise.reject(new Refusal('unavailable', 'Purchases are not available.')),
+  restore: async () => null,
+  status: async () => null,
+};
 
-  const parts = { ...partsFromSettings(settings), database, log };
-  const server = await listen(settings.PORT, settings.HOST);
-  server.on('request', createServer(parts));
-  log.info({ listening: server.address() }, 'Zestover is ready');
-  return { stop: keepRunning(server, parts) };
-});
+await runUntilStopped(() => startServer(process.env, () => NO_BILLING));

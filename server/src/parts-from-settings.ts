@@ -1,4 +1,4 @@
-import { Refusal, SERVER_DEADLINE_MS, type Billing } from '@zestover/core';
+import { SERVER_DEADLINE_MS } from '@zestover/core';
 import {
   createImageServerIllustrator,
   createModelPhotoReader,
@@ -14,19 +14,11 @@ import type { ServerParts } from './parts/server-parts';
 import { createOcrReceiptReader } from './receipts';
 import type { Settings } from './settings';
 
-/** Until a store's billing is put behind the interface, nobody is a subscriber. */
-const NO_BILLING: Billing = {
-  getPlans: async () => [],
-  purchase: () => Promise.reject(new Refusal('unavailable', 'Purchases are not available.')),
-  restore: async () => null,
-  status: async () => null,
-};
-
 function modelServer(baseUrl?: string, apiKey?: string, model?: string): ModelServer | undefined {
   return baseUrl && model ? { baseUrl, apiKey, model } : undefined;
 }
 
-export function partsFromSettings(settings: Settings): Omit<ServerParts, 'database' | 'log'> {
+export function partsFromSettings(settings: Settings): Omit<ServerParts, 'database' | 'log' | 'billingFor'> {
   const text = modelServer(settings.AI_BASE_URL, settings.AI_API_KEY, settings.AI_TEXT_MODEL);
   const vision = modelServer(settings.AI_BASE_URL, settings.AI_API_KEY, settings.AI_VISION_MODEL);
   const images = modelServer(settings.IMAGE_BASE_URL, settings.IMAGE_API_KEY, settings.IMAGE_MODEL);
@@ -35,7 +27,6 @@ export function partsFromSettings(settings: Settings): Omit<ServerParts, 'databa
   return {
     now: () => new Date(),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    billingFor: () => NO_BILLING,
     recipeWriter: text ? createModelRecipeWriter(text) : cookbookWriter,
     illustrate: images ? createImageServerIllustrator(images) : illustrate,
     receiptReader:

@@ -19,7 +19,7 @@ interface Extras {
 }
 
 /** Anything at all, for trying what the contract forbids. */
-interface LooseRequest extends Extras {
+export interface LooseRequest extends Extras {
   params?: object;
   query?: object;
   body?: unknown;

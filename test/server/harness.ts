@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NewRecipe, UserChange } from '@zestover/core';
-import sharp from 'sharp';
+import type { UserChange } from '@zestover/core';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { startDevServer } from '../../dev/server/start-dev-server';
 import { createLog } from '../../server/src/log';
@@ -10,6 +9,7 @@ import { createClient } from './client';
 import { createDatabase } from './databases';
 
 export { tally } from './client';
+export { plainPhoto, recipeWith, times } from './samples';
 
 export const TODAY = '2027-04-06';
 const NOON = `${TODAY}T12:00:00.000Z`;
@@ -87,18 +87,4 @@ export async function useServer(options: { environment?: Environment; parts?: Pa
       server.parts.database.query<Record<string, unknown>[]>(sql, values),
     setTime: (instant: string) => void (time = new Date(instant)),
   };
-}
-
-export function plainPhoto(): Promise<Buffer> {
-  return sharp({ create: { width: 320, height: 240, channels: 3, background: 'tomato' } })
-    .jpeg()
-    .toBuffer();
-}
-
-export function recipeWith(addIngredients: NewRecipe['addIngredients'], title = 'Supper') {
-  return { title, minutes: 20, servings: 2, haveIngredients: [], addIngredients, steps: ['Cook it all.'] };
-}
-
-export function times<Result>(count: number, make: (index: number) => Result): Result[] {
-  return Array.from({ length: count }, (_, index) => make(index));
 }

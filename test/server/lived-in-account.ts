@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { estimateExpiry, type Category } from '@zestover/core';
 import type { ReceiptReader } from '../../server/src/parts/photo-readers';
 import type { Client } from './client';
-import { plainPhoto, recipeWith } from './harness';
+import { plainPhoto, recipeWith } from './samples';
 
 const PRODUCTS: [name: string, category: Category, price: number][] = [
   ['chicken breast', 'meat', 6],

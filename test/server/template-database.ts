@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { connectDatabase, migrate } from '../../server/src/database';
+import { migrate } from '../../server/src/database';
 import { createDatabase } from './databases';
 
 declare module 'vitest' {
@@ -13,8 +13,7 @@ export default async function setUp(project: TestProject) {
   const template = await createDatabase().catch((error: Error) => error);
   if (template instanceof Error) return project.provide('template', { failure: template.message });
 
-  const database = await connectDatabase(template.url);
-  await migrate(database).finally(() => database.destroy());
+  await migrate(template.url);
   project.provide('template', { name: template.name });
   return template.drop;
 }

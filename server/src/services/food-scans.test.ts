@@ -64,7 +64,7 @@ test("changing zone, east or west, yields no extra day's scans", async () => {
 
 test('an answer in a code fence is read, and the fridge photo is not kept', async () => {
   const sam = await server.signIn();
-  model.replyWith(replies.text('```json\n{"foods": [{"name": "milk", "count": 1}]}\n```'));
+  model.replyWith(replies.text('```json\n{"foods": ["milk"]}\n```'));
   expect((await sam.scanFridge({ photo })).ingredients).toMatchObject([
     { name: expect.stringMatching(/milk/i) },
   ]);

@@ -1,5 +1,4 @@
 import { Refusal } from '@zestover/core';
-import { LessThan, type EntitySchema } from 'typeorm';
 import {
   ExportLinks,
   RateCounters,
@@ -16,6 +15,8 @@ import { DAY, instantAfter, SECOND } from './durations';
 const HEALTH_TIMEOUT = 2 * SECOND;
 /** After a change of zone, a day can end up to 26 hours later than it would have. */
 const SCANS_KEPT = 2 * DAY;
+/** However much has piled up, each statement ends well within the database's time limit. */
+const SWEPT_AT_ONCE = 5000;
 
 export async function checkHealth({ db }: Visitor) {
   try {
@@ -27,10 +28,19 @@ export async function checkHealth({ db }: Visitor) {
 }
 
 export async function sweepExpired({ db, now }: Visitor): Promise<void> {
-  for (const table of [SignInCodes, SocialSignIns, Sessions, ExportLinks, Replays]) {
-    await db.delete(table as EntitySchema<{ expiresAt: string }>, { expiresAt: LessThan(now.toISOString()) });
+  async function sweep({ options }: { options: { name: string } }, column: string, before: string | number) {
+    for (let swept = SWEPT_AT_ONCE; swept === SWEPT_AT_ONCE;) {
+      [, swept] = await db.query<[unknown, number]>(
+        `DELETE FROM ${options.name} WHERE ctid = ANY(ARRAY(
+           SELECT ctid FROM ${options.name} WHERE "${column}" < $1 LIMIT $2 FOR UPDATE SKIP LOCKED))`,
+        [before, SWEPT_AT_ONCE],
+      );
+    }
   }
-  await db.delete(ScanSlots, { resetsAt: LessThan(instantAfter(now, -SCANS_KEPT)) });
+  for (const table of [SignInCodes, SocialSignIns, Sessions, ExportLinks, Replays]) {
+    await sweep(table, 'expiresAt', now.toISOString());
+  }
+  await sweep(ScanSlots, 'resetsAt', instantAfter(now, -SCANS_KEPT));
   // The rate limiter reads the system's clock.
-  await db.delete(RateCounters, { expire: LessThan(Date.now()) });
+  await sweep(RateCounters, 'expire', Date.now());
 }

@@ -14,10 +14,40 @@ export interface Question {
   look?: 'mint' | 'destructive';
 }
 
-/** `ask` puts a question before an action. The caller draws `dialog`, so that it can sit above a sheet. */
+interface Props {
+  question: Question;
+  onCancel(): void;
+  onConfirm(): void;
+}
+
+export function QuestionCard({ question, onCancel, onConfirm }: Props) {
+  return (
+    <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
+      <View style={styles.dialog}>
+        <Text role="heading" preset="heading" centred>
+          {question.title}
+        </Text>
+        <Text colour="body" centred>
+          {question.message}
+        </Text>
+        <Row wrap gap="md">
+          <Button grow look="plain" label={question.cancel ?? commonWords.cancel} onPress={onCancel} />
+          <Button grow look={question.look ?? 'destructive'} label={question.confirm} onPress={onConfirm} />
+        </Row>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** `ask` puts a question before an action. The caller draws `dialog`. */
 export function useConfirmation() {
   const [asking, setAsking] = useState<Question & { action(): void }>();
   const close = () => setAsking(undefined);
+
+  function confirm() {
+    close();
+    asking?.action();
+  }
 
   const dialog = asking && (
     <Modal
@@ -27,28 +57,7 @@ export function useConfirmation() {
       aria-label={asking.title}
       onRequestClose={close}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
-        <View style={styles.dialog}>
-          <Text role="heading" preset="heading" centred>
-            {asking.title}
-          </Text>
-          <Text colour="body" centred>
-            {asking.message}
-          </Text>
-          <Row wrap gap="md">
-            <Button grow look="plain" label={asking.cancel ?? commonWords.cancel} onPress={close} />
-            <Button
-              grow
-              look={asking.look ?? 'destructive'}
-              label={asking.confirm}
-              onPress={() => {
-                close();
-                asking.action();
-              }}
-            />
-          </Row>
-        </View>
-      </ScrollView>
+      <QuestionCard question={asking} onCancel={close} onConfirm={confirm} />
     </Modal>
   );
 

@@ -1,11 +1,11 @@
-import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonWords } from '../i18n/common';
 import { colours, corners, layout, space } from '../styles/theme';
 import { IconButton } from './Button';
-import { useConfirmation } from './Dialog';
+import { QuestionCard } from './Dialog';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -14,9 +14,14 @@ const SheetContext = createContext<{ close(): void; hasUnsaved: RefObject<boolea
 /** A bottom sheet. It shows one SheetPage at a time, since iOS cannot swap one modal for another at once. */
 export function Sheet({ label, onClose, children }: { label: string; onClose(): void; children: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
-  const { ask, dialog } = useConfirmation();
+  const [isAsking, setAsking] = useState(false);
   const hasUnsaved = useRef(false);
-  const close = () => (hasUnsaved.current ? ask(commonWords.discard, onClose) : onClose());
+
+  function close() {
+    Keyboard.dismiss();
+    if (hasUnsaved.current) setAsking(!isAsking);
+    else onClose();
+  }
 
   return (
     <Modal
@@ -26,7 +31,7 @@ export function Sheet({ label, onClose, children }: { label: string; onClose(): 
       aria-label={label}
       onRequestClose={close}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isAsking && styles.hidden]}>
         <View
           style={[layout.fill, { minHeight: top + space.md }]}
           onStartShouldSetResponder={() => true}
@@ -36,7 +41,9 @@ export function Sheet({ label, onClose, children }: { label: string; onClose(): 
           <SheetContext value={{ close, hasUnsaved }}>{children}</SheetContext>
         </View>
       </KeyboardAvoidingView>
-      {dialog}
+      {isAsking && (
+        <QuestionCard question={commonWords.discard} onCancel={() => setAsking(false)} onConfirm={onClose} />
+      )}
     </Modal>
   );
 }
@@ -78,6 +85,7 @@ export function SheetPage({ title, hasUnsaved = false, actions, children }: Page
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colours.scrim },
+  hidden: { display: 'none' },
   sheet: {
     ...layout.column,
     flexShrink: 1,

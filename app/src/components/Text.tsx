@@ -30,7 +30,7 @@ export function Text({ preset = 'body', colour = 'ink', centred, grow, style, ..
 
 const styles = StyleSheet.create({
   ...typePresets,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
   grow: { flex: 1 },
 });

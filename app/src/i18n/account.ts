@@ -16,7 +16,12 @@ export const signInWords = {
   sentAgain: 'A new code is on its way',
   otherAddress: 'Use another address',
   continueWith: (provider: string) => `Continue with ${provider}`,
-  socialFailed: 'That sign-in did not go through. Try again, or use an e-mail code.',
+  socialErrors: {
+    cancelled: 'That sign-in was cancelled. Try again, or use an e-mail code.',
+    expired: 'That sign-in took too long. Try again, or use an e-mail code.',
+    'unverified-email': 'That provider has not verified your address. Use an e-mail code instead.',
+    failed: 'That sign-in did not go through. Try again, or use an e-mail code.',
+  },
   expired: 'Your session has ended. Sign in again, and any unsent edits will sync.',
 };
 

@@ -23,17 +23,17 @@ export function SocialSignIn() {
     await links.openInBrowser(url);
   });
 
-  const returning = useRequest(async ({ code, secret }: { code?: string; secret?: string }) => {
-    if (!code || !secret) throw new Problem('wrong-code', signInWords.socialFailed);
+  const { socialReturn, socialSecret } = useArrivals();
+  const returning = useRequest(async ({ code, secret, error }: typeof socialReturn & { secret?: string }) => {
+    if (!code || !secret) throw new Problem('wrong-code', signInWords.socialErrors[error ?? 'failed']);
     await signIn(await api('finishSocialSignIn', { body: { code, secret } }));
   });
 
-  const { socialReturn, socialSecret } = useArrivals();
   const finish = returning.start;
   useEffect(() => {
     if (!socialReturn) return;
     useArrivals.setState({ socialReturn: undefined, socialSecret: undefined });
-    finish({ code: socialReturn.code, secret: socialSecret });
+    finish({ ...socialReturn, secret: socialSecret });
   }, [socialReturn, socialSecret, finish]);
 
   const problem = leaving.problem ?? returning.problem;

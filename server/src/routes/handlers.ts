@@ -19,16 +19,17 @@ import { checkHealth } from '../services/upkeep';
 import { planWeek, redoDay } from '../services/week-planning';
 import { findWeek } from '../services/week-plans';
 import { slow, type Handlers } from './handler';
+import { networkOf } from './network';
 import { uploadOf } from './upload';
 
 export const HANDLERS: Handlers = {
-  requestCode: ({ caller, body, request }) => sendCode(caller, body.email, request.ip ?? ''),
+  requestCode: ({ caller, body, request }) => sendCode(caller, body.email, networkOf(request)),
   verifyCode: ({ caller, body }) => verifyCode(caller, body.email, body.code),
   listProviders: async ({ caller }) => ({
     items: caller.parts.identityProviders.map(({ id, name }) => ({ id, name })),
   }),
   startSocialSignIn: ({ caller, body, request }) =>
-    startSocialSignIn(caller, body.provider, request.ip ?? ''),
+    startSocialSignIn(caller, body.provider, networkOf(request)),
   finishSocialSignIn: ({ caller, body }) => finishSocialSignIn(caller, body.code, body.secret),
   signOut: ({ caller }) => signOut(caller),
 

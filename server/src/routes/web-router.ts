@@ -1,8 +1,11 @@
+import { promisify } from 'node:util';
 import express, { type Router } from 'express';
 import type { ServerParts } from '../parts/server-parts';
 import { visitorOf } from '../services/caller';
 import { CALLBACK_PATH, returnFromProvider } from '../services/social-sign-in';
 import { describeApi } from './openapi';
+
+const receiveForm = promisify(express.text({ type: 'urlencoded' }));
 
 /** What browsers, identity providers and phone systems ask for, as opposed to the app. */
 export function webRouter(parts: ServerParts): Router {
@@ -18,8 +21,9 @@ export function webRouter(parts: ServerParts): Router {
     const { searchParams } = new URL(request.url, parts.publicUrl);
     response.redirect(303, await returnFromProvider(visitorOf(parts), searchParams));
   });
-  // Apple posts its answer as a form.
-  router.post(CALLBACK_PATH, express.text({ type: 'urlencoded' }), async (request, response) => {
+  // Apple posts its answer as a form. One that cannot be read leads back to the app, as an empty one does.
+  router.post(CALLBACK_PATH, async (request, response) => {
+    await receiveForm(request, response).catch(() => undefined);
     response.redirect(303, await returnFromProvider(visitorOf(parts), new URLSearchParams(request.body)));
   });
 

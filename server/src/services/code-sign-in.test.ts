@@ -51,11 +51,24 @@ test('an address gets five codes an hour, across two servers', async () => {
   expect(await tally(requests)).toEqual({ ok: 5, 'rate-limited': 3 });
 });
 
-test('a network gets sixty codes an hour', async () => {
-  const visitor = server.visitor();
-  const requests = times(62, (index) => visitor.requestCode({ body: { email: `n${index}@example.test` } }));
-  expect(await tally(requests)).toEqual({ ok: 60, 'rate-limited': 2 });
-});
+test.each([
+  [
+    'an IPv4 address, in either form',
+    (index) => `${index % 2 ? '::ffff:' : ''}192.0.2.1`,
+    '::ffff:192.0.2.2',
+  ],
+  ["a home's block of IPv6 addresses", (index) => `2001:db8:0:${index}::${index}`, '2001:db8:0:100::1'],
+])(
+  '%s gets sixty codes an hour, and its neighbour still gets one',
+  async (_network, addressOf, neighbour) => {
+    const askFrom = (address, index) =>
+      createClient(server.url, { 'X-Forwarded-For': address }).requestCode({
+        body: { email: `n${index}@example.test` },
+      });
+    expect(await tally(times(62, addressOf).map(askFrom))).toEqual({ ok: 60, 'rate-limited': 2 });
+    expect(await tally([askFrom(neighbour, 0)])).toEqual({ ok: 1 });
+  },
+);
 
 test('a mail server that is down gives an error, and no silence', async () => {
   const inbox = await startMailInbox();

@@ -75,6 +75,12 @@ test('backing out at the provider leads back to the app', async () => {
   expect((await nextStop(callback)).search).toBe('?error=cancelled');
 });
 
+test('a form that is too large to read leads back to the app', async () => {
+  const body = new URLSearchParams({ state: 'x'.repeat(200_000) });
+  const link = await nextStop(`${server.url}/auth/social/callback`, { method: 'POST', body });
+  expect(link.search).toBe('?error=expired');
+});
+
 test("with Apple's settings, the secret is signed and the answer comes as a form", async () => {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const PRIVATE_KEY = privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withPodfileProperties } from 'expo/config-plugins';
 
 const { API_URL, APP_ID = 'app.zestover', GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
 
@@ -6,13 +7,23 @@ const MINT = '#00C896';
 const CAMERA_USE = 'Zestover uses the camera to read your fridge, receipts and dishes.';
 const linkHost = API_URL?.startsWith('https://') ? new URL(API_URL).hostname : undefined;
 
-// Firebase's plugins throw without their services files.
-const crashReportPlugins =
+// Firebase's plugins throw without their services files. As a Swift package, Crashlytics looks for its plist
+// in a folder where Expo does not put it.
+const crashReportPlugins: ExpoConfig['plugins'] =
   GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    ? [['@react-native-firebase/app', { ios: { disableSPM: true } }], '@react-native-firebase/crashlytics']
     : [];
 
-export default {
+/** Firebase's pods build only as frameworks. */
+function withFrameworks(config: ExpoConfig): ExpoConfig {
+  return withPodfileProperties(config, (podfile) => {
+    podfile.modResults['ios.useFrameworks'] = 'static';
+    podfile.modResults['ios.forceStaticLinking'] = JSON.stringify(['RNFBApp', 'RNFBCrashlytics']);
+    return podfile;
+  });
+}
+
+const config: ExpoConfig = {
   name: 'Zestover',
   slug: 'zestover',
   scheme: 'zestover',
@@ -30,6 +41,9 @@ export default {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Without it, an alert can come an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: MINT },
     intentFilters: linkHost
@@ -60,4 +74,6 @@ export default {
     ...crashReportPlugins,
   ],
   extra: { apiUrl: API_URL },
-} satisfies ExpoConfig;
+};
+
+export default GOOGLE_SERVICE_INFO_PLIST ? withFrameworks(config) : config;

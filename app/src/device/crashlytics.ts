@@ -1,4 +1,4 @@
-import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/crashlytics';
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import type { CrashReports } from './device';
 import { scrubError } from './scrub-error';
 
@@ -11,14 +11,19 @@ async function quietly(action: () => unknown) {
 }
 
 export function startCrashlytics(): CrashReports {
+  let library: typeof Crashlytics | undefined;
   void quietly(() => {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Without its native half, it throws as it loads.
+    library = require('@react-native-firebase/crashlytics') as typeof Crashlytics;
     // Crashlytics installs its own handler on first use, and would send each uncaught error whole.
-    getCrashlytics();
-    const sendAndCrash = ErrorUtils.getGlobalHandler();
-    ErrorUtils.setGlobalHandler((error, isFatal) => sendAndCrash(scrubError(error), isFatal));
+    library.getCrashlytics();
   });
+  // Needed even if that failed, since the native half reports the crash that an uncaught error ends in.
+  const sendAndCrash = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => sendAndCrash(scrubError(error), isFatal));
+
   return {
-    identify: (userId) => void quietly(() => setUserId(getCrashlytics(), userId ?? '')),
-    report: (error) => void quietly(() => recordError(getCrashlytics(), scrubError(error))),
+    identify: (userId) => void quietly(() => library?.setUserId(library.getCrashlytics(), userId ?? '')),
+    report: (error) => void quietly(() => library?.recordError(library.getCrashlytics(), scrubError(error))),
   };
 }

@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { alertWords } from '../i18n/fridge';
+import { STORAGE_PREFIX } from '../store/stored-rows';
 import type { Alerts } from './device';
 
 const CHANNEL = 'expiry';
+const ASKED_KEY = `${STORAGE_PREFIX}asked-for-alerts`;
 
 /** Android shows no permission prompt, and no alert, until a channel exists. */
 async function openChannel() {
@@ -17,11 +20,15 @@ async function openChannel() {
 export const phoneAlerts: Alerts = {
   async permission() {
     await openChannel();
-    return (await Notifications.getPermissionsAsync()).status;
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 and later answer "denied" before the cook has ever been asked.
+    const isUnasked = status === 'denied' && canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY));
+    return isUnasked ? 'undetermined' : status;
   },
 
   async askPermission() {
     await openChannel();
+    await AsyncStorage.setItem(ASKED_KEY, 'true');
     return (await Notifications.requestPermissionsAsync()).status;
   },
 

@@ -6,10 +6,12 @@ import { phoneAlerts } from './phone-alerts';
 import { PhoneDatePicker } from './PhoneDatePicker';
 
 const TOKEN_KEY = 'zestover.token';
+/** iOS may start the app while the phone is locked, and a backup must not carry the token to another. */
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const tokenStore: TokenStore = {
   read: () => SecureStore.getItemAsync(TOKEN_KEY),
-  write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN),
   clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 };
 

@@ -21,7 +21,7 @@ const history = fc.noBias(fc.array(step, { maxLength: 100, size: 'max' }));
 
 test(
   'two phones on a bad network end equal to the server, with nothing lost or doubled',
-  { timeout: 60_000 + 1000 * numRuns },
+  { timeout: 5000 * numRuns },
   async ({ annotate }) => {
     const edits = [];
     let setAside = 0;

@@ -143,8 +143,8 @@ function canBeAskedFor(ingredient: Ingredient, taken: readonly Helping[], { wide
 export function fillDish(dish: ReadyDish, larder: Larder, household: Household): FilledDish | undefined {
   const helpings: Helping[] = [];
   for (const slot of dish.slotList) {
-    const wanted = slot.portions * household.servings;
     const suitable = larder.bySlot.get(slot);
+    const wanted = suitable ? household.portionsFor(slot) : 0;
     const supplies = suitable && choose(suitable, slot, wanted, helpings);
     const onOffer = slot.worthBuying ? household.wouldBuy(slot) : undefined;
     const bought = onOffer && canBeAskedFor(onOffer.ingredient, helpings, larder) ? onOffer : undefined;

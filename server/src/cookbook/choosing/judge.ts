@@ -20,8 +20,8 @@ const DRAWBACK = {
   toppingUp: 1,
   /** Something on toast is barely a dinner. */
   toast: 1,
-  perKcalOffGoal: 1 / 120,
-  mostForGoal: 3,
+  perKcalOffGoal: 1 / 90,
+  mostForGoal: 6,
   perProteinGramShort: 0.1,
 };
 const MOST_TOP_UPS_COUNTED = 8;

@@ -1,4 +1,5 @@
-import type { RecipeDraft, WeekBrief } from '../../parts/recipe-writer';
+import type { RecipeDraft } from '@zestover/core';
+import type { WeekBrief } from '../../parts/recipe-writer';
 import { DINNERS, type ReadyDish } from '../dishes';
 import { writeRecipe } from '../writing/write-recipe';
 import { fillDish, type FilledDish } from './fill-dish';

@@ -57,7 +57,7 @@ export const DESSERTS = dishesOf('dessert', {
   'fruit-bowl': {
     title: '{fruit} salad with {sour+herb}',
     slots: {
-      fruit: need(`orange ${RAW_FRUIT} apple pear melon watermelon grapefruit`, 1.6, { upTo: 4 }),
+      fruit: need(`pineapple ${RAW_FRUIT} apple pear melon watermelon grapefruit`, 1.6, { upTo: 4 }),
       sour: need('lime lemon orange-juice'),
       herb: spare('mint lemon-balm', 0.4),
       syrup,

@@ -199,7 +199,7 @@ export const GRATINS = dishesOf('gratin', {
       milk: need(MILKS, 1.5, { exact: true }),
     },
     steps: [
-      'Beat {eggs+milk+anyMustard+pepper} in a baking dish. Press in {bread} and leave to soak for 10 minutes.',
+      'Beat {eggs+milk+anyMustard+salt+pepper} in a baking dish. Press in {bread} and leave to soak for 10 minutes.',
       'Meanwhile, heat {fat} in a frying pan over a medium heat. {fry extra}.',
       `Fold {extra} into the dish and top with {cheese}. Bake for 30 minutes, until puffed and set. ${SERVE}`,
     ],

@@ -66,7 +66,7 @@ export const PAN_DINNERS = dishesOf('pan', {
     },
     steps: [
       BOIL_SIDES,
-      'Rub {meat} with {oil+thyme+pepper}. Heat a heavy frying pan until hot. {sear meat}. Rest on a warm plate for 5 minutes, then slice thickly.',
+      'Rub {meat} with {oil+thyme+pepper}. Heat a heavy frying pan until hot. {sear meat}. Rest on a warm plate for 5 minutes.',
       'Crush {potato} lightly in the frying pan[ with {butter+anyParsley}]. Season with {bare salt}. Serve with {meat+side+anyMustard}.',
     ],
   },
@@ -167,7 +167,7 @@ export const PAN_DINNERS = dishesOf('pan', {
       starch: need(`${LONG_PASTA} ${RICE}`),
     },
     steps: [
-      'Moisten {bread} with a little water. Knead {mince+bread+anyGarlic+oregano+salt} together and roll into small balls.',
+      'Moisten {bread} with a little water. Knead {mince+bread+garlic+oregano+salt+pepper} together and roll into small balls.',
       'Heat {oil} in a wide pan and brown the balls for 6 minutes. {fry anyOnion+veg}.',
       'Add {tomatoes}, cover and simmer for 15 minutes, until the balls are cooked through with no pink left.',
       'Meanwhile, {cook starch}.',

@@ -27,7 +27,7 @@ const COOL_RICE = '{precook rice} and leave to cool for 5 minutes.';
 
 export const RICE_DISHES = dishesOf('rice', {
   risotto: {
-    title: '{veg+meat} risotto',
+    title: '{meat+veg} risotto',
     slots: {
       veg: need('mushroom leek squash courgette fennel radicchio', 1.4, { upTo: 2 }),
       meat: spare('bacon chorizo', 0.8),

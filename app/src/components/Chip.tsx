@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colours, corners, layout, space } from '../styles/theme';
 import { FoodPicture } from './FoodPicture';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
+import { Row, Spread } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -19,11 +19,13 @@ export function Chip({ label, look = 'plain', picture, icon, style, children, ..
   return (
     <Touchable style={[styles.chip, styles[look], style]} {...props}>
       {picture && <FoodPicture picture={picture} size={22} />}
-      <Text preset="label" colour={colour} numberOfLines={2}>
-        {label}
-      </Text>
-      {children}
-      {icon && <Icon name={icon} size={16} colour={colour} />}
+      <Spread style={styles.words}>
+        <Text preset="label" colour={colour} numberOfLines={2}>
+          {label}
+        </Text>
+        {children}
+      </Spread>
+      {icon && <Icon name={icon} size={14} colour={colour} />}
     </Touchable>
   );
 }
@@ -40,6 +42,7 @@ export function ToggleChip({ checked, checkedLook = 'mint', role = 'checkbox', .
       aria-checked={checked}
       look={checked ? checkedLook : 'plain'}
       icon={checked ? 'checkmark' : undefined}
+      style={checked ? styles.ticked : styles.unticked}
       {...props}
     />
   );
@@ -64,7 +67,7 @@ export function ChipChoice<Option extends string | number>({
   wrap = true,
 }: ChoiceProps<Option>) {
   return (
-    <Row wrap={wrap} role="radiogroup" aria-label={label}>
+    <Row wrap={wrap} role="radiogroup" aria-label={label} style={styles.choice}>
       {options.map((option) => (
         <ToggleChip
           key={option}
@@ -89,6 +92,11 @@ const styles = StyleSheet.create({
     borderRadius: corners.round,
     borderWidth: 1,
   },
+  words: { flexShrink: 1 },
+  choice: { gap: 6 },
+  // The tick takes its room from the padding, so that no neighbour moves under the thumb.
+  unticked: { paddingHorizontal: 17 },
+  ticked: { gap: 2, paddingLeft: 11, paddingRight: 7 },
   plain: { backgroundColor: colours.white, borderColor: colours.hairline },
   mint: { backgroundColor: colours.mint, borderColor: colours.mint },
   red: { backgroundColor: colours.red, borderColor: colours.red },

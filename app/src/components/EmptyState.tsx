@@ -1,12 +1,15 @@
 import type { Picture } from '@zestover/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../styles/theme';
 import type { Action } from './Banner';
 import { Button } from './Button';
 import { FoodDisc } from './FoodPicture';
 import { Column } from './Stack';
 import { Text } from './Text';
+
+/** Below this height, a full-size picture pushes the button off the screen. */
+const SHORT_SCREEN = 700;
 
 interface Props {
   picture: Picture;
@@ -17,9 +20,10 @@ interface Props {
 }
 
 export function EmptyState({ picture, title, message, action, children }: Props) {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Column centred gap="md" style={styles.empty}>
-      <FoodDisc picture={picture} size={96} colour="mintWash" />
+      <FoodDisc picture={picture} size={height / fontScale < SHORT_SCREEN ? 56 : 96} colour="mintWash" />
       {title && (
         <Text role="alert" preset="section" centred>
           {title}

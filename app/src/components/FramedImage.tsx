@@ -2,7 +2,7 @@ import type { Picture } from '@zestover/core';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { colours, corners, layout, space } from '../styles/theme';
-import { FoodPicture } from './FoodPicture';
+import { FoodPicture, Watermark } from './FoodPicture';
 
 const PLACEHOLDER_SIZES = { thumbnail: 38, card: 72, hero: 104 };
 export type FrameSize = keyof typeof PLACEHOLDER_SIZES;
@@ -18,17 +18,17 @@ interface Props {
 export function FramedImage({ size, uri, placeholder, tag }: Props) {
   return (
     <View style={[styles.frame, styles[size]]}>
+      {size !== 'thumbnail' && <Watermark picture={placeholder} />}
       <FoodPicture picture={placeholder} size={PLACEHOLDER_SIZES[size]} />
       {uri && <Image aria-hidden testID="framed-image" source={{ uri }} style={StyleSheet.absoluteFill} />}
-      {tag && <View style={styles.tag}>{tag}</View>}
+      {tag}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { ...layout.centred, overflow: 'hidden', backgroundColor: colours.mintWash },
+  frame: { ...layout.centred, gap: space.sm, overflow: 'hidden', backgroundColor: colours.mintWash },
   thumbnail: { width: 64, height: 64, borderRadius: corners.row },
-  card: { aspectRatio: 2.5, width: '100%', borderRadius: corners.row },
+  card: { flexDirection: 'row', aspectRatio: 2.5, width: '100%', borderRadius: corners.row },
   hero: { aspectRatio: 1.6, width: '100%', borderRadius: corners.hero },
-  tag: { position: 'absolute', top: space.md, right: space.md },
 });

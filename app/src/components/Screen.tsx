@@ -31,7 +31,7 @@ export function Page({ colour = 'page', actions, children }: PageProps) {
       {actions && (
         <View style={[styles.strip, { paddingBottom: bottom }]}>
           <Divider />
-          <Row gap="md" style={styles.actions}>
+          <Row wrap centred gap="md" style={styles.actions}>
             {actions}
           </Row>
         </View>

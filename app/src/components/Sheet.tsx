@@ -75,7 +75,7 @@ export function SheetPage({ title, hasUnsaved = false, actions, children }: Page
       </ScrollView>
       {actions && <Divider />}
       {actions && (
-        <Row gap="md" style={styles.actions}>
+        <Row wrap centred gap="md" style={styles.actions}>
           {actions}
         </Row>
       )}

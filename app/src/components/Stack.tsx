@@ -19,7 +19,13 @@ export function Row({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: bool
   return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
+/** Two things at either end of a line. The second moves below the first rather than squeeze it. */
+export function Spread({ style, ...props }: Omit<Props, 'gap'>) {
+  return <Row wrap style={[styles.spread, style]} {...props} />;
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between', rowGap: 2 },
 });

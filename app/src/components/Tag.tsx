@@ -21,7 +21,7 @@ export function Tag({ label, look, testID }: { label: string; look: keyof typeof
   const [fill, text] = LOOKS[look];
   return (
     <View testID={testID} style={[styles.tag, { backgroundColor: colours[fill] }]}>
-      <Text preset="tag" colour={text}>
+      <Text preset="tag" colour={text} numberOfLines={1}>
         {label}
       </Text>
     </View>

@@ -22,7 +22,7 @@ export const commonWords = {
   dayLater: 'A day later',
 
   needsInternet: 'Needs internet',
-  notLoadedYet: 'This has not reached your phone yet. Once it has, it opens without a signal too.',
+  notLoadedYet: 'This has not reached your phone yet. Connect, then try again.',
   notLoaded: "Couldn't load this",
   tookTooLong: 'That took too long. Please try again.',
   wentWrong: 'Something went wrong. Please try again.',

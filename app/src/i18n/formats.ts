@@ -16,6 +16,10 @@ export function listed(names: readonly string[], most = Infinity): string {
   return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : shown.join('');
 }
 
+/** A line of facts, which breaks only between them. */
+export const factsText = (...facts: string[]) =>
+  facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ');
+
 export const weekdayText = (day: Day) => WEEKDAYS[new Date(day).getUTCDay()] ?? '';
 export const monthText = (dayOrMonth: string) => MONTHS[Number(dayOrMonth.slice(5, 7)) - 1] ?? '';
 export const shortDayText = (day: Day) => `${Number(day.slice(8))} ${monthText(day)}`;

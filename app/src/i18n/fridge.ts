@@ -73,7 +73,7 @@ export const itemWords = {
   unit: 'Unit',
   category: 'Category',
   expiry: 'Use by',
-  price: 'Price paid (€)',
+  price: 'Price (€)',
   optional: 'Optional',
   weight: 'Weight (g)',
   estimateHint: 'This date is an estimate.',

@@ -5,7 +5,7 @@ export const impactWords = {
   title: 'Your impact',
   meals: (count: number) => `${counted(count, 'meal')} cooked`,
   measures: { savedKg: 'Food saved', savedEur: 'Money saved', savedCo2Kg: 'CO₂ avoided' },
-  shortMeasures: { savedKg: 'Food, kg', savedEur: 'Euros', savedCo2Kg: 'CO₂, kg' },
+  shortMeasures: { savedKg: 'Kilos', savedEur: 'Euros', savedCo2Kg: 'CO₂ kg' },
   monthly: 'Month by month',
   chartMeasure: 'Chart measure',
   firstMeal: 'Cook something from your fridge to start the count.',

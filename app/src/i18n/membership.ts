@@ -1,5 +1,14 @@
-import { FREE_DISH_SCANS_A_DAY, FRIDGE_SCANS_A_DAY, POINTS_PER_ADOPTION, type Tier } from '@zestover/core';
-import { capitalised, counted } from './formats';
+import {
+  FREE_DISH_SCANS_A_DAY,
+  FRIDGE_SCANS_A_DAY,
+  POINTS_PER_ADOPTION,
+  type PlanOffer,
+  type Tier,
+} from '@zestover/core';
+import { capitalised, counted, moneyText } from './formats';
+
+const PERIODS = { monthly: 'a month', yearly: 'a year' };
+const priceText = ({ plan, price, currency }: PlanOffer) => `${moneyText(price, currency)} ${PERIODS[plan]}`;
 
 export const paywallWords = {
   title: 'Zestover Pro',
@@ -19,11 +28,11 @@ export const paywallWords = {
     images: 'A picture for every recipe',
   },
   plans: { monthly: 'Monthly', yearly: 'Yearly' },
-  periods: { monthly: 'a month', yearly: 'a year' },
+  price: priceText,
   choosePlan: 'Plan',
   saving: (percent: number) => `Save ${percent}%`,
   subscribe: 'Subscribe',
-  renewal: 'Renews until you cancel it in your store.',
+  renewal: (offer: PlanOffer) => `${priceText(offer)}. Renews until you cancel.`,
   restore: 'Restore purchases',
   unavailable: 'Purchases are unavailable',
   unavailableDetail: 'Pro is not on sale in this version of Zestover.',

@@ -52,7 +52,7 @@ export const reviewWords = {
 export const receiptWords = {
   title: 'Check your receipt',
   unknownStore: 'Your shop',
-  datesAreEstimates: 'The dates below are estimates. Tap a product to correct it.',
+  datesAreEstimates: 'Use-by dates are estimates. Tap one to correct it.',
   boughtOn: 'Bought on',
   checkDate: 'Is the date right?',
   doubts: {

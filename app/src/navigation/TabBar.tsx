@@ -39,8 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       aria-label={commonWords.tabBar}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <Row gap="xs" style={styles.tabs}>
-        <Row grow gap="xs" role="tablist">
+      <Row style={styles.tabs}>
+        <Row grow role="tablist" style={styles.pair}>
           {tab('Fridge')}
           {tab('Cook')}
         </Row>
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           style={styles.plus}
           onPress={() => navigation.navigate('Add')}
         />
-        <Row grow gap="xs" role="tablist">
+        <Row grow role="tablist" style={styles.pair}>
           {tab('Impact')}
           {tab('Profile')}
         </Row>
@@ -63,7 +63,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colours.white, boxShadow: shadows.lifted },
-  tabs: { ...layout.column, paddingHorizontal: space.sm, paddingVertical: 6 },
+  tabs: { ...layout.column, gap: 0, paddingVertical: 6 },
+  pair: { gap: 0 },
   tab: { ...layout.centred, flex: 1, gap: 2, minHeight: 52 },
   dot: { ...disc(7, 'mint'), position: 'absolute', top: -1, right: -7 },
   plus: { marginTop: -space.md },

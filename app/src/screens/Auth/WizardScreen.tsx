@@ -35,7 +35,9 @@ export function WizardScreen() {
     <Page
       actions={
         <>
-          {step > 0 && <Button look="plain" label={commonWords.back} onPress={() => setStep(step - 1)} />}
+          {step > 0 && (
+            <Button grow look="plain" label={commonWords.back} onPress={() => setStep(step - 1)} />
+          )}
           <Button
             grow
             label={isLast ? preferenceWords.finish : preferenceWords.next}

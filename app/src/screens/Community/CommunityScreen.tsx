@@ -9,7 +9,7 @@ import { MintBody } from '../../components/MintBody';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row, Spread } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/contexts';
@@ -87,7 +87,7 @@ function SharedRow({ recipe }: { recipe: Recipe }) {
   );
   return (
     <RecipeRow recipe={recipe}>
-      <Row wrap style={{ justifyContent: 'space-between' }}>
+      <Spread>
         <Tag look="green" label={communityWords.adoptions(recipe.adoptions)} />
         <Button
           small
@@ -96,7 +96,7 @@ function SharedRow({ recipe }: { recipe: Recipe }) {
           busy={stopping.isRunning}
           onPress={() => ask(communityWords.stopQuestion, stopping.start)}
         />
-      </Row>
+      </Spread>
       {dialog}
     </RecipeRow>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { FoodPicture } from '../../components/FoodPicture';
+import { FoodDisc, FoodPicture } from '../../components/FoodPicture';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile, MenuRow } from '../../components/MenuRow';
 import { NotLoaded } from '../../components/NotLoaded';
@@ -17,11 +17,12 @@ import { cookWords } from '../../i18n/cook';
 import { fridgeWords } from '../../i18n/fridge';
 import { shoppingWords } from '../../i18n/plan';
 import { useRoutes } from '../../navigation/routes';
-import { space } from '../../styles/theme';
+import { space, TARGET } from '../../styles/theme';
 import { useFinishSoon } from '../Fridge/use-finish-soon';
 import { RecipeRow } from './RecipeRow';
 
 const RECENT_RECIPES = 8;
+const BASKET = ['tomato', 'broccoli', 'cheese-wedge', 'carrot'] as const;
 
 export function CookScreen() {
   const routes = useRoutes();
@@ -44,11 +45,16 @@ export function CookScreen() {
           onPress={finishSoon}
         />
         <Section title={cookWords.kitchen}>
-          <Row gap="md" style={styles.grid}>
+          <Row wrap gap="md" style={styles.grid}>
             <Card watermark="tomato" style={styles.tall} onPress={() => routes.navigate('Picker')}>
-              <Tile icon="basket" {...cookWords.picker} />
+              <Row wrap style={styles.basket}>
+                {BASKET.map((picture) => (
+                  <FoodDisc key={picture} picture={picture} colour="mintWash" />
+                ))}
+              </Row>
+              <Tile {...cookWords.picker} />
             </Card>
-            <Column grow gap="md">
+            <Column gap="md" style={styles.pair}>
               <Card watermark="red-heart" style={styles.short} onPress={() => routes.navigate('Favourites')}>
                 <Tile
                   icon="heart"
@@ -103,10 +109,10 @@ function WeekHero() {
   );
 }
 
-function Tile({ icon, title, detail }: { icon: IconName; title: string; detail?: string }) {
+function Tile({ icon, title, detail }: { icon?: IconName; title: string; detail?: string }) {
   return (
     <>
-      <IconTile icon={icon} />
+      {icon && <IconTile icon={icon} />}
       <Column>
         <Text preset="name">{title}</Text>
         {detail && (
@@ -121,6 +127,8 @@ function Tile({ icon, title, detail }: { icon: IconName; title: string; detail?:
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  tall: { flex: 1, justifyContent: 'space-between' },
+  tall: { flexGrow: 1, flexBasis: '47%', justifyContent: 'space-between' },
+  pair: { flexGrow: 1, minWidth: '47%' },
+  basket: { width: 2 * TARGET + space.sm },
   short: { gap: space.sm, padding: 14 },
 });

@@ -42,7 +42,7 @@ export function CookedPage({
       title={cookedWords.title}
       actions={
         <>
-          <Button look="plain" label={commonWords.done} onPress={() => leaveFor('Fridge')} />
+          <Button grow look="plain" label={commonWords.done} onPress={() => leaveFor('Fridge')} />
           <Button grow label={cookedWords.seeImpact} onPress={() => leaveFor('Impact')} />
         </>
       }

@@ -9,7 +9,7 @@ import { FoodDisc, pictureOf } from '../../components/FoodPicture';
 import { Icon } from '../../components/Icon';
 import { Screen, useScrollingBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row, Spread } from '../../components/Stack';
 import { ExpiryBadge } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { whenOnline } from '../../hooks/use-online';
@@ -122,10 +122,10 @@ const FridgeTile = memo(function FridgeTile({ item, isChosen, onToggle }: TilePr
       style={styles.tile}
       onPress={() => onToggle({ name: item.name, fridgeItemId: item.id })}
     >
-      <Row wrap gap="xs" style={styles.tileTop}>
+      <Spread>
         <FoodDisc picture={picture} size={40} />
         <ExpiryBadge expiresOn={item.expiresOn} />
-      </Row>
+      </Spread>
       <Column>
         <Text preset="name" numberOfLines={2}>
           {item.name}
@@ -144,5 +144,4 @@ const FridgeTile = memo(function FridgeTile({ item, isChosen, onToggle }: TilePr
 const styles = StyleSheet.create({
   pair: { justifyContent: 'space-between' },
   tile: { width: '48.2%', padding: space.md, justifyContent: 'space-between' },
-  tileTop: { justifyContent: 'space-between' },
 });

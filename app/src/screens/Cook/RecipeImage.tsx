@@ -15,7 +15,10 @@ const DISH_PICTURES: Partial<Record<DishKind, Picture>> = {
   noodles: 'steaming-bowl',
   rice: 'cooked-rice',
   salad: 'green-salad',
+  traybake: 'shallow-pan-of-food',
   tart: 'pie',
+  pizza: 'pizza',
+  eggs: 'cooking',
   pancakes: 'pancakes',
   wrap: 'burrito',
 };

@@ -7,6 +7,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { recipeWords } from '../../i18n/cook';
+import { factsText } from '../../i18n/formats';
 import { useRoutes } from '../../navigation/routes';
 import { space } from '../../styles/theme';
 import { RecipeImage } from './RecipeImage';
@@ -29,10 +30,9 @@ export const RecipeRow = memo(function RecipeRow({ recipe, above, children }: Pr
           <Text preset="name" numberOfLines={3}>
             {recipe.title}
           </Text>
-          <Text
-            preset="small"
-            colour="body"
-          >{`${recipeWords.minutes(recipe.minutes)} · ${recipeWords.kcal(recipe.kcalPerServing)}`}</Text>
+          <Text preset="small" colour="body">
+            {factsText(recipeWords.minutes(recipe.minutes), recipeWords.kcal(recipe.kcalPerServing))}
+          </Text>
         </Column>
         <Icon name="chevron-forward" colour="quiet" />
       </Touchable>

@@ -11,7 +11,7 @@ import { Card } from '../../components/Card';
 import { FoodPicture, pictureOf } from '../../components/FoodPicture';
 import { NutritionPanel } from '../../components/NutritionPanel';
 import { Section } from '../../components/Section';
-import { Row } from '../../components/Stack';
+import { Row, Spread } from '../../components/Stack';
 import { FactPill } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { recipeWords } from '../../i18n/cook';
@@ -31,11 +31,11 @@ export function RecipeText({ linked: recipe, draws }: ReturnType<typeof useLinke
 
   return (
     <>
+      <RecipeWarnings recipe={recipe} />
       <Text role="heading" aria-level={2} preset="recipeTitle">
         {recipe.title}
       </Text>
       <RecipeFacts recipe={recipe} />
-      <RecipeWarnings recipe={recipe} />
       {frozen.length > 0 && <Banner tone="note" title={recipeWords.thawFirst(frozen)} />}
       {pastEstimate.length > 0 && <Banner tone="caution" title={recipeWords.checkFirst(pastEstimate)} />}
       <Section title={recipeWords.nutrition}>
@@ -102,10 +102,12 @@ function IngredientList({
           ),
           <Row key={index} gap="md">
             <FoodPicture picture={pictureOf(ingredient)} size={24} />
-            <Text grow>{capitalised(ingredient.name)}</Text>
-            <Text preset="label" colour="body">
-              {amountText(ingredient)}
-            </Text>
+            <Spread grow>
+              <Text>{capitalised(ingredient.name)}</Text>
+              <Text preset="label" colour="body">
+                {amountText(ingredient)}
+              </Text>
+            </Spread>
           </Row>,
         ])}
       </Card>

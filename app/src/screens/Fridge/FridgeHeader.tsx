@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionTiles } from '../../components/ActionTiles';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -9,7 +10,7 @@ import { TabTitle } from '../../components/TabTitle';
 import { Text } from '../../components/Text';
 import { useKnown } from '../../hooks/use-resource';
 import { fridgeWords } from '../../i18n/fridge';
-import { colours, corners, layout, space, type Colour } from '../../styles/theme';
+import { colours, space, type Colour } from '../../styles/theme';
 import { FridgeBanners } from './FridgeBanners';
 import { useFinishSoon } from './use-finish-soon';
 import { useWaysToAdd } from './use-ways-to-add';
@@ -20,16 +21,7 @@ export const FridgeHeader = memo(function FridgeHeader() {
     <>
       <TabTitle overline={fridgeWords.overline} title={fridgeWords.title} />
       <SummaryPanel />
-      <Row style={styles.ways}>
-        {[fridge, manual, receipt].map(({ title, icon, onPress }) => (
-          <Card key={title} style={styles.way} onPress={onPress}>
-            <Icon name={icon} size={22} colour="mintText" />
-            <Text preset="tag" centred>
-              {title}
-            </Text>
-          </Card>
-        ))}
-      </Row>
+      <ActionTiles actions={[fridge, manual, receipt].map((way) => ({ ...way, label: way.title }))} />
       <SyncStatus />
       <FridgeBanners />
     </>
@@ -72,13 +64,4 @@ const styles = StyleSheet.create({
   panel: { flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
   counts: { flexGrow: 1, justifyContent: 'space-around' },
   divider: { width: 1, height: 32, backgroundColor: colours.glint },
-  ways: { alignItems: 'stretch' },
-  way: {
-    ...layout.centred,
-    flex: 1,
-    gap: 2,
-    padding: space.sm,
-    paddingVertical: 10,
-    borderRadius: corners.row,
-  },
 });

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { FoodDisc, pictureOf } from '../../components/FoodPicture';
-import { Column } from '../../components/Stack';
+import { Column, Spread } from '../../components/Stack';
 import { SwipeRow } from '../../components/SwipeRow';
 import { ExpiryBadge } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -30,19 +30,23 @@ export function ItemSummary({ item }: { item: FridgeItem }) {
   return (
     <>
       <FoodDisc picture={pictureOf(item)} />
-      <Column grow>
-        <Text preset="name" numberOfLines={2}>
-          {item.name}
-        </Text>
-        <Text preset="small" colour="body">
-          {fridgeWords.itemFacts(item)}
-        </Text>
-      </Column>
-      <ExpiryBadge expiresOn={item.expiresOn} />
+      <Spread grow>
+        <Column style={styles.words}>
+          <Text preset="name" numberOfLines={2}>
+            {item.name}
+          </Text>
+          <Text preset="small" colour="body">
+            {fridgeWords.itemFacts(item)}
+          </Text>
+        </Column>
+        <ExpiryBadge expiresOn={item.expiresOn} />
+      </Spread>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { borderRadius: corners.row, padding: space.md, paddingRight: space.lg },
+  // A long name leaves the badge in its place. Only large text sends it below.
+  words: { flexGrow: 1, flexBasis: '52%' },
 });

@@ -1,9 +1,9 @@
 import { handlingsFor, type FridgeItem, type Handling } from '@zestover/core';
 import { useEffect, useState } from 'react';
+import { ActionTiles } from '../../components/ActionTiles';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet, SheetPage } from '../../components/Sheet';
-import { Row } from '../../components/Stack';
 import { useAccount } from '../../hooks/contexts';
 import { commonWords } from '../../i18n/common';
 import { capitalised } from '../../i18n/formats';
@@ -15,6 +15,8 @@ import { NewDatePage } from './NewDatePage';
 import { PortionPage } from './PortionPage';
 import { REMOVALS, useFridgeActions } from './use-fridge-actions';
 import { useItemForm } from './use-item-form';
+
+type NextPage = Handling['action'] | 'portion';
 
 const HANDLING_ICONS = { opened: 'lock-open', frozen: 'snow', thawed: 'water' } as const;
 
@@ -75,7 +77,7 @@ function EditItem({ item }: { item: FridgeItem }) {
   const today = useToday();
   const form = useItemForm(item);
   const { remove } = useFridgeActions();
-  const [next, setNext] = useState<{ saved: FridgeItem; action: Handling['action'] | 'portion' }>();
+  const [next, setNext] = useState<{ saved: FridgeItem; action: NextPage }>();
 
   // Every action keeps what was typed first.
   const saveAnd = (action: (saved: FridgeItem) => void) =>
@@ -99,49 +101,31 @@ function EditItem({ item }: { item: FridgeItem }) {
     );
   }
 
+  const turnTo = (action: NextPage) => saveAnd((saved) => setNext({ saved, action }));
+  const removals = REMOVALS.map((removal) => ({
+    ...removal,
+    onPress: saveAnd((saved) => {
+      remove(saved, removal.status);
+      closeItemSheet();
+    }),
+  }));
+  const handlings = handlingsFor({ ...item, expiresOn: form.values.expiresOn }, today).map(({ action }) => ({
+    label: fridgeWords.states[action],
+    icon: HANDLING_ICONS[action],
+    onPress: turnTo(action),
+  }));
+
   return (
     <SheetPage
       title={itemWords.editTitle}
       hasUnsaved={form.isDirty}
       actions={<Button grow label={commonWords.save} onPress={saveAnd(closeItemSheet)} />}
     >
-      <Row wrap>
-        {REMOVALS.map(({ status, label, icon }) => (
-          <Button
-            key={status}
-            small
-            grow
-            look="plain"
-            icon={icon}
-            label={label}
-            onPress={saveAnd((saved) => {
-              remove(saved, status);
-              closeItemSheet();
-            })}
-          />
-        ))}
-      </Row>
-      <Row wrap>
-        <Button
-          small
-          grow
-          look="plain"
-          icon="pie-chart"
-          label={itemWords.usePart}
-          onPress={saveAnd((saved) => setNext({ saved, action: 'portion' }))}
-        />
-        {handlingsFor({ ...item, expiresOn: form.values.expiresOn }, today).map(({ action }) => (
-          <Button
-            key={action}
-            small
-            grow
-            look="plain"
-            icon={HANDLING_ICONS[action]}
-            label={fridgeWords.states[action]}
-            onPress={saveAnd((saved) => setNext({ saved, action }))}
-          />
-        ))}
-      </Row>
+      <ActionTiles onWhite actions={removals} />
+      <ActionTiles
+        onWhite
+        actions={[{ label: itemWords.usePart, icon: 'pie-chart', onPress: turnTo('portion') }, ...handlings]}
+      />
       <ItemFields form={form} />
     </SheetPage>
   );

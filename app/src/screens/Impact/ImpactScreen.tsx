@@ -6,13 +6,13 @@ import { MintBody } from '../../components/MintBody';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Page } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row, Spread } from '../../components/Stack';
 import { SyncStatus } from '../../components/SyncStatus';
 import { TabTitle } from '../../components/TabTitle';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useResource } from '../../hooks/use-resource';
-import { capitalised, kgText, moneyText } from '../../i18n/formats';
+import { capitalised, factsText, kgText, moneyText } from '../../i18n/formats';
 import { impactWords } from '../../i18n/impact';
 import { useRoutes } from '../../navigation/routes';
 import { MonthlyChart } from './MonthlyChart';
@@ -76,13 +76,12 @@ function Wasted({ wastedKg, wastedEur, mostWasted }: Impact) {
         {mostWasted.slice(0, MOST_WASTED_SHOWN).map((food) => (
           <Row key={food.name} gap="md">
             <FoodDisc picture={pictureOf(food)} size={36} />
-            <Text numberOfLines={2} grow>
-              {capitalised(food.name)}
-            </Text>
-            <Text
-              preset="small"
-              colour="body"
-            >{`${kgText(food.kg)} · ${impactWords.times(food.times)}`}</Text>
+            <Spread grow>
+              <Text numberOfLines={2}>{capitalised(food.name)}</Text>
+              <Text preset="small" colour="body">
+                {factsText(kgText(food.kg), impactWords.times(food.times))}
+              </Text>
+            </Spread>
           </Row>
         ))}
       </Card>

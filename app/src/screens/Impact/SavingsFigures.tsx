@@ -3,6 +3,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { kgText, moneyText } from '../../i18n/formats';
 import { impactWords } from '../../i18n/impact';
+import { space } from '../../styles/theme';
 
 export const SAVINGS = ['savedKg', 'savedEur', 'savedCo2Kg'] as const;
 export type Saving = (typeof SAVINGS)[number];
@@ -25,4 +26,6 @@ export function SavingsFigures({ savings }: { savings: Record<Saving, number> })
   );
 }
 
-const styles = StyleSheet.create({ figures: { justifyContent: 'space-around' } });
+const styles = StyleSheet.create({
+  figures: { justifyContent: 'space-around', marginHorizontal: -space.sm },
+});

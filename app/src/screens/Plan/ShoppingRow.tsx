@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FoodPicture, pictureOf } from '../../components/FoodPicture';
-import { Row } from '../../components/Stack';
+import { Row, Spread } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Tickbox } from '../../components/Tickbox';
 import { newId } from '../../device/new-id';
@@ -38,18 +38,20 @@ export const ShoppingRow = memo(function ShoppingRow({
     <Row gap="xs" style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}>
       <Tickbox checked={row.bought} onPress={() => edit('tickOnList', { row, bought: !row.bought })}>
         <FoodPicture picture={pictureOf(row)} size={24} />
-        <Text
-          preset="strong"
-          colour={row.bought ? 'quiet' : 'ink'}
-          numberOfLines={3}
-          grow
-          style={row.bought && styles.struck}
-        >
-          {name}
-        </Text>
-        <Text preset="small" colour="body">
-          {amountText(row)}
-        </Text>
+        <Spread grow>
+          <Text
+            testID="shopping-name"
+            preset="strong"
+            colour={row.bought ? 'quiet' : 'ink'}
+            numberOfLines={3}
+            style={row.bought && styles.struck}
+          >
+            {name}
+          </Text>
+          <Text preset="small" colour="body">
+            {amountText(row)}
+          </Text>
+        </Spread>
       </Tickbox>
       <IconButton look="link" icon="trash-outline" label={shoppingWords.deleteRow(name)} onPress={remove} />
     </Row>

@@ -13,7 +13,6 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAccount, useDevice } from '../../hooks/contexts';
 import { toastProblem, useRequest } from '../../hooks/use-request';
-import { moneyText } from '../../i18n/formats';
 import { paywallWords } from '../../i18n/membership';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../store/toast';
@@ -28,6 +27,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     error,
     refetch,
   } = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
+  const offer = offers?.find((option) => option.plan === plan) ?? offers?.[0];
 
   async function takeUp(subscription: Subscription | null) {
     if (!isPaid(subscription)) return showToast(paywallWords.nothingToRestore);
@@ -35,16 +35,25 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     showToast(paywallWords.welcome);
     navigation.goBack();
   }
-  const buying = useRequest(() => billing.purchase(plan).then(takeUp), { onProblem: toastProblem });
+  const buying = useRequest((chosen: Plan) => billing.purchase(chosen).then(takeUp), {
+    onProblem: toastProblem,
+  });
   const restoring = useRequest(() => billing.restore().then(takeUp), { onProblem: toastProblem });
 
   return (
     <Screen
       title={paywallWords.title}
       actions={
-        Boolean(offers?.length) && (
+        offer && (
           <Column grow gap="xs">
-            <Button label={paywallWords.subscribe} busy={buying.isRunning} onPress={buying.start} />
+            <Text preset="small" colour="body" centred>
+              {paywallWords.renewal(offer)}
+            </Text>
+            <Button
+              label={paywallWords.subscribe}
+              busy={buying.isRunning}
+              onPress={() => buying.start(offer.plan)}
+            />
             <Button
               small
               look="link"
@@ -71,7 +80,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
           ))}
         </Card>
         {offers ? (
-          <PlanCards offers={offers} chosen={plan} onChoose={setPlan} />
+          <PlanCards offers={offers} chosen={offer?.plan} onChoose={setPlan} />
         ) : (
           <NotLoaded problem={error ? asProblem(error) : undefined} reload={refetch} />
         )}
@@ -86,7 +95,7 @@ function PlanCards({
   onChoose,
 }: {
   offers: PlanOffer[];
-  chosen: Plan;
+  chosen?: Plan;
   onChoose(plan: Plan): void;
 }) {
   if (offers.length === 0) {
@@ -98,31 +107,21 @@ function PlanCards({
   }
   const yearOfMonths = 12 * (offers.find((offer) => offer.plan === 'monthly')?.price ?? 0);
   return (
-    <>
-      <Column gap="md" role="radiogroup" aria-label={paywallWords.choosePlan}>
-        {offers.map(({ plan, price, currency }) => (
-          <Card key={plan} row role="radio" aria-checked={plan === chosen} onPress={() => onChoose(plan)}>
-            <Icon
-              name={plan === chosen ? 'radio-button-on' : 'radio-button-off'}
-              size={24}
-              colour="mintText"
-            />
-            <Column grow>
-              <Text preset="name">{paywallWords.plans[plan]}</Text>
-              <Text
-                preset="small"
-                colour="body"
-              >{`${moneyText(price, currency)} ${paywallWords.periods[plan]}`}</Text>
-            </Column>
-            {plan === 'yearly' && price < yearOfMonths && (
-              <Tag look="zest" label={paywallWords.saving(Math.floor(100 * (1 - price / yearOfMonths)))} />
-            )}
-          </Card>
-        ))}
-      </Column>
-      <Text preset="caption" colour="quiet" centred>
-        {paywallWords.renewal}
-      </Text>
-    </>
+    <Column gap="md" role="radiogroup" aria-label={paywallWords.choosePlan}>
+      {offers.map(({ plan, price, currency }) => (
+        <Card key={plan} row role="radio" aria-checked={plan === chosen} onPress={() => onChoose(plan)}>
+          <Icon name={plan === chosen ? 'radio-button-on' : 'radio-button-off'} size={24} colour="mintText" />
+          <Column grow>
+            <Text preset="name">{paywallWords.plans[plan]}</Text>
+            <Text preset="small" colour="body">
+              {paywallWords.price({ plan, price, currency })}
+            </Text>
+          </Column>
+          {plan === 'yearly' && price < yearOfMonths && (
+            <Tag look="zest" label={paywallWords.saving(Math.floor(100 * (1 - price / yearOfMonths)))} />
+          )}
+        </Card>
+      ))}
+    </Column>
   );
 }

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/contexts';
 import { useResource, useUser } from '../../hooks/use-resource';
 import { preferenceWords, profileWords, restrictionName } from '../../i18n/account';
+import { factsText } from '../../i18n/formats';
 import { communityWords, paywallWords } from '../../i18n/membership';
 import { dishWords } from '../../i18n/scan';
 import { useRoutes } from '../../navigation/routes';
@@ -42,7 +43,7 @@ export function ProfileScreen() {
             <Row gap="lg">
               <FoodDisc picture="cook" size={72} colour="white" />
               <Column grow gap="sm">
-                <Text preset="strong" numberOfLines={1}>
+                <Text preset="strong" numberOfLines={3}>
                   {email}
                 </Text>
                 <Row wrap>
@@ -60,7 +61,7 @@ export function ProfileScreen() {
           icon="people"
           watermark="trophy"
           title={communityWords.title}
-          detail={`${communityWords.chef(tier)} · ${communityWords.points(points)}`}
+          detail={factsText(communityWords.chef(tier), communityWords.points(points))}
           onPress={() => routes.navigate('Community')}
         />
         <SyncStatus />
@@ -79,7 +80,10 @@ export function ProfileScreen() {
             icon="shield-checkmark"
             watermark="peanuts"
             title={preferenceWords.title}
-            detail={`${preferenceWords.goals[preferences.goal]} · ${preferenceWords.people(preferences.servings)}`}
+            detail={factsText(
+              preferenceWords.goals[preferences.goal],
+              preferenceWords.people(preferences.servings),
+            )}
             onPress={() => routes.navigate('Preferences')}
           />
           <MenuRow

@@ -73,9 +73,11 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
         </View>
         {!block && (
           <>
-            <Text preset="small" colour="onPanel" centred>
-              {cameraWords.hints[kind]}
-            </Text>
+            {!camera.obstacle && (
+              <Text preset="small" colour="onPanel" centred>
+                {cameraWords.hints[kind]}
+              </Text>
+            )}
             <Row style={styles.controls}>
               <IconButton
                 size={52}

@@ -153,7 +153,9 @@ function ComponentPage({ component, isAlone, onReplace }: ComponentProps) {
       hasUnsaved={form.formState.isDirty}
       actions={
         <>
-          {!isAlone && <Button look="plain" label={dishWords.notOnPlate} onPress={() => onReplace([])} />}
+          {!isAlone && (
+            <Button grow look="plain" label={dishWords.notOnPlate} onPress={() => onReplace([])} />
+          )}
           <Button
             grow
             label={commonWords.save}

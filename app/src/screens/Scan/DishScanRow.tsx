@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { recipeWords } from '../../i18n/cook';
-import { capitalised, shortDayText } from '../../i18n/formats';
+import { capitalised, factsText, shortDayText } from '../../i18n/formats';
 import { dishWords } from '../../i18n/scan';
 import { useRoutes } from '../../navigation/routes';
 import { space } from '../../styles/theme';
@@ -25,7 +25,7 @@ export function DishScanRow({ scan }: { scan: DishScan }) {
           {capitalised(scan.title)}
         </Text>
         <Text preset="small" colour="body">
-          {facts.join(' · ')}
+          {factsText(...facts)}
         </Text>
       </Column>
       <NutriScore grade={scan.nutriScore} alone />

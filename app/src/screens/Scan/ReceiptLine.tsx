@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FoodPicture, pictureOf } from '../../components/FoodPicture';
 import { Sheet, SheetPage } from '../../components/Sheet';
-import { Column, Row } from '../../components/Stack';
+import { Column, Spread } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Tickbox } from '../../components/Tickbox';
 import { Touchable } from '../../components/Touchable';
@@ -37,18 +37,18 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line, currency, onC
       <Touchable style={styles.product} onPress={() => onEdit(line)}>
         <FoodPicture picture={pictureOf(line)} size={30} />
         <Column grow>
-          <Row>
+          <Spread>
             <Text preset="name" numberOfLines={2} grow>
               {line.name}
             </Text>
             {price !== null && (
               <Text preset="label">{moneyText(price, line.priceEur === null ? currency : 'EUR')}</Text>
             )}
-          </Row>
+          </Spread>
           <Text preset="caption" colour="quiet" numberOfLines={1}>
             {line.printed}
           </Text>
-          <Row wrap style={styles.facts}>
+          <Spread>
             <Text preset="small" colour="body">
               {amountText(line)}
             </Text>
@@ -57,7 +57,7 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line, currency, onC
                 {receiptWords[isPast ? 'pastDate' : 'useBy'](shortDayText(line.estExpiresOn))}
               </Text>
             )}
-          </Row>
+          </Spread>
         </Column>
       </Touchable>
     </Card>
@@ -104,5 +104,4 @@ export function ReceiptLineSheet({ line, purchasedOn, onSave, onClose }: SheetPr
 const styles = StyleSheet.create({
   row: { gap: 0, borderRadius: corners.row, paddingVertical: 10, paddingLeft: space.xs },
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  facts: { justifyContent: 'space-between', rowGap: 0 },
 });

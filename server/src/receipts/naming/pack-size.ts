@@ -47,9 +47,10 @@ export interface PackSize {
   pieces?: number;
 }
 
-/** A price per 100 g is no size, and OCR confuses O with 0: "2OCL", "160Z". */
+/** A price per 100 g is no size, and OCR confuses % with X and O with 0: "2OCL", "160Z". */
 function mendSizes(label: string): string {
   return label
+    .replace(/(?<= [2-9]\d)X(?= \d+X|$)/, '%')
     .replace(/\d[.,]\d\d\/\w+/, ' ')
     .replace(/(\d ?)0Z\b/g, '$1OZ')
     .replace(/(?<=\d)[\dOoC]+?(?=(?:K?G|GR|[CM]L)\b)/gi, (digits) => digits.replace(/\D/g, '0'));

@@ -60,6 +60,8 @@ export function translate(french: string, isSeveral: boolean): string | undefine
   const [head] = parts.flatMap((part) => ('food' in part ? part.food : []));
   // Only butter is unsalted when doux, and a filet of lemons is a net.
   if (/\bdoux\b/.test(french) && !/\bbeurre\b/.test(french)) return undefined;
+  // With a third noun, English no longer runs in simple reverse.
+  if (parts.filter((part) => !('adjective' in part)).length > 2) return undefined;
   const takesNouns = head?.aisle !== 'produce';
 
   const adjectives = parts.flatMap((part) => ('adjective' in part ? part.adjective : []));

@@ -106,17 +106,19 @@ function kindByFigures(
   const nextTotal = later.findIndex(
     (row) => row.kind === 'total' && (row.cents ?? 0) > Math.max(sum, cents ?? 0),
   );
-  const goodsFollow = later
-    .slice(0, Math.max(0, nextTotal))
-    .some((row) => row.kind === 'product' && isPriced(row) && namesGoods(row.label));
+  const goodsFollow = () =>
+    later
+      .slice(0, Math.max(0, nextTotal))
+      .some((row) => row.kind === 'product' && isPriced(row) && namesGoods(row.label));
 
-  if (kind === 'product' && cents && !goodsFollow && !namesGoods(label)) {
+  if (kind === 'product' && cents && !namesGoods(label)) {
     const prices = basket.products.flatMap((product) => product.cents ?? []);
     const isPaid = later.some((row) => row.cents === cents && row.label !== label);
     const isAboutTheSum = Math.abs(cents - sum) < sum / 3 && cents > 1.5 * Math.max(...prices);
-    if ((isPaid && isAboutTheSum) || (cents === sum && prices.length >= (isPaid ? 2 : 4))) return 'total';
+    const isTheSum = cents === sum && prices.length >= (isPaid ? 2 : 4);
+    if ((isTheSum || (isPaid && isAboutTheSum)) && !goodsFollow()) return 'total';
   }
-  if ((kind === 'total' || kind === 'payment') && goodsFollow)
+  if ((kind === 'total' || kind === 'payment') && goodsFollow())
     return /^total/i.test(label) ? 'subtotal' : 'product';
   return kind;
 }

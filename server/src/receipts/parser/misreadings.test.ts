@@ -36,6 +36,10 @@ describe('the total mends a misreading', () => {
     });
   });
 
+  it('does not take a product for a tax by a look-alike letter', () => {
+    expect(pricesOn('MILK  2.49\nHI C BLAST  1.10\nTAX  0.10\nTOTAL  3.69')).toEqual([2.49, 1.1]);
+  });
+
   it('knows a garbled total by its sum', () => {
     expect(pricesOn('BEURRE  2,49\nLAIT  1,10\nIOIFL  3,59\nCB  3,59')).toEqual([2.49, 1.1]);
   });

@@ -7,7 +7,7 @@ import { reconcile } from './reconcile';
 import { readRow } from './row';
 import { readTaxCodes } from './tax-codes';
 
-const MOST_ROWS = 3 * LIMITS.receiptLines;
+const MOST_ROWS = 2 * LIMITS.receiptLines;
 const TAX_IS_ADDED = ['USD', 'CAD'];
 /** Some shops head each shelf with its food, in bare capitals: OEUFS, PATES. */
 const LIKE_A_HEADING = /^[^a-z\d]+$/;

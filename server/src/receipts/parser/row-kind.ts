@@ -38,7 +38,8 @@ const TOTAL = anyOf('t o t a l?, totale, totaux, ttl, summe');
 const SUBTOTAL = anyOf('su.?b t o t a l?, subttl, sous total, ss? total, zwischensumme, hors, avant, before');
 const DUE = anyOf(`a payer, a regler, montant du, montant ttc, net ttc, to pay, amount due,
   balance(?= due| to pay|$), bal(?= due|$), zu zahlen`);
-const TAX = anyOf('tax, taxes, tva, vat, gst, hst, pst, tps, tvq, mwst, ht');
+/** Too short for look-alikes, and the sum cannot tell when a product was taken for a tax. */
+const TAX = /(?<![a-z])(?:tax|taxes|t[vu]a|vat|gst|hst|pst|tps|tvq|mwst|ht)(?![a-z])/;
 const PAYMENT = anyOf(`cb, carte, cartes, bancaire, sans contact, especes?, cheque, paiement, reglement,
   rendu, a rendre, monnaie, titres? restaurant, tickets? resto, tickets? restaurant, visa, mastercard, mcard,
   maestro, amex, american express, discover, debit, credit, card, cash, change, tend, tendered, payment,

@@ -19,7 +19,7 @@ Answer in JSON with "recipes", a list in which each recipe has:
 - "minutes": the total time
 - "servings": how many people the amounts feed
 - "ingredients": everything that the steps use, oil and salt included. Each has a "name" (one plain food, with no brand or preparation), a "quantity" and a "unit" (${MEASURES.join(', ')})
-- "steps": 4 to 7 steps in full sentences, without numbering or amounts. Give heat and times, and cook meat, fish and eggs through`;
+- "steps": 4 to 7 instructions without numbering or amounts, each a sentence that starts with a verb such as Chop, Fry or Simmer and says for how long. Cook meat, fish and eggs through`;
 
 const { minutes, servings, steps } = newRecipeSchema.shape;
 
@@ -52,6 +52,6 @@ export function recipeTask(count: number): Task<{ recipes: WrittenRecipe[] }> {
     name: 'recipes',
     prompt: promptFor(count),
     schema: z.object({ recipes: z.array(recipeSchema).meta({ minItems: count, maxItems: count }) }),
-    sampling: { max_tokens: count * TOKENS_PER_RECIPE, temperature: 0.7 },
+    sampling: { max_tokens: count * TOKENS_PER_RECIPE, temperature: 0.7, presence_penalty: 1 },
   };
 }

@@ -1,4 +1,4 @@
-import type { Food } from '../food/food';
+import type { Aisle, Food } from '../food/food';
 import { isFlesh, isKindOf } from '../food/matching/kinds';
 import { within } from '../food/matching/phrase-book';
 import { FRENCH_LINKS, stemSet, type Word } from '../food/matching/words';
@@ -14,6 +14,24 @@ const SOLD_IN_SHAPES = ['chocolate', 'mozzarella', 'burrata', 'melon', 'stem-gin
 
 /** Beside another food, these name a dish: tuna salad, mushroom pasta. */
 const STAPLES = ['salad-leaves', 'lettuce', 'bread', 'tortilla-wrap', 'pasta', 'noodles', 'rice', 'couscous'];
+
+function makers(aisles: readonly Aisle[], brands: string) {
+  return [...stemSet(brands)].map((brand) => [brand, aisles] as const);
+}
+
+/** Beside a food that its maker does not sell, a brand names a flavour: "Müller strawberry", "Knorr poulet". */
+const SOLD_BY = new Map([
+  ...makers(
+    ['dairy'],
+    `président lactel candia vire galbani arla müller fage yeo anchor onken entremont bridel
+      laitière nestlé soignon amul bega devondale tillamook fairlife alpro`,
+  ),
+  ...makers(
+    ['condiments', 'grains', 'tins', 'dairy'],
+    'knorr heinz amora kraft panzani barilla lustucru kellogg quaker bjorg',
+  ),
+  ...makers(['produce', 'frozen'], 'findus birds birdseye'),
+]);
 
 function isGrain({ aisle, category }: Food): boolean {
   return aisle === 'grains' || category === 'bread';
@@ -33,6 +51,10 @@ export function namesDish(words: readonly Word[], named: readonly Sighting[]): b
   const spareWords = words.filter((_, from) => !isNamed({ from, to: from + 1 })).map(({ stem }) => stem);
   const foods = named.map(({ food }) => food);
   if (foods.some(isFlesh) && spareWords.some((stem) => WAYS_WITH_FLESH.has(stem))) return true;
+
+  const isFlavour = (brand: string) =>
+    foods.every(({ aisle }) => SOLD_BY.get(brand)?.includes(aisle) === false);
+  if (spareWords.some(isFlavour)) return true;
 
   const isShaped = spareWords.some(
     (stem, place) => SNACK_SHAPES.has(stem) && !spareWords[place + 1]?.startsWith('size'),

@@ -53,7 +53,8 @@ export const SNACKS = foodGroup(
     {
       name: 'crisps',
       french: 'chips de pommes de terre',
-      synonyms: 'potato chips, potato crisps, kettle chips, pringles, ruffles',
+      synonyms: `potato chips, potato crisps, kettle chips, pringles, ruffles, chips nature,
+        chips à l'ancienne, chips ondulées`,
       madeWith: ['potato'],
       picture: 'potato',
       pack: [150, 'g'],

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { recipeWith } from '../server/harness';
+import { recipeWith } from '../server/samples';
 import { refusalOf, type ServerUnderTest } from './servers';
 
 const ROAST = recipeWith([{ name: 'chicken', quantity: 500, unit: 'g' }], 'Roast chicken');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { plainPhoto } from '../server/harness';
+import { plainPhoto } from '../server/samples';
 import { refusalOf, type ServerUnderTest } from './servers';
 
 const photo = await plainPhoto();

@@ -16,7 +16,7 @@ import {
   type Recipe,
 } from '@zestover/core';
 import type { RecipeBrief } from '../../server/src/parts/recipe-writer';
-import { plainPhoto } from '../server/harness';
+import { plainPhoto } from '../server/samples';
 import { kitchenOf, requireSubscription, type Caller, type Handlers } from './call';
 import { newestFirst, put, refuseAsMissing } from './records';
 

@@ -3,7 +3,7 @@ import { emptyWeek, withDinner } from '@zestover/core';
 import { vi } from 'vitest';
 import { READS, RESOURCE_NAMES, type EditName } from '../../app/src/api';
 import { createMemoryServer, type MemoryServer } from '../memory-server';
-import { recipeWith } from '../server/harness';
+import { recipeWith } from '../server/samples';
 import { auditScreen, auditServer } from './audit';
 import { backDoorTo, PHOTO } from './kitchen';
 import { createLedger, type Act } from './ledger';
@@ -34,6 +34,12 @@ export const EVENTS = {
   editAnsweredLate: ({ network }) => network.reachServer(network.editInFlight()),
   editDropped: ({ network }) => network.finish(network.editInFlight(), 'unreachable'),
   replyLost: ({ network }) => network.finish(network.editInFlight(), 'lost-reply'),
+  readsAnsweredLate: ({ phone, network }) => phone.catchUp().then(network.readsReachServer),
+  async readsOvertakeEdit({ phone, network }) {
+    await phone.catchUp();
+    await network.reachServer(network.editInFlight());
+    await network.finishReads();
+  },
   timePasses: (_, roll) => wait(roll % 2 ? 3000 : 45_000),
   appReturns: ({ phone }) => phone.catchUp(),
   restart,

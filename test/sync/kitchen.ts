@@ -2,7 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { createClient } from '../../app/src/api/client';
 import { createMemoryServer, type MemoryServer } from '../memory-server';
 import { adapterFor } from '../memory-server/transports';
-import { recipeWith } from '../server/harness';
+import { recipeWith } from '../server/samples';
 import { createPhone, SAM } from './phone';
 
 export const PHOTO = new Blob(['jpeg']);

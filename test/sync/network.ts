@@ -16,11 +16,10 @@ interface Flight {
 export function createNetwork(server: MemoryServer) {
   let flights: Flight[] = [];
 
-  function picked(pick: number): Flight | undefined {
-    flights = flights.filter(({ sentAt }) => Date.now() - sentAt < APP_TIMEOUT_MS);
-    return flights[pick % flights.length];
-  }
-
+  /** A request that the phone has given up on is gone. */
+  const underWay = () => (flights = flights.filter(({ sentAt }) => Date.now() - sentAt < APP_TIMEOUT_MS));
+  const picked = (pick: number) => underWay()[pick % flights.length];
+  const isRead = ({ request }: Flight) => request.method === 'get';
   const carryOut = async (flight: Flight) => (flight.reply ??= await server.carryOut(flight.request));
 
   async function finish(pick: number, failure?: Failure) {
@@ -41,6 +40,12 @@ export function createNetwork(server: MemoryServer) {
       if (flight) await carryOut(flight);
     },
 
+    readsReachServer: () => Promise.all(underWay().filter(isRead).map(carryOut)),
+
+    async finishReads() {
+      for (const read of underWay().filter(isRead)) await finish(flights.indexOf(read));
+    },
+
     async finishAll() {
       while (picked(0)) {
         while (picked(0)) await finish(0);
@@ -51,6 +56,9 @@ export function createNetwork(server: MemoryServer) {
     dropAll: () => void (flights = []),
     /** The place of the edit that is under way, if one is. */
     editInFlight: () =>
-      Math.max(0, picked(0) ? flights.findIndex(({ request }) => request.method !== 'get') : 0),
+      Math.max(
+        0,
+        underWay().findIndex((flight) => !isRead(flight)),
+      ),
   };
 }

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { RESOURCE_NAMES } from '../../app/src/api';
 import { withRows } from '../../app/src/api/resource';
-import { times } from '../server/harness';
+import { times } from '../server/samples';
 import { samsKitchen } from './kitchen';
 import { createPhone, useStillClock, wait } from './phone';
 

@@ -3,7 +3,7 @@ import { addDays, completeItem, LIMITS } from '@zestover/core';
 import { expect, test, vi } from 'vitest';
 import { RESOURCE_NAMES } from '../../app/src/api';
 import { put } from '../memory-server/records';
-import { times } from '../server/harness';
+import { times } from '../server/samples';
 import { PHOTO, samsKitchen } from './kitchen';
 import { TODAY, useStillClock, wait } from './phone';
 import { ANDROID } from './storage';

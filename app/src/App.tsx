@@ -9,13 +9,14 @@ import { ToastHost } from './components/ToastHost';
 import { watchConnection } from './device/connection';
 import type { Device } from './device/device';
 import { newId } from './device/new-id';
+import { ScrubbedCrashes } from './device/ScrubbedCrashes';
 import { DeviceContext, SessionContext } from './hooks/contexts';
 import { commonWords } from './i18n/common';
 import { RootNavigator } from './navigation/RootNavigator';
 import { listenForArrivals } from './store/arrivals';
 import { startClock } from './store/clock';
 import { createSession } from './store/session';
-import { showToast } from './store/toast';
+import { hideToast, showToast } from './store/toast';
 import { FONT_FILES } from './styles/font-files';
 import { paperTheme } from './styles/paper-theme';
 import { colours } from './styles/theme';
@@ -34,7 +35,10 @@ export function createApp(parts: Device) {
       showToast(commonWords.storageFailed);
     },
   });
-  session.store.subscribe(({ account }) => crashReports.identify(account?.userId ?? null));
+  session.store.subscribe(({ account }) => {
+    crashReports.identify(account?.userId ?? null);
+    if (!account) hideToast();
+  });
 
   watchConnection(apiUrl);
   startClock();
@@ -44,21 +48,23 @@ export function createApp(parts: Device) {
   return function App() {
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     return (
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colours.page }}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemeProvider theme={paperTheme}>
-            <DeviceContext value={device}>
-              <SessionContext value={session}>
-                <StatusBar style="dark" />
-                <ErrorBoundary onError={crashReports.report}>
-                  {(fontsLoaded || fontError) && <RootNavigator />}
-                </ErrorBoundary>
-                <ToastHost />
-              </SessionContext>
-            </DeviceContext>
-          </ThemeProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ScrubbedCrashes>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colours.page }}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemeProvider theme={paperTheme}>
+              <DeviceContext value={device}>
+                <SessionContext value={session}>
+                  <StatusBar style="dark" />
+                  <ErrorBoundary onError={crashReports.report}>
+                    {(fontsLoaded || fontError) && <RootNavigator />}
+                  </ErrorBoundary>
+                  <ToastHost />
+                </SessionContext>
+              </DeviceContext>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ScrubbedCrashes>
     );
   };
 }

@@ -58,7 +58,7 @@ export function findFoods(text: string): Food[] {
   return foodsOf(findMentions(words).filter((mention) => !isAbsent(words, mention)));
 }
 
-export function isHouseholdGood(name: string): boolean {
+export const isHouseholdGood = remember((name): boolean => {
   const words = splitWords(name);
   return namesHouseholdGood(words, findMentions(words));
-}
+});

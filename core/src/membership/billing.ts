@@ -27,3 +27,11 @@ export interface Billing {
 export function isPaid(subscription: Subscription | null): boolean {
   return subscription !== null && subscription.status !== 'expired';
 }
+
+/** For a build that no store sells plans in: nobody is a subscriber, and the paywall says so. */
+export const NO_BILLING: Billing = {
+  getPlans: async () => [],
+  purchase: () => Promise.reject(new Error('No plan is on sale.')),
+  restore: async () => null,
+  status: async () => null,
+};

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, corners, layout, space } from '../styles/theme';
+import { colours, corners, layout } from '../styles/theme';
 import type { Action } from './Banner';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';

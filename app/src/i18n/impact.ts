@@ -13,7 +13,7 @@ export const impactWords = {
   wasted: 'Thrown away',
   wastedTotal: (kg: string, money: string) => `${kg}, worth ${money}`,
   nothingWasted: 'Nothing so far. Keep it up!',
-  times: (count: number) => (count === 1 ? 'once' : `${count} times`),
+  times: (count: number) => ['once', 'twice'][count - 1] ?? `${count} times`,
   method:
     'Only Cooked adds to your impact; marking food eaten does not. Food without a price counts as €1 per 100 g, and each kilogram as 2.5 kg of CO₂.',
 };

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActionTiles } from '../../components/ActionTiles';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { SyncStatus } from '../../components/SyncStatus';
 import { TabTitle } from '../../components/TabTitle';

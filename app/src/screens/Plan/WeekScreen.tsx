@@ -12,7 +12,7 @@ import { Column, Row } from '../../components/Stack';
 import { SyncStatus } from '../../components/SyncStatus';
 import { Text } from '../../components/Text';
 import { WaitingCard } from '../../components/WaitingCard';
-import { useKnown, useResource, useUser } from '../../hooks/use-resource';
+import { useResource, useUser } from '../../hooks/use-resource';
 import { commonWords } from '../../i18n/common';
 import { paywallWords } from '../../i18n/membership';
 import { shoppingWords, weekWords } from '../../i18n/plan';
@@ -25,8 +25,8 @@ import { usePlanning } from './use-planning';
 export function WeekScreen({ navigation }: ScreenProps<'Week'>) {
   const { isPro, preferences } = useUser();
   const today = useToday();
-  const items = useKnown('fridge');
-  const { data: week, ...loading } = useResource('week');
+  const { data: items, ...fridgeLoading } = useResource('fridge');
+  const { data: week, ...weekLoading } = useResource('week');
   const { filling, redoing } = usePlanning();
   const { ask, dialog } = useConfirmation();
 
@@ -71,7 +71,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>) {
         </Card>
         <SyncStatus />
         <SubscriptionBanner onlyTrouble />
-        {!isKnown && <NotLoaded {...loading} />}
+        {!isKnown && <NotLoaded {...(items ? weekLoading : fridgeLoading)} />}
         {hasNoPlan && !isPro && (
           <EmptyState
             picture="spiral-calendar"

@@ -14,10 +14,10 @@ function findChromium(): string {
   return found;
 }
 
-/** The installed Chromium, with a test pattern for a camera. */
+/** The installed Chromium, with a test pattern for a camera. Emulating a GPU would only slow it down. */
 export const launchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream'],
+  args: ['--disable-gpu', '--use-fake-device-for-media-stream'],
 });
 
 export const PHONE = {

@@ -8,6 +8,7 @@ import { findOrCreateUser, startSession } from '../../server/src/services/sessio
 import { createClient, type Client } from '../server/client';
 import { createDatabase } from '../server/databases';
 import { servePreview } from './build';
+import { PHONE } from './chromium';
 
 /** A user's own client of the API. */
 export type Cook = Client & { id: string; email: string; token: string };
@@ -62,7 +63,7 @@ export async function startPreview(
     const { token, user } = await startSession(visitor, await findOrCreateUser(visitor, email));
     const client = createClient(server.url, { Authorization: `Bearer ${token}` });
     if (subscribed) await server.billingFor(user.id).purchase('monthly');
-    await client.changeUser({ body: { onboarded: true, ...settings } });
+    await client.changeUser({ body: { onboarded: true, timeZone: PHONE.timezoneId, ...settings } });
     return { ...client, id: user.id, email, token };
   }
 
@@ -74,10 +75,9 @@ export async function startPreview(
       'preview/phone': JSON.stringify({ state: { token: cook?.token, alertPermission }, version: 0 }),
       ...(cook && storageAfterSignIn(await cook.getUser())),
     };
-    const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
     await page.addInitScript(
       `if (origin === '${app.url}' && localStorage.length === 0)
-        for (const { name, value } of ${JSON.stringify(localStorage)}) localStorage.setItem(name, value);`,
+        Object.assign(localStorage, ${JSON.stringify(storage)});`,
     );
     if (clockShiftMs !== 0) await page.clock.install({ time: now() });
     await page.goto(app.url + path);

@@ -92,6 +92,9 @@ export function createSession(parts: SessionParts) {
       }),
 
     /** Forgets the account on this phone, unsent edits included. */
+    forget: () => leave('signed-out'),
+
+    /** The same, and ends the session on the server. */
     signOut() {
       // With no signal the server is not told, but the token leaves this phone all the same.
       store

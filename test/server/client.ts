@@ -35,7 +35,7 @@ function bodyOf({ photo, body }: LooseRequest) {
   if (!photo)
     return body === undefined ? undefined : new Blob([JSON.stringify(body)], { type: 'application/json' });
   const form = new FormData();
-  form.append('photo', new Blob([new Uint8Array(photo)], { type: 'image/jpeg' }), 'photo.jpg');
+  form.append('photo', new Blob([photo as Buffer<ArrayBuffer>], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
 

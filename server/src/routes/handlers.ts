@@ -51,19 +51,19 @@ export const HANDLERS: Handlers = {
   deleteItem: ({ caller, params }) => fridge.deleteItem(caller, params.id),
   takePortion: ({ caller, params, body }) => fridge.takePortion(caller, params.id, body),
 
-  scanFridge: slow((call, signal) => scans.scanFridge(call.caller, uploadOf(call), signal)),
+  scanFridge: slow((call, signal) => scans.scanFridge(call.caller, uploadOf(call, signal), signal)),
   getUsage: ({ caller }) => readUsage(caller),
   getPhoto: ({ caller, params }) => readPhoto(caller, params.id),
 
   listReceipts: ({ caller, query }) => receipts.listReceipts(caller, query),
-  scanReceipt: slow((call, signal) => receipts.scanReceipt(call.caller, uploadOf(call), signal)),
+  scanReceipt: slow((call, signal) => receipts.scanReceipt(call.caller, uploadOf(call, signal), signal)),
   getReceipt: ({ caller, params }) => receipts.getReceipt(caller, params.id),
   changeReceipt: ({ caller, params, body }) => receipts.correctReceipt(caller, params.id, body),
   deleteReceipt: ({ caller, params }) => receipts.deleteReceipt(caller, params.id),
   confirmReceipt: ({ caller, params, body }) => receipts.confirmReceipt(caller, params.id, body),
 
   listDishScans: ({ caller, query }) => scans.listDishScans(caller, query),
-  scanDish: slow((call, signal) => scans.scanDish(call.caller, uploadOf(call), signal)),
+  scanDish: slow((call, signal) => scans.scanDish(call.caller, uploadOf(call, signal), signal)),
   getDishScan: ({ caller, params }) => scans.getDishScan(caller, params.id),
   changeDishScan: ({ caller, params, body }) => scans.correctDishScan(caller, params.id, body.components),
   deleteDishScan: ({ caller, params }) => scans.deleteDishScan(caller, params.id),

@@ -1,7 +1,6 @@
 import { fillPath, Refusal, ROUTES } from '@zestover/core';
-import { MoreThan, type EntitySchema } from 'typeorm';
+import { MoreThan, type EntityManager } from 'typeorm';
 import * as tables from '../entities';
-import type { Owned } from '../entities/columns';
 import { describeUser } from './account';
 import type { Caller, Visitor } from './caller';
 import { instantAfter, MINUTE } from './durations';
@@ -24,18 +23,32 @@ const EXPORTED = {
 /** Bookkeeping, and the ids of other people. */
 const WITHHELD = ['userId', 'sequence', 'fingerprint', 'sharerId', 'originalUserId'];
 
-export async function exportUser(caller: Pick<Caller, 'parts' | 'db' | 'user'>) {
-  const { db } = caller;
-  const where = { userId: caller.user.id };
+const listed = (columns: { databaseName: string }[]) =>
+  columns.map(({ databaseName }) => `"${databaseName}"`);
+
+/** As plain rows, since years of records take several times the memory as entities. */
+async function readRecords(db: EntityManager, userId: string) {
   const records: Record<string, object[]> = {};
   for (const [name, table] of Object.entries(EXPORTED)) {
-    const rows = await db.findBy(table as EntitySchema<Owned>, where);
-    records[name] = rows.map((row) =>
-      Object.fromEntries(Object.entries(row).filter(([column]) => !WITHHELD.includes(column))),
+    const { tableName, columns, primaryColumns } = db.dataSource.getMetadata(table);
+    const shown = columns.filter(({ databaseName }) => !WITHHELD.includes(databaseName));
+    records[name] = await db.query(
+      `SELECT ${listed(shown)} FROM ${tableName} WHERE "userId" = $1 ORDER BY ${listed(primaryColumns)}`,
+      [userId],
     );
   }
-  const photos = await db.find(tables.Photos, { where, select: { id: true } });
-  return { user: await describeUser(caller), ...records, photos: photos.map(({ id }) => photoPath(id)) };
+  const photos = await db.find(tables.Photos, {
+    where: { userId },
+    select: { id: true },
+    order: { id: 'ASC' },
+  });
+  return { ...records, photos: photos.map(({ id }) => photoPath(id)) };
+}
+
+/** The records are those of one instant, whatever another phone does meanwhile. */
+export async function exportUser(caller: Pick<Caller, 'parts' | 'db' | 'user'>) {
+  const records = await caller.db.transaction('REPEATABLE READ', (db) => readRecords(db, caller.user.id));
+  return { user: await describeUser(caller), ...records };
 }
 
 /** Never replayed, since the first reply would keep the link's code in the clear. */

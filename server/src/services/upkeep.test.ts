@@ -28,6 +28,9 @@ test('expired codes, sessions, counters and replay keys are swept, and live ones
   }
 
   expect(await sweptTables()).toEqual([]);
+  await server.query(
+    `INSERT INTO replays SELECT "userId", backlog, reply, "expiresAt" FROM replays, generate_series(1, 6000) AS backlog`,
+  );
   server.setTime('2028-01-01T00:00:00Z');
   await server.query('UPDATE rate_counters SET expire = expire - 3600000');
   expect(await sweptTables()).toEqual(tables);

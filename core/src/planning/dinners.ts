@@ -3,6 +3,7 @@ import type { Recipe } from '../contract/recipe';
 import { foodKey, isCupboardBasic } from '../cooking/linking';
 import { itemAtHome, usableItems, type FoodAtHome } from '../cooking/request';
 import { objectionToName } from '../cooking/screening';
+import { findFood } from '../food/matching';
 import { addDays, daysBetween, type Day } from '../fridge/days';
 import { isHeldBack } from '../fridge/expiry';
 import { isStillToCook, kitchenForDinner, stockLeftBy, linkWeek, type WeekKitchen } from './week';
@@ -27,10 +28,9 @@ export function foodForDinner(days: readonly PlannedDay[], date: Day, kitchen: W
       .filter(({ name }) => !isCupboardBasic(name) && !objectionToName(name, kitchen.restrictions))
       .map(({ name }) => [foodKey(name), { name }]),
   );
-  return {
-    listed: atHome.slice(0, ITEMS_PER_DINNER),
-    stock: [...atHome.slice(ITEMS_PER_DINNER), ...toBuy.values()],
-  };
+  // A day needs its dinner even when all that is left is food that a writer may not know.
+  const listed = atHome.some(({ name }) => findFood(name)) ? atHome.slice(0, ITEMS_PER_DINNER) : [];
+  return { listed, stock: [...atHome.slice(listed.length), ...toBuy.values()] };
 }
 
 /** What the planned dinners leave, each with the last day, counted from today, on which it may be cooked. */

@@ -73,20 +73,22 @@ function ofUseTo(days: readonly PlannedDay[], items: readonly FridgeItem[]): Fri
  * with, so that redoing one day takes nothing from another. Past and cooked dinners take nothing.
  */
 export function linkWeek(days: readonly PlannedDay[], whole: WeekKitchen): LinkedDay[] {
-  const kitchen = { ...whole, items: ofUseTo(days, whole.items) };
-  const { items, today } = kitchen;
+  const { today } = whole;
+  const items = ofUseTo(days, whole.items);
   const lastDate = days.at(-1)?.date ?? today;
   const week = days.map((day): LinkedDay => ({ ...day, uses: [], rescues: [], gone: [] }));
   const dinners = week.flatMap((day) =>
-    day.recipe && isStillToCook(day, today) ? { day, planned: day.recipe } : [],
+    day.recipe && isStillToCook(day, today)
+      ? { day, planned: day.recipe, kitchen: { ...whole, items: ofUseTo([day], items) } }
+      : [],
   );
 
-  for (const { day, planned } of dinners) {
+  for (const { day, planned, kitchen } of dinners) {
     const kept = linkToFridge({ ...planned, addIngredients: [] }, kitchenOn(day.date, week, kitchen));
     day.uses = kept.uses;
     day.gone = [...new Set(kept.addIngredients.map(({ name }) => name))];
   }
-  for (const { day, planned } of dinners) {
+  for (const { day, planned, kitchen } of dinners) {
     const { uses, ...lists } = linkToFridge(planned, kitchenOn(day.date, week, kitchen));
     const usedIds = new Set(uses.map((use) => use.fridgeItemId));
     day.uses = uses;

@@ -46,6 +46,13 @@ describe('from the cookbook', () => {
     expect(linkWeek(plans[3].days, kitchen).flatMap((day) => day.gone)).toEqual([]);
   });
 
+  test('a day can be redone when the fridge holds only food that nobody has heard of', async () => {
+    const sam = await server.signIn({ subscribed: true });
+    await sam.addItem({ body: { name: 'Zorblax' } });
+    const [before] = idsOf(await sam.planWeek());
+    expect(idsOf(await sam.redoDay({ params: { date: TODAY } }))).not.toContain(before);
+  });
+
   test('after a lapse, the plan and its list stay usable until the week ends', async () => {
     const sam = await server.signIn({ subscribed: true });
     const plan = await sam.planWeek();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import {
   completeRecipe,
   datesToPlan,
@@ -11,6 +12,7 @@ import {
   Refusal,
   withDinner,
   type Day,
+  type Recipe,
   type RecipeDraft,
   type WeekPlan,
 } from '@zestover/core';
@@ -68,12 +70,15 @@ async function writeWholeWeek(caller: Caller, plan: WeekPlan, dates: Day[]): Pro
 async function serve(caller: Caller, { plan, passedOver }: StoredWeek, dinners: readonly Dinner[]) {
   if (dinners.length === 0) return;
   const kitchen = await weekKitchenOf(caller);
-  const recipes = dinners.map(({ date, draft }) => {
+  const recipes: Recipe[] = [];
+  for (const { date, draft } of dinners) {
     const text = linkDraft(draft, kitchenForDinner(plan.days, date, kitchen));
     const recipe = completeRecipe(text, randomUUID(), caller.now);
     plan = withDinner(plan, date, recipe);
-    return recipe;
-  });
+    recipes.push(recipe);
+    // With thousands of items each dinner takes a while, so other requests get in between them.
+    await setImmediate();
+  }
   await fileRecipes(caller, recipes);
   await saveWeek(caller, { plan, passedOver }, kitchen);
 }

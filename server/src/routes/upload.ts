@@ -5,6 +5,7 @@ import type { Request, Response } from 'express';
 import multer from 'multer';
 import sharp from 'sharp';
 import { openPhoto } from '../images/photo';
+import { unlessAborted } from '../services/deadline';
 import type { Upload } from '../services/photos';
 
 const FORM_OVERHEAD = 16 * 1024;
@@ -47,7 +48,7 @@ let lastInLine: Promise<unknown> = Promise.resolve();
 function decodeInTurn<Result>(signal: AbortSignal, decode: () => Promise<Result>): Promise<Result> {
   const decoding = lastInLine.then(() => signal.throwIfAborted()).then(decode);
   lastInLine = Promise.allSettled([decoding]).then(() => undefined);
-  return decoding;
+  return unlessAborted(signal, () => decoding);
 }
 
 export function uploadOf(

@@ -63,7 +63,7 @@ function launch(folder: string, { entry = 'main', settings, memoryCapMb }: Launc
       return `http://127.0.0.1:${JSON.parse(ready).listening.port}`;
     },
     async gauges(): Promise<Gauges> {
-      child.send('gauges');
+      if (child.connected) child.send('gauges');
       return (await unlessEnded(once(child, 'message')))[0];
     },
     kill(signal: NodeJS.Signals = 'SIGKILL') {

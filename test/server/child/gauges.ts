@@ -12,16 +12,20 @@ export interface Gauges {
 const collections = new GCProfiler();
 let collectedBytes = 0;
 
+// Sampled, since the system's own peak starts from the parent's.
+let peakResidentBytes = 0;
+setInterval(() => (peakResidentBytes = Math.max(peakResidentBytes, process.memoryUsage.rss())), 25).unref();
+
 function readGauges(): Gauges {
   for (const { beforeGC, afterGC } of collections.stop()?.statistics ?? []) {
     collectedBytes += beforeGC.heapStatistics.usedHeapSize - afterGC.heapStatistics.usedHeapSize;
   }
   collections.start();
-  const { userCPUTime, systemCPUTime, maxRSS } = process.resourceUsage();
+  const { userCPUTime, systemCPUTime } = process.resourceUsage();
   return {
     cpuMs: (userCPUTime + systemCPUTime) / 1000,
     allocatedBytes: collectedBytes + getHeapStatistics().used_heap_size,
-    peakResidentBytes: maxRSS * 1024,
+    peakResidentBytes,
   };
 }
 

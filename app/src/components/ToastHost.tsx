@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.lifted,
   },
   untouchable: { pointerEvents: 'none' },
-  message: { paddingVertical: 14 },
+  message: { marginVertical: 14 },
 });

@@ -17,7 +17,6 @@ export const signInWords = {
   otherAddress: 'Use another address',
   continueWith: (provider: string) => `Continue with ${provider}`,
   socialErrors: {
-    cancelled: 'That sign-in was cancelled. Try again, or use an e-mail code.',
     expired: 'That sign-in took too long. Try again, or use an e-mail code.',
     'unverified-email': 'That provider has not verified your address. Use an e-mail code instead.',
     failed: 'That sign-in did not go through. Try again, or use an e-mail code.',

@@ -8,6 +8,9 @@ const FRACTIONS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** Leaves a toast room for what happened to the food. */
+export const shortened = (name: string) => name.replace(/^(.{40}).{4,}$/u, '$1…');
+
 export const counted = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 

@@ -1,5 +1,5 @@
 import { daysBetween, LIMITS, type Category, type FridgeItem, type MorningAlert } from '@zestover/core';
-import { amountText, counted, listed, shortDayText } from './formats';
+import { amountText, counted, listed, shortDayText, shortened } from './formats';
 
 const MONTH_DAYS = 30;
 /** More names than this would not fit an opened notification. */
@@ -32,7 +32,7 @@ export const fridgeWords = {
   all: 'All',
   noMatch: 'Nothing in your fridge matches.',
   showAll: 'Show everything',
-  added: (name: string) => `${name} added`,
+  added: (name: string) => `${shortened(name)} added`,
   addedMany: (count: number) => `${counted(count, 'item')} added to your fridge`,
   pastDate: (count: number) =>
     count === 1 ? '1 item is past its date' : `${count} items are past their date`,
@@ -56,9 +56,9 @@ export const fridgeWords = {
 
   removals: { eaten: 'Eaten', wasted: 'Thrown away', deleted: 'Delete' },
   removed: {
-    eaten: (name: string) => `${name} eaten`,
-    wasted: (name: string) => `${name} thrown away`,
-    deleted: (name: string) => `${name} deleted`,
+    eaten: (name: string) => `${shortened(name)} eaten`,
+    wasted: (name: string) => `${shortened(name)} thrown away`,
+    deleted: (name: string) => `${shortened(name)} deleted`,
   },
 };
 
@@ -95,7 +95,7 @@ export const itemWords = {
     thawed: 'Use thawed food by tomorrow, and do not freeze it again.',
   },
   acceptDate: 'Use this date',
-  redated: (name: string, day: string) => `${name}: use by ${shortDayText(day)}`,
+  redated: (name: string, day: string) => `${shortened(name)}: use by ${shortDayText(day)}`,
 };
 
 export const urgentWords = {

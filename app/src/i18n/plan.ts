@@ -1,5 +1,5 @@
 import type { Aisle } from '@zestover/core';
-import { counted, listed } from './formats';
+import { counted, listed, shortened } from './formats';
 
 export const weekWords = {
   title: 'Weekly menu',
@@ -32,7 +32,7 @@ export const shoppingWords = {
   share: 'Share the list',
   locked: 'With Pro, your weekly menu writes this list for you, aisle by aisle.',
   deleteRow: (name: string) => `Delete ${name}`,
-  deleted: (name: string) => `${name} deleted`,
+  deleted: (name: string) => `${shortened(name)} deleted`,
   unpack: (count: number) => `Move ${counted(count, 'item')} to the fridge`,
   aisles: {
     produce: 'Fruit and vegetables',

@@ -1,4 +1,4 @@
-import { counted } from './formats';
+import { counted, shortened } from './formats';
 
 export const cameraWords = {
   hints: {
@@ -33,7 +33,7 @@ export const cameraWords = {
 
 export const detectionWords = {
   title: 'What we found',
-  removed: (name: string) => `${name} removed`,
+  removed: (name: string) => `${shortened(name)} removed`,
   found: (count: number) => counted(count, 'ingredient'),
   hint: 'Tap a food to remove it, or its amount to change it.',
   add: 'Add a food',

@@ -25,6 +25,7 @@ export function SocialSignIn() {
 
   const { socialReturn, socialSecret } = useArrivals();
   const returning = useRequest(async ({ code, secret, error }: typeof socialReturn & { secret?: string }) => {
+    if (error === 'cancelled') return;
     if (!code || !secret) throw new Problem('wrong-code', signInWords.socialErrors[error ?? 'failed']);
     await signIn(await api('finishSocialSignIn', { body: { code, secret } }));
   });

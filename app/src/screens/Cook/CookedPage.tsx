@@ -6,6 +6,7 @@ import { Section } from '../../components/Section';
 import { SheetPage } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
+import { useUser } from '../../hooks/use-resource';
 import { commonWords } from '../../i18n/common';
 import { cookedWords, recipeWords } from '../../i18n/cook';
 import { useRoutes, type TabRoutes } from '../../navigation/routes';
@@ -24,6 +25,7 @@ export function CookedPage({
 }) {
   const routes = useRoutes();
   const today = useToday();
+  const { preferences } = useUser();
   const { add } = useFridgeActions();
   const [servings, setServings] = useState(1);
 
@@ -33,7 +35,7 @@ export function CookedPage({
   }
 
   function saveLeftovers() {
-    add([leftoversOf(recipe, servings, today)], cookedWords.leftoversSaved);
+    add([leftoversOf(recipe, servings, today, preferences)], cookedWords.leftoversSaved);
     leaveFor('Fridge');
   }
 

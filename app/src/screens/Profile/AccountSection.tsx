@@ -15,9 +15,8 @@ export function AccountSection() {
   const session = useSession();
   const { ask, dialog } = useConfirmation();
 
-  function forgetAccount() {
-    session
-      .signOut()
+  function leaveBy(leave: () => Promise<void>) {
+    leave()
       .finally(() => scheduleAlerts(alerts, []))
       .catch(crashReports.report);
   }
@@ -27,7 +26,7 @@ export function AccountSection() {
   });
   const deleting = useRequest(() => api('deleteUser', {}), {
     onDone() {
-      forgetAccount();
+      leaveBy(session.forget);
       showToast(profileWords.deleted);
     },
     onProblem: toastProblem,
@@ -46,7 +45,9 @@ export function AccountSection() {
         icon="log-out"
         title={profileWords.signOut}
         onPress={() =>
-          ask(profileWords.signOutQuestion(queue.store.getState().waiting.length), forgetAccount)
+          ask(profileWords.signOutQuestion(queue.store.getState().waiting.length), () =>
+            leaveBy(session.signOut),
+          )
         }
       />
       <Button

@@ -63,7 +63,7 @@ test('Acceptance check 3: milk removed from a fridge scan is not under "You have
   const phone = await openPhone(cook);
   await phone.tap('Scan fridge');
   await expect(phone.text('2 scans left today')).toBeVisible();
-  await phone.tap('Take photo');
+  await phone.takePhoto();
   await expect(phone.button(/^Remove /)).toHaveText([/Milk/, /Egg/, /Tomato/]);
   await phone.tap('Remove Milk');
   await phone.tap('Cook');
@@ -200,7 +200,7 @@ test('Acceptance check 10: a dish photo gets a score, a letter, kcal, macros, a 
   const cook = await preview.signIn();
   const phone = await openPhone(cook);
   await openDishCamera(phone);
-  await phone.tap('Take photo');
+  await phone.takePhoto();
   await expect(phone.part('dish-score')).toHaveText(/^(100|\d\d?) \/ 100$/);
   await expect(phone.page.getByRole('img', { name: /^Nutri-Score [A-E]$/ })).toBeVisible();
   await expect(phone.text(/^\d{3}kcalProtein\d+ gCarbs\d+ gFat\d+ g$/)).toBeVisible();

@@ -44,14 +44,14 @@ test('Cancel, a timeout and a photo with no food cost no scan, and Retry sends t
   await phone.tap('Scan fridge');
 
   model.replyWith(replies.hang());
-  await phone.tap('Take photo');
+  await phone.takePhoto();
   await expect.poll(() => model.requests).toHaveLength(1);
   await phone.tap('Cancel');
   await expect.poll(() => cook.getUsage()).toMatchObject({ fridgeScansLeft: 2 });
 
   model.replyWith(replies.fridge());
   phone.allowRefusal('no-food-found');
-  await phone.tap('Take photo');
+  await phone.takePhoto();
   await expect(phone.text('No food found – try again or add by hand.')).toBeVisible();
   await phone.tap('Try again');
 
@@ -59,7 +59,7 @@ test('Cancel, a timeout and a photo with no food cost no scan, and Retry sends t
   preview.parts.deadlineMs = 200;
   model.replyWith(replies.hang());
   phone.allowRefusal('timeout');
-  await phone.tap('Take photo');
+  await phone.takePhoto();
   await expect(phone.text(/too long/)).toBeVisible();
   expect(await cook.getUsage()).toMatchObject({ fridgeScans: 0 });
   await expect(phone.text('2 scans left today')).toBeVisible();
@@ -93,7 +93,7 @@ test("a receipt's bag comes unticked, and a corrected date survives a restart", 
   const cook = await preview.signIn();
   const phone = await openPhone(cook);
   await phone.tap('Scan receipt');
-  await phone.tap('Take photo');
+  await phone.takePhoto();
   await phone.tap('I bought this today');
   await expect(phone.checkbox(/bag|sac/i)).not.toBeChecked();
   await phone.tap(/FILET POULET.*Use by 9 Apr/);
@@ -115,7 +115,7 @@ test('a corrected portion changes the result, in the history too', async ({ prev
   const kcalOnServer = async () => (await cook.listDishScans()).items[0]!.kcal;
   const phone = await openPhone(cook);
   await openDishCamera(phone);
-  await phone.tap('Take photo');
+  await phone.takePhoto();
   await phone.tap('Cheddar, 100 g');
   const before = await kcalOnServer();
   await phone.field('Portion (g)').fill('50');

@@ -78,12 +78,12 @@ export const TOURS: Record<string, (guide: Guide) => Promise<void>> = {
     preview.parts.photoReader = { ...samplePhotoReader, readFridge: () => new Promise(() => {}) };
     await phone.tap('Scan fridge');
     await stopAt('2 scans left today');
-    await phone.tap('Take photo');
+    await phone.takePhoto();
     await stopAt('Looking through your fridge…');
     await phone.tap('Back');
     preview.parts.photoReader = samplePhotoReader;
     await phone.tap('Scan fridge');
-    await phone.tap('Take photo');
+    await phone.takePhoto();
     await stopAt('What we found');
     await phone.tap(/of Milk, change$/);
     await stopAt('Quantity');
@@ -95,7 +95,7 @@ export const TOURS: Record<string, (guide: Guide) => Promise<void>> = {
     await phone.tap('Back');
 
     await phone.tap('Scan receipt');
-    await phone.tap('Take photo');
+    await phone.takePhoto();
     await stopAt('Is the date right?');
     await phone.tap(/FILET POULET/);
     await stopAt('Edit product');
@@ -103,7 +103,7 @@ export const TOURS: Record<string, (guide: Guide) => Promise<void>> = {
     await phone.tap('Back');
 
     await openDishCamera(phone);
-    await phone.tap('Take photo');
+    await phone.takePhoto();
     await stopAt('One tip');
     await phone.tap(/^Broccoli/);
     await stopAt('Portion (g)');

@@ -100,6 +100,14 @@ export async function holdPhone(page: Page, preview: Preview) {
       await page.mouse.up();
     },
 
+    async takePhoto() {
+      // In a browser, expo-camera says that it is ready before its first frame.
+      await page.waitForFunction(
+        `document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA`,
+      );
+      await tap('Take photo');
+    },
+
     async chooseFromGallery(buffer: Buffer) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('Choose from gallery')]);
       await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });

@@ -137,7 +137,7 @@ export async function play(steps: Step[]): Promise<{ edits: EditName[]; setAside
 
   for (const { phone, network } of scenes) await phone.signIn().then(network.finishAll);
   // Twice to find out that a session has ended and to send what waits, and once more to read the other's edits.
-  const calm = [0, 1, 0, 1, 0].map((by): Step => ({ by, what: 'goodSignal', roll: 0 }));
+  const calm = [0, 1, 0, 1, 0, 1].map((by): Step => ({ by, what: 'goodSignal', roll: 0 }));
   for (const step of [...steps, ...calm]) {
     if (step.what in TAPS) TAPS[step.what as EditName](handOf(step));
     else await EVENTS[step.what as keyof typeof EVENTS](scenes[step.by]!, step.roll);

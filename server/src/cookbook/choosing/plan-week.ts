@@ -9,7 +9,7 @@ import { stockLarder } from './larder';
 import { afterCooking, lotsAtHome, valueOn, wastedAfter, type DatedLot } from './week-stock';
 
 /** A week is scored in grams of waste, and everything else as so many grams. */
-export interface Search {
+interface Search {
   /** How many part-planned weeks go on to the next day. */
   width: number;
   gramsPerDrawback: number;

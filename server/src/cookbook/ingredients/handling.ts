@@ -6,7 +6,7 @@ export type Portion = Amount<'g' | 'ml' | 'pcs' | 'tbsp' | 'tsp' | 'pinch'>;
 export type Cut = 'dice' | 'chunks' | 'slices' | 'grated' | 'whole';
 
 /** Minutes, for the cut that suits the method. Searing is timed for each side. */
-export type Timings = Partial<Record<'fry' | 'sear' | 'simmer' | 'roast', number>>;
+type Timings = Partial<Record<'fry' | 'sear' | 'simmer' | 'roast', number>>;
 
 /** What a cook knows about a food. In an instruction, `#` stands for the food. */
 export interface Handling extends Timings {

@@ -151,7 +151,13 @@ const MINCE_AND_SAUSAGES: HandlingTable = {
     simmer: 20,
     ...COOKED_THROUGH,
   },
-  'beef-burger': { portion: pcs(1), indivisible: true, sear: 6, ...COOKED_THROUGH },
+  'beef-burger minced-steak-patty': {
+    like: 'beef-burger',
+    portion: pcs(1),
+    indivisible: true,
+    sear: 6,
+    ...COOKED_THROUGH,
+  },
   'meatball kofta': { like: 'meatball', portion: g(150), fry: 14, simmer: 15, roast: 22, ...COOKED_THROUGH },
   'sausage chipolata toulouse-sausage italian-sausage bratwurst chicken-sausage': {
     like: 'sausage',

@@ -20,7 +20,7 @@ function warmed(like: string, portion: Handling['portion']): Handling {
 }
 
 const TO_HEAT: HandlingTable = {
-  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla scotch-egg burrito welsh-rarebit gougere souffle omelette fritter croquette':
+  'quiche pissaladiere spanakopita spanish-omelette sausage-roll vol-au-vent empanada croque-monsieur pastilla scotch-egg burrito welsh-rarebit gougere souffle omelette fritter croquette friand':
     baked('quiche', 180, 20),
   'pizza flammekueche': baked('pizza', 230, 12),
   'toastie bruschetta prawn-toast': baked('pizza', 160, 12),
@@ -52,7 +52,7 @@ const TO_HEAT: HandlingTable = {
   'stew beef-bourguignon coq-au-vin blanquette pot-au-feu': warmed('stew', g(300)),
   'curry korma tikka-masala butter-chicken thai-curry massaman-curry mafe dal chilli-con-carne tagine bulgogi':
     warmed('curry', g(280)),
-  'cassoulet choucroute-garnie couscous-royal paella jambalaya risotto biryani kedgeree spaghetti-bolognese carbonara shakshuka':
+  'cassoulet choucroute-garnie couscous-royal paella jambalaya risotto biryani kedgeree spaghetti-bolognese carbonara shakshuka pilaf':
     warmed('cassoulet', g(320)),
   'fried-rice chow-mein pad-thai stir-fry kung-pao': {
     like: 'fried-rice',
@@ -128,7 +128,11 @@ const TO_EAT_COLD: HandlingTable = {
   'tzatziki raita': { like: 'tzatziki', portion: g(60) },
   'guacamole salsa taramasalata dip': { portion: g(60) },
   'coleslaw celeriac-remoulade waldorf-salad': { like: 'coleslaw', portion: g(100), leftover: true },
-  'egg-mayonnaise tuna-mayonnaise pimento-cheese': { like: 'egg-mayonnaise', portion: g(90), leftover: true },
+  'egg-mayonnaise tuna-mayonnaise pimento-cheese coronation-chicken': {
+    like: 'egg-mayonnaise',
+    portion: g(90),
+    leftover: true,
+  },
   'potato-salad piemontaise pasta-salad tabbouleh stuffed-vine-leaves': {
     like: 'potato-salad',
     portion: g(170),

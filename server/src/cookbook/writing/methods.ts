@@ -19,7 +19,7 @@ interface Turn {
   added: Helping[];
 }
 
-export interface Stove {
+interface Stove {
   name(helpings: readonly Helping[]): string;
   /** Meat that was browned and left in the pan. */
   inPan: ReadonlySet<Helping>;

@@ -1,4 +1,5 @@
 import {
+  foldText,
   newRecipeSchema,
   NO_SAFE_RECIPE,
   passesCheck,
@@ -22,6 +23,8 @@ export function vetDraft({ user }: Caller, draft: RecipeDraft): RecipeDraft | un
     : undefined;
 }
 
+const spellingOf = (text: string) => foldText(text) || text;
+
 /** Discards what fails the check and retries once, keeping what passed. Gives the full count or refuses. */
 export async function writeChecked(
   caller: Caller,
@@ -35,9 +38,11 @@ export async function writeChecked(
     const drafts = await unlessAborted(signal, () => caller.parts.recipeWriter.write(rest, signal));
     for (const draft of drafts) {
       // A dish that was not to come again is worth a retry, but it is better than no dinner.
-      const isRepeat = passed.has(draft.title) || (!isRetry && avoid.includes(draft.dish));
+      const isRepeat =
+        passed.has(spellingOf(draft.title)) ||
+        (!isRetry && avoid.map(spellingOf).includes(spellingOf(draft.dish)));
       const vetted = !isRepeat && vetDraft(caller, draft);
-      if (vetted) passed.set(draft.title, vetted);
+      if (vetted) passed.set(spellingOf(draft.title), vetted);
     }
     if (passed.size >= brief.count) return [...passed.values()].slice(0, brief.count);
     avoid = [...avoid, ...drafts.map(({ dish }) => dish)];

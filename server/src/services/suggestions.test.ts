@@ -61,6 +61,15 @@ describe('from a model', () => {
     expect((await sam.listRecipes()).items).toEqual([]);
   });
 
+  test('one title in two spellings counts as one recipe', async () => {
+    model.replyWith(
+      replies.recipes({ title: 'Plain rice' }, { title: 'plain Rice' }),
+      replies.recipes({ title: 'Second' }),
+    );
+    const { items } = await ask(await server.signIn(), ['rice']);
+    expect(items).toMatchObject([{ title: 'Plain rice' }, { title: 'Second' }]);
+  });
+
   test('the retry keeps the recipe that passed, and each call has the preferences but no identity', async () => {
     const sam = await allergicCook();
     model.replyWith(

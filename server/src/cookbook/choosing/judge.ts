@@ -15,7 +15,8 @@ const LEAST_PROTEIN_GRAMS = 22;
 const DRAWBACK = {
   basic: 0.1,
   everyday: 1,
-  dear: 1.5,
+  meatOrFish: 1.3,
+  hardToFind: 2.5,
   /** For each time as much again that is bought in order to use up the last of a food. */
   toppingUp: 1,
   /** Something on toast is barely a dinner. */
@@ -38,8 +39,9 @@ export interface Judged extends FilledDish {
 function troubleToBuy({ ingredient, amount, supply }: Helping): number {
   if (supply && amount.grams <= supply.grams) return 0;
   if (ingredient.isBasic) return DRAWBACK.basic;
+  const price = ingredient.isMeatOrFish ? DRAWBACK.meatOrFish : DRAWBACK.everyday;
   return (
-    (ingredient.isDear ? DRAWBACK.dear : DRAWBACK.everyday) +
+    (ingredient.isHardToFind ? DRAWBACK.hardToFind : price) +
     (supply ? Math.min(amount.grams / supply.grams - 1, MOST_TOP_UPS_COUNTED) * DRAWBACK.toppingUp : 0)
   );
 }

@@ -24,6 +24,7 @@ export interface Handling extends Timings {
   punctual?: boolean;
   /** Too hard to soften in oil alone. */
   needsSteam?: boolean;
+  /** Small shops do not sell it. */
   hardToFind?: boolean;
   /** Never halved, as an egg is not. */
   indivisible?: boolean;

@@ -22,8 +22,8 @@ export interface Ingredient extends Names {
   portionGrams: number;
   nutrients: Nutrients;
   isBasic: boolean;
-  /** Meat, fish, or a food that small shops do not sell. */
-  isDear: boolean;
+  isMeatOrFish: boolean;
+  isHardToFind: boolean;
 }
 
 export const HANDLING = [VEGETABLES, GREENS, FRUIT, MEAT, FISH, DAIRY, STAPLES, FLAVOURINGS, READY_MADE]
@@ -56,7 +56,8 @@ function ingredientOf(food: Food): Ingredient[] {
       portionGrams: weigh(handling.portion, food.pieceGrams),
       nutrients: food.nutrients,
       isBasic: food.traits.includes('basic'),
-      isDear: food.category === 'meat' || food.category === 'fish' || handling.hardToFind === true,
+      isMeatOrFish: food.category === 'meat' || food.category === 'fish',
+      isHardToFind: handling.hardToFind === true,
       counted,
       called,
       titled,

@@ -53,7 +53,8 @@ export const paywallWords = {
     },
     expired: {
       title: 'Pro has ended',
-      detail: (_plan: string, day: string) => `It ended on ${day}. Your menu and list stay usable.`,
+      detail: (_plan: string, day: string) =>
+        `It ended on ${day}. You keep your list, and your menu until its week is over.`,
     },
   },
 };

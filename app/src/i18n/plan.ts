@@ -1,5 +1,19 @@
-import type { Aisle } from '@zestover/core';
-import { counted, listed, shortened } from './formats';
+import {
+  amountBought,
+  findFood,
+  isCupboardBasic,
+  packToBuy,
+  type Aisle,
+  type FridgeItem,
+  type ShoppingItem,
+} from '@zestover/core';
+import { amountText, counted, listed, shortened } from './formats';
+
+/** A till's "Lemon and lime mixed net" would garble a sentence. */
+function inSentence({ name, leftoverOf }: FridgeItem): string {
+  const food = leftoverOf ? undefined : findFood(name);
+  return food?.plural ?? food?.name ?? name;
+}
 
 export const weekWords = {
   title: 'Weekly menu',
@@ -8,7 +22,7 @@ export const weekWords = {
   planning: 'Planning your week…',
   progress: (ready: number, days: number) => `${ready} of ${days} dinners planned`,
   today: 'Today',
-  rescues: (names: string[]) => `Rescues ${listed(names, 3)}`,
+  rescues: (items: FridgeItem[]) => `Rescues ${listed([...new Set(items.map(inSentence))], 3)}`,
   gone: (names: string[]) => `No longer in your fridge: ${listed(names, 3)}`,
   cooked: 'Cooked',
   unplanned: 'Not planned yet',
@@ -31,6 +45,10 @@ export const shoppingWords = {
   empty: 'Nothing to buy. Add something above, or let the weekly menu fill this list.',
   share: 'Share the list',
   locked: 'With Pro, your weekly menu writes this list for you, aisle by aisle.',
+  amount(row: ShoppingItem) {
+    if (!packToBuy(row)) return amountText(amountBought(row));
+    return isCupboardBasic(row.name) ? "if you're out" : `1 pack, for ${amountText(row)}`;
+  },
   deleteRow: (name: string) => `Delete ${name}`,
   deleted: (name: string) => `${shortened(name)} deleted`,
   unpack: (count: number) => `Move ${counted(count, 'item')} to the fridge`,

@@ -2,12 +2,16 @@ import type { FridgeItem } from '../contract/fridge-item';
 import type { NewShoppingItem, ShoppingItem } from '../contract/plan';
 import { isCupboardBasic } from '../cooking/linking';
 import { foldText } from '../food/fold-text';
-import { AISLES } from '../food/food';
+import { AISLES, type Aisle } from '../food/food';
 import { findFood, isHouseholdGood } from '../food/matching';
 import { inHandiestUnit, UNITS, type Amount, type Unit } from '../food/units';
 import type { Day } from '../fridge/days';
 import { compareText } from '../fridge/expiry';
 import { completeItem, fillAmount, weighNamed } from '../fridge/items';
+
+const LOOSE_AISLES: readonly Aisle[] = ['produce', 'meat', 'fish'];
+const LEAST_WEIGHED_GRAMS = 50;
+const SMALL_SHARE_OF_PACK = 1 / 3;
 
 function amountToBuy({ name, quantity, unit: measure }: NewShoppingItem): Amount<Unit> {
   const unit = UNITS.find((unit) => unit === measure);
@@ -37,13 +41,22 @@ export function inAisleOrder(items: readonly ShoppingItem[]): ShoppingItem[] {
     .map(({ item }) => item);
 }
 
-/** A plan asks for half a lemon or 3 g of salt, but what comes home is the lemon and the packet. */
-function amountBought(row: ShoppingItem): Amount<Unit> {
-  const { name, quantity, unit } = row;
-  if (!row.fromPlanId) return { quantity, unit };
-  const pack = isCupboardBasic(name) && findFood(name)?.pack;
-  if (pack && weighNamed({ name, ...pack }) > weighNamed(row)) return pack;
-  return { quantity: unit === 'pcs' ? Math.ceil(quantity) : quantity, unit };
+/** The usual pack, where a plan needs less of a food than any shop would sell. */
+export function packToBuy(row: ShoppingItem): Amount<Unit> | undefined {
+  const pack = row.fromPlanId && findFood(row.name)?.pack;
+  if (!pack) return undefined;
+  const grams = weighNamed(row);
+  const share = grams / weighNamed({ ...row, ...pack });
+  if (isCupboardBasic(row.name)) return share < 1 ? pack : undefined;
+  const isSoldLoose =
+    row.unit === 'pcs' || (LOOSE_AISLES.includes(row.aisle) && grams >= LEAST_WEIGHED_GRAMS);
+  return !isSoldLoose && share <= SMALL_SHARE_OF_PACK ? pack : undefined;
+}
+
+/** A plan asks for half a lemon or 10 g of mustard, but what comes home is the lemon and the jar. */
+export function amountBought(row: ShoppingItem): Amount<Unit> {
+  const { quantity, unit, fromPlanId } = row;
+  return packToBuy(row) ?? { quantity: fromPlanId && unit === 'pcs' ? Math.ceil(quantity) : quantity, unit };
 }
 
 /** The fridge items that rows become, under the same ids. Household goods become none. */

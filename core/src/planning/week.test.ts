@@ -93,6 +93,24 @@ test('half a lemon and a pinch of salt come home as a lemon and a packet', () =>
   expect(salt.weightGrams).toBeGreaterThan(100);
 });
 
+test('a spoonful of mustard comes home as a jar, but loose food and typed rows as they are listed', () => {
+  const rows = listFor(planOf([['200 g potato', '300 g pasta', '10 g mustard']]));
+  const grams = (rows) => unpackedItems(rows, TODAY).map((item) => item.weightGrams);
+  const [potatoes, pasta, mustard] = grams(rows);
+  expect([potatoes, pasta]).toEqual([200, 300]);
+  expect(mustard).toBeGreaterThan(100);
+  expect(grams(rows.map((row) => ({ ...row, fromPlanId: null })))).toEqual([200, 300, 10]);
+});
+
+test('a dinner names what must come out of the freezer', () => {
+  const items = [{ ...stocked('300 g salmon', 90), freezer: 'frozen' }, stocked('1 kg rice')];
+  const { days } = planOf([['150 g rice'], ['300 g salmon', '150 g rice']], items);
+  expect(linkWeek(days, kitchenOf(items)).slice(0, 2)).toMatchObject([
+    { toThaw: [] },
+    { toThaw: [items[0]] },
+  ]);
+});
+
 test('a dinner names what it rescues, and then what has gone', () => {
   const [salmon, rice] = [stocked('300 g salmon', 1), stocked('1 kg rice')];
   const { days } = planOf([['300 g salmon', '150 g rice', '1 pcs lemon']], [salmon, rice]);

@@ -18,6 +18,8 @@ export interface LinkedDay extends PlannedDay {
   uses: StockUse[];
   /** The items that it uses and that would not outlast the week, soonest first. */
   rescues: FridgeItem[];
+  /** The items that it takes from the freezer. */
+  toThaw: FridgeItem[];
   /** The ingredients that were in the fridge when it was planned, and now fall short. */
   gone: string[];
 }
@@ -76,7 +78,7 @@ export function linkWeek(days: readonly PlannedDay[], whole: WeekKitchen): Linke
   const { today } = whole;
   const items = ofUseTo(days, whole.items);
   const lastDate = days.at(-1)?.date ?? today;
-  const week = days.map((day): LinkedDay => ({ ...day, uses: [], rescues: [], gone: [] }));
+  const week = days.map((day): LinkedDay => ({ ...day, uses: [], rescues: [], toThaw: [], gone: [] }));
   const dinners = week.flatMap((day) =>
     day.recipe && isStillToCook(day, today)
       ? { day, planned: day.recipe, kitchen: { ...whole, items: ofUseTo([day], items) } }
@@ -91,9 +93,11 @@ export function linkWeek(days: readonly PlannedDay[], whole: WeekKitchen): Linke
   for (const { day, planned, kitchen } of dinners) {
     const { uses, ...lists } = linkToFridge(planned, kitchenOn(day.date, week, kitchen));
     const usedIds = new Set(uses.map((use) => use.fridgeItemId));
+    const used = inFridge(items.filter((item) => usedIds.has(item.id)));
     day.uses = uses;
     day.recipe = { ...planned, ...lists };
-    day.rescues = inFridge(items.filter((item) => usedIds.has(item.id) && item.expiresOn <= lastDate));
+    day.rescues = used.filter((item) => item.expiresOn <= lastDate);
+    day.toThaw = used.filter((item) => item.freezer === 'frozen');
   }
   return week;
 }

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { recipeWords } from '../../i18n/cook';
 import { shortDayText, weekdayText } from '../../i18n/formats';
 import { weekWords } from '../../i18n/plan';
 import { useToday } from '../../store/clock';
@@ -20,7 +21,7 @@ interface Props {
 
 export function DayCard({ day, isRedoing, isLocked, onRedo }: Props) {
   const today = useToday();
-  const { date, recipe, rescues, gone } = day;
+  const { date, recipe, rescues, toThaw, gone } = day;
   const isAhead = isStillToCook(day, today);
 
   const heading = (
@@ -57,11 +58,14 @@ export function DayCard({ day, isRedoing, isLocked, onRedo }: Props) {
   return (
     <RecipeRow recipe={recipe} above={heading}>
       {gone.length > 0 && <Banner tone="caution" title={weekWords.gone(gone)} />}
+      {toThaw.length > 0 && (
+        <Banner tone="note" title={recipeWords.thawFirst(toThaw.map(({ name }) => name))} />
+      )}
       {rescues.length > 0 && (
         <Row>
           <Icon name="leaf" size={16} colour="mintText" />
           <Text preset="label" colour="mintText">
-            {weekWords.rescues([...new Set(rescues.map(({ name }) => name.toLowerCase()))])}
+            {weekWords.rescues(rescues)}
           </Text>
         </Row>
       )}

@@ -1,4 +1,4 @@
-import { datesToPlan, hasEnded, linkWeek } from '@zestover/core';
+import { datesToPlan, hasEnded, linkWeek, type LinkedDay } from '@zestover/core';
 import { useEffect, useMemo } from 'react';
 import { Banner } from '../../components/Banner';
 import { Bar } from '../../components/Bar';
@@ -8,6 +8,7 @@ import { useConfirmation } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Body, Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import { SyncStatus } from '../../components/SyncStatus';
 import { Text } from '../../components/Text';
@@ -39,6 +40,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>) {
   );
   const isKnown = week !== undefined && items !== undefined;
   const hasNoPlan = isKnown && days.length === 0;
+  const pastDays = days.filter(({ date, recipe }) => recipe && date < today);
   const emptyDays = datesToPlan(days, today).length;
 
   const { start } = filling;
@@ -48,6 +50,15 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>) {
 
   const seePlans = () => navigation.navigate('Paywall', { reason: 'week' });
   const startAgain = () => ask({ ...weekWords.startAgainQuestion, look: 'mint' }, () => start(true));
+  const cardFor = (day: LinkedDay) => (
+    <DayCard
+      key={day.date}
+      day={day}
+      isRedoing={redoing.isRunning && redoing.input === day.date}
+      isLocked={filling.isRunning || redoing.isRunning}
+      onRedo={isPro ? () => redoing.start(day.date) : seePlans}
+    />
+  );
 
   return (
     <Screen title={weekWords.title}>
@@ -103,15 +114,8 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>) {
             </>
           )
         )}
-        {days.map((day) => (
-          <DayCard
-            key={day.date}
-            day={day}
-            isRedoing={redoing.isRunning && redoing.input === day.date}
-            isLocked={filling.isRunning || redoing.isRunning}
-            onRedo={isPro ? () => redoing.start(day.date) : seePlans}
-          />
-        ))}
+        {days.filter(({ date }) => date >= today).map(cardFor)}
+        {pastDays.length > 0 && <Section title={weekWords.earlier}>{pastDays.map(cardFor)}</Section>}
         {days.length > 0 && (
           <Button
             look="plain"

@@ -8,7 +8,7 @@ import {
   type RouteRequest,
 } from '@zestover/core';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
-import * as z from 'zod';
+import { z } from 'zod';
 import { asProblem, needsInternet } from './problem';
 
 interface Extras {

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod';
 import { isTimeZone } from '../fridge/days';
 import { PLANS, SUBSCRIPTION_STATUSES } from '../membership/billing';
 import { TIERS } from '../membership/tiers';

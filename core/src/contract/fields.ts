@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod';
 import { CATEGORIES } from '../food/food';
 import { MEASURES, roundTo, UNITS } from '../food/units';
 import { LIMITS } from './limits';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod';
 
 const savingsSchema = z.object({ savedKg: z.number(), savedEur: z.number(), savedCo2Kg: z.number() });
 

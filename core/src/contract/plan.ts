@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod';
 import { AISLES } from '../food/food';
 import { dayField, idField, measureField, nameField, quantityField, unitField } from './fields';
 import { LIMITS } from './limits';

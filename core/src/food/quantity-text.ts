@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod';
 import { inHandiestUnit, type Amount, type Measure, type Unit } from './units';
 
 type Reading = { value: number } | { problem: string };

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { gramsOfItem, roundTo, typedNumber } from '@zestover/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
+import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/Field';
 import { SheetPage } from '../../components/Sheet';

@@ -8,7 +8,7 @@ import {
   type Portion,
 } from '@zestover/core';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
+import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { FormField } from '../../components/Field';

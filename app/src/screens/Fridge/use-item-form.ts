@@ -16,7 +16,7 @@ import {
 } from '@zestover/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
+import { z } from 'zod';
 import { useToday } from '../../store/clock';
 
 const itemFormSchema = z.object({
@@ -90,6 +90,7 @@ export function useItemForm(original?: FridgeItem) {
   }
 
   return {
+    original,
     control: form.control,
     values: form.watch(),
     isDirty: form.formState.isDirty,

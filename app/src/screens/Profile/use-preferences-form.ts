@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { preferenceChange, preferencesSchema } from '@zestover/core';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import * as z from 'zod';
+import { z } from 'zod';
 import { useAccount } from '../../hooks/contexts';
 import { useUser } from '../../hooks/use-resource';
 

@@ -3,7 +3,7 @@ import { dishChangeSchema, scoreDish, typedNumber, type DishComponent } from '@z
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import * as z from 'zod';
+import { z } from 'zod';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';

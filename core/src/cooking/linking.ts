@@ -4,7 +4,7 @@ import { foldText } from '../food/fold-text';
 import { findFood, isKindOf } from '../food/matching';
 import { roundTo } from '../food/units';
 import type { Day } from '../fridge/days';
-import { inFridge } from '../fridge/expiry';
+import { compareText, inFridge } from '../fridge/expiry';
 import { weighNamed } from '../fridge/items';
 import type { Restrictions } from '../safety';
 import { objectionToItem } from './screening';
@@ -56,6 +56,13 @@ function wholeIngredients({ haveIngredients, addIngredients }: IngredientLists) 
   return [...whole.values()].filter(({ name }) => foodKey(name) !== 'water');
 }
 
+/** Soonest first. Of packs with one date, the open one is finished before another is started. */
+function inDrawingOrder(items: readonly FridgeItem[]): FridgeItem[] {
+  return inFridge(items).sort(
+    (a, b) => compareText(a.expiresOn, b.expiresOn) || Number(b.opened) - Number(a.opened),
+  );
+}
+
 /** Draws an ingredient from the items in turn, counting down `gramsLeft`, and says how much they covered. */
 function draw(ingredient: Ingredient, items: FridgeItem[], gramsLeft: Map<FridgeItem, number>) {
   let covered = 0;
@@ -91,17 +98,13 @@ export function linkToFridge(
   { items, restrictions, day }: Kitchen,
 ): IngredientLists & { uses: StockUse[] } {
   const isRemoved = (name: string) => recipe.without?.some((removed) => standsInFor(name, removed));
-  // A leftover dish is named after its foods, but is none of them.
-  const supplies = (item: FridgeItem, name: string) =>
-    (item.leftoverOf ? foldText(item.name) === foldText(name) : standsInFor(item.name, name)) &&
-    !isRemoved(item.name) &&
-    !objectionToItem(item, restrictions, day);
+  const isUsable = (item: FridgeItem) => !isRemoved(item.name) && !objectionToItem(item, restrictions, day);
 
   const gramsLeft = new Map<FridgeItem, number>();
   const haveIngredients: Ingredient[] = [];
   const toAdd: Ingredient[] = [];
   for (const { offFridge, ...ingredient } of wholeIngredients(recipe)) {
-    const stock = inFridge(items.filter((item) => supplies(item, ingredient.name)));
+    const stock = inDrawingOrder(items.filter((item) => supplies(item, ingredient.name)));
     const { covered, fridgeItemId } = draw(ingredient, stock, gramsLeft);
     const missing = shortfall(ingredient, Math.max(covered, isRemoved(ingredient.name) ? 0 : offFridge));
     const quantity = roundTo(ingredient.quantity - missing, 3);

@@ -22,6 +22,7 @@ export const weekWords = {
   planning: 'Planning your week…',
   progress: (ready: number, days: number) => `${ready} of ${days} dinners planned`,
   today: 'Today',
+  earlier: 'Earlier this week',
   rescues: (items: FridgeItem[]) => `Rescues ${listed([...new Set(items.map(inSentence))], 3)}`,
   gone: (names: string[]) => `No longer in your fridge: ${listed(names, 3)}`,
   cooked: 'Cooked',

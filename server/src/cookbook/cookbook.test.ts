@@ -110,6 +110,16 @@ describe('two recipes', () => {
     }
   });
 
+  it.each(['Carrots shredded', 'grated carrot'])('neither peel nor roast "%s"', async (name) => {
+    const avoid = [];
+    for (let round = 0; round < 8; round++) {
+      for (const { dish, steps } of await suggest(named(name), { avoid })) {
+        expect(steps.join(' ')).not.toMatch(/peel[^.]*carrot|carrots?[^.]*roast/i);
+        avoid.push(dish);
+      }
+    }
+  });
+
   it('put slow vegetables in before quick ones', async () => {
     const [draft] = await suggest(named('chicken thighs', 'potatoes', 'cherry tomatoes'));
     expect(draft.steps.join(' ')).toMatch(

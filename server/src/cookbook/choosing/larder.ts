@@ -1,4 +1,4 @@
-import { findFood, type Food, type FoodAtHome } from '@zestover/core';
+import { findFood, foldText, type Food, type FoodAtHome } from '@zestover/core';
 import { SLOTS_FOR } from '../dishes';
 import type { Slot } from '../dishes/dish';
 import { INGREDIENTS, type Ingredient } from '../ingredients';
@@ -11,6 +11,8 @@ export interface Lot {
   grams: number;
   /** Set when the cook counts it in pieces. */
   pieceGrams?: number;
+  /** Its name says that it was bought grated or sliced. */
+  isCutUp?: boolean;
 }
 
 /** A lot, with the points that a dish earns by using it. */
@@ -39,11 +41,14 @@ export interface Larder {
   widerFoods: ReadonlySet<Food>;
 }
 
+const CUT_UP = /\b(grated|shredded|sliced|slices|(rape|emince|tranche)e?s?)\b/;
+
 export function lotOf({ name, amount }: FoodAtHome): Lot | undefined {
   const ingredient = INGREDIENTS.get(findFood(name)?.id ?? '');
   if (!ingredient || ingredient.role === 'water' || amount?.grams === 0) return undefined;
   const pieceGrams = amount?.unit === 'pcs' ? amount.grams / amount.quantity : undefined;
-  return { ingredient, grams: amount?.grams ?? Infinity, pieceGrams };
+  const isCutUp = CUT_UP.test(foldText(name)) && ['vegetables', 'dairy'].includes(ingredient.food.category);
+  return { ingredient, grams: amount?.grams ?? Infinity, pieceGrams, isCutUp };
 }
 
 export function pointsForUsing(lots: readonly ValuedLot[], grams: number): number {
@@ -58,7 +63,7 @@ export function pointsForUsing(lots: readonly ValuedLot[], grams: number): numbe
 }
 
 function supplyOf(lots: [ValuedLot, ...ValuedLot[]], servings: number): Supply {
-  const { ingredient, pieceGrams } = lots[0].lot;
+  const { ingredient, pieceGrams, isCutUp } = lots[0].lot;
   const grams = lots.reduce((sum, { lot }) => sum + lot.grams, 0);
   const bonus = lots.reduce((most, each) => Math.max(most, each.bonus), 0);
   const appeal = bonus + pointsForUsing(lots, ingredient.portionGrams * servings);
@@ -67,6 +72,7 @@ function supplyOf(lots: [ValuedLot, ...ValuedLot[]], servings: number): Supply {
     ingredient,
     grams,
     pieceGrams,
+    isCutUp,
     portions: portionsIn(all),
     whole: measureAll(all),
     lots,
@@ -82,9 +88,17 @@ export function stockLarder(lots: readonly ValuedLot[], servings: number): Larde
 
   const bySlot = new Map<Slot, Supply[]>();
   for (const supply of supplies.sort((a, b) => b.appeal - a.appeal)) {
-    for (const slot of SLOTS_FOR.get(supply.ingredient) ?? []) addTo(bySlot, slot, supply);
+    for (const slot of SLOTS_FOR.get(supply.ingredient) ?? []) {
+      const isTooFine = supply.isCutUp && (slot.cut === 'chunks' || slot.cut === 'whole');
+      if (!isTooFine) addTo(bySlot, slot, supply);
+    }
   }
-  return { bySlot, widerFoods: new Set(supplies.flatMap(({ ingredient }) => ingredient.lineage.slice(1))) };
+  return {
+    bySlot,
+    widerFoods: new Set(
+      supplies.flatMap(({ ingredient, isCutUp }) => ingredient.lineage.slice(isCutUp ? 0 : 1)),
+    ),
+  };
 }
 
 function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {

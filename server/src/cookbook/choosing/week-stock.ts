@@ -37,6 +37,7 @@ export function lotsAtHome(stock: WeekBrief['stock'], household: Household): Dat
       ingredient: lot.ingredient,
       grams,
       pieceGrams: lot.pieceGrams,
+      isCutUp: lot.isCutUp,
       daysLeft,
       usableDays,
       isBought: false,
@@ -90,7 +91,15 @@ export function afterCooking(stock: readonly DatedLot[], { helpings }: FilledDis
       amount.unit === 'pcs' ? food.pieceGrams / (ingredient.handling.indivisible ? 1 : 2) : ROUND_GRAMS;
     const grams = Math.floor((Math.ceil(wanted / packGrams(food)) * packGrams(food) - wanted) / step) * step;
     const daysLeft = day + daysOnceOpened(food);
-    lots.push({ ingredient, grams, pieceGrams, daysLeft, usableDays: daysLeft, isBought: true });
+    lots.push({
+      ingredient,
+      grams,
+      pieceGrams,
+      isCutUp: false,
+      daysLeft,
+      usableDays: daysLeft,
+      isBought: true,
+    });
   }
   return lots.filter(({ grams }) => grams >= CRUMBS_GRAMS);
 }

@@ -5,7 +5,8 @@ import { fullName, helpingsIn, isWater, listOf, shortName } from './wording';
 
 const CROWD = 5;
 
-export function prepOf({ ingredient, slot }: Helping): string | undefined {
+export function prepOf({ ingredient, slot, supply }: Helping): string | undefined {
+  if (supply?.isCutUp) return undefined;
   const { prep } = ingredient.handling;
   return typeof prep === 'object' ? prep[slot.cut] : prep;
 }

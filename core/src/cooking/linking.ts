@@ -56,6 +56,11 @@ function wholeIngredients({ haveIngredients, addIngredients }: IngredientLists) 
   return [...whole.values()].filter(({ name }) => foodKey(name) !== 'water');
 }
 
+/** A leftover dish is named after its foods, but is none of them. */
+function supplies(item: FridgeItem, name: string): boolean {
+  return item.leftoverOf ? foldText(item.name) === foldText(name) : standsInFor(item.name, name);
+}
+
 /** Soonest first. Of packs with one date, the open one is finished before another is started. */
 function inDrawingOrder(items: readonly FridgeItem[]): FridgeItem[] {
   return inFridge(items).sort(
@@ -104,7 +109,7 @@ export function linkToFridge(
   const haveIngredients: Ingredient[] = [];
   const toAdd: Ingredient[] = [];
   for (const { offFridge, ...ingredient } of wholeIngredients(recipe)) {
-    const stock = inDrawingOrder(items.filter((item) => supplies(item, ingredient.name)));
+    const stock = inDrawingOrder(items.filter((item) => supplies(item, ingredient.name) && isUsable(item)));
     const { covered, fridgeItemId } = draw(ingredient, stock, gramsLeft);
     const missing = shortfall(ingredient, Math.max(covered, isRemoved(ingredient.name) ? 0 : offFridge));
     const quantity = roundTo(ingredient.quantity - missing, 3);

@@ -144,3 +144,12 @@ describe("a line's amount and price", () => {
     expect(receiptSchema.partial().parse(receipt).lines).toHaveLength(3);
   });
 });
+
+it.each([
+  ['ROTI DINDE 4TR', 160, 'g'],
+  ['JAMBON BLANC 4TR', 4, 'pcs'],
+  ['PEPPER BELL EACH', 1, 'pcs'],
+  ['AVOCAT PIECE', 1, 'pcs'],
+])('%s is %d %s, not a usual pack', (label, quantity, unit) => {
+  expect(lineFor(label)).toMatchObject({ quantity, unit });
+});

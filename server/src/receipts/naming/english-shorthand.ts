@@ -38,4 +38,4 @@ export const ENGLISH_NOISE = `
   gv, great value, ks, kirkland, sig, sig sel, s sel, signature, kro, kroger, pub, publix, gg, good&gather,
   mktside, marketside, wfm, tj, tjs, tj's, winco, tesco, js, sainsbury's, sainsburys, ttd, sstc, asda, morrisons,
   waitrose, wr, ess, m&s, coop, co op, aldi, lidl, spar, dunnes,
-  pkg, pk, pack, ea, each, loose, lse, punnet, pnnt, tub, btl, bulk, xl, xxl, np, cv, lb, oz, ct`;
+  pkg, pk, pack, ea, each, loose, lse, punnet, pnnt, tub, btl, bulk, xl, xxl, np, cv, lb, oz, ct, qty`;

@@ -45,6 +45,10 @@ export interface PackSize {
   /** Of the whole pack. */
   content?: Amount;
   pieces?: number;
+  /** Its pieces are slices. */
+  isSliced: boolean;
+  /** It is priced by the piece. */
+  isSingle: boolean;
 }
 
 /** A price per 100 g is no size, and OCR confuses % with X and O with 0: "2OCL", "160Z". */
@@ -70,5 +74,7 @@ export function readPackSize(label: string): PackSize {
     words: unsized.replace(printed, ' ').trim(),
     content: isPlausible ? { quantity, unit } : undefined,
     pieces: Number(after ?? before) * (dozen ? 12 : 1) || undefined,
+    isSliced: /tr(anches)?$/i.test(printed),
+    isSingle: /\b(each|ea|pi[eè]ce|pce)\b/i.test(unsized),
   };
 }

@@ -23,7 +23,7 @@ export const WATERS = foodGroup(
       name: 'sparkling water',
       french: 'eau gazeuse',
       synonyms: `soda water, club soda, seltzer, fizzy water, carbonated water,
-        sparkling mineral water, eau pétillante, Perrier, Badoit, San Pellegrino`,
+        sparkling mineral water, eau minérale gazeuse, eau pétillante, Perrier, Badoit, San Pellegrino`,
       pieceGrams: 1000,
       pack: [1, 'l'],
       per100g: [0, 0, 0, 0, 0, 0, 0, 0.01],

@@ -16,7 +16,7 @@ export const ORCHARD_FRUIT = foodGroup(
       french: 'pomme',
       synonyms: `eating apple, dessert apple, Gala, Braeburn, Fuji, Pink Lady, Golden Delicious,
         Honeycrisp, McIntosh, Cox apple, russet apple, Jonagold, Elstar, reinette, Chantecler,
-        pomme golden`,
+        pomme golden, Jazz apple, Envy apple, Kanzi, Cosmic Crisp, pomme Ariane, pomme Jazz`,
       picture: 'red-apple',
       pieceGrams: 182,
       pack: [6, 'pcs'],

@@ -45,7 +45,7 @@ export const TOMATOES = foodGroup(
       plural: 'cherry tomatoes',
       french: 'tomate cerise',
       synonyms: `grape tomato, baby plum tomato, baby tomato, pear tomato, Sungold, datterini,
-        tomate cocktail, cœur de pigeon, cherry toms`,
+        tomate cocktail, cœur de pigeon, cherry toms, pearl tomato, piccolo tomato`,
       kindOf: 'tomato',
       pieceGrams: 17,
       pack: [250, 'g'],

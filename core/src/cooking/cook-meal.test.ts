@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { completeItem, cookMeal } from '..';
+import { completeItem, cookMeal, packsLeftOpen } from '..';
 
 const CHICKEN = { name: 'Chicken', quantity: 500, unit: 'g', pricePaidEur: 6 };
 
@@ -59,4 +59,19 @@ test('however an item is split, its grams and cents add up', () => {
     },
   );
   fc.assert(addsUp, { seed: 1, numRuns: 300 });
+});
+
+test('half a tin or carton is proposed a new date, but not rice, eggs or what is in the freezer', () => {
+  const items = [
+    { name: 'Chickpeas' },
+    { name: 'UHT cream', category: 'dry-goods' },
+    { name: 'Rice' },
+    { name: 'Eggs' },
+    { name: 'Milk', freezer: 'frozen' },
+    { name: 'Coconut milk' },
+  ].map((food) => completeItem({ ...food, id: food.name }, '2027-04-06'));
+  const uses = items.slice(0, -1).map(({ id }) => ({ fridgeItemId: id, grams: 100 }));
+  expect(packsLeftOpen(items, uses, '2027-04-06')).toEqual(
+    items.slice(0, 2).map((item) => ({ item, change: { opened: true, expiresOn: '2027-04-09' } })),
+  );
 });

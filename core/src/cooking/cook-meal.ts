@@ -1,5 +1,9 @@
 import type { FridgeItem } from '../contract/fridge-item';
-import type { Meal } from '../contract/recipe';
+import type { Meal, StockUse } from '../contract/recipe';
+import type { Aisle } from '../food/food';
+import { findFood } from '../food/matching';
+import type { Day } from '../fridge/days';
+import { handlingsFor, type Handling } from '../fridge/handling';
 import { savingsFrom, type Savings } from '../fridge/impact';
 import { takeFromItem } from '../fridge/portions';
 
@@ -23,4 +27,31 @@ export function cookMeal(
     return grams && item.status === 'active' ? takeFromItem(item, { id: newId(), grams }, fate) : [];
   });
   return { changed, savings: savingsFrom(changed.filter((item) => item.status === 'eaten')) };
+}
+
+const SEALED_AISLES: readonly Aisle[] = ['dairy', 'chilled', 'tins'];
+
+/** True of a tin or a carton, but not of rice or a box of eggs. */
+function spoilsOnceOpen({ name }: FridgeItem): boolean {
+  const food = findFood(name);
+  if (!food) return false;
+  return food.openedDays !== undefined || (SEALED_AISLES.includes(food.aisle) && food.pack.unit !== 'pcs');
+}
+
+/** The packs that a meal left part-used and that keep less long once open, each with the date to propose. */
+export function packsLeftOpen(
+  itemsAfter: readonly FridgeItem[],
+  uses: readonly StockUse[],
+  today: Day,
+): { item: FridgeItem; change: Handling['change'] }[] {
+  return itemsAfter
+    .filter(
+      ({ id, status }) => status === 'active' && uses.some((use) => use.fridgeItemId === id && use.grams > 0),
+    )
+    .filter(spoilsOnceOpen)
+    .flatMap((item) =>
+      handlingsFor(item, today)
+        .filter(({ action, change }) => action === 'opened' && change.expiresOn < item.expiresOn)
+        .map(({ change }) => ({ item, change })),
+    );
 }

@@ -83,3 +83,11 @@ test('linked afresh, an eaten item moves to "To add" and a food that the cook on
     uses: [],
   });
 });
+
+test('of two packs with one date, the open one is finished first', () => {
+  const packs = [
+    stock(amount('Feta', 200), { id: 'a' }),
+    stock(amount('Feta', 200), { id: 'b', opened: true }),
+  ];
+  expect(link([amount('feta', 100)], packs).uses).toEqual([{ fridgeItemId: 'b', grams: 100 }]);
+});

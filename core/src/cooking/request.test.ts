@@ -43,6 +43,12 @@ test('a leftover dish is never offered to a writer', () => {
   });
 });
 
+test('an unknown food past its date is up for review, not for renaming', () => {
+  const old = stocked('Zorblax sausage', { expiresOn: '2027-04-01' });
+  const kitchen = { ...kitchenOf(old), restrictions: { allergies: ['peanut'] } };
+  expect(screen([old], kitchen).leftOut).toEqual([{ name: old.name, reason: 'past-date' }]);
+});
+
 test('two eggs in a photo cover two of the five that a recipe wants', () => {
   const eggs = (quantity) => ({ name: 'eggs', quantity, unit: 'pcs' });
   const recipe = linkDraft(draftOf(eggs(5)), kitchenOf(), screen([eggs(2)], kitchenOf()));

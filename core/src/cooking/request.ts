@@ -2,7 +2,7 @@ import type { FridgeItem } from '../contract/fridge-item';
 import type { LeftOut, ListedIngredient, Recipe } from '../contract/recipe';
 import type { Amount } from '../food/units';
 import { daysBetween, type Day } from '../fridge/days';
-import { inFridge } from '../fridge/expiry';
+import { inFridge, isHeldBack } from '../fridge/expiry';
 import { weighNamed } from '../fridge/items';
 import { foodKey, standsInFor, type Kitchen } from './linking';
 import { objectionToItem, objectionToName, type Objection } from './screening';
@@ -39,7 +39,11 @@ function namedAtHome({ name, quantity, unit }: ListedIngredient): FoodAtHome {
 
 /** A leftover dish is eaten as it is, and goes into no recipe. */
 function objectionToCooking(item: FridgeItem, { restrictions, day }: Kitchen): Objection | undefined {
-  return objectionToItem(item, restrictions, day) ?? (item.leftoverOf ? { reason: 'unused' } : undefined);
+  const objection = objectionToItem(item, restrictions, day);
+  if (objection?.reason === 'conflict') return objection;
+  // Spoilt food is to be reviewed, not renamed.
+  if (isHeldBack(item, day) && objection?.reason !== 'not-food') return { reason: 'past-date' };
+  return item.leftoverOf ? { reason: 'unused' } : objection;
 }
 
 /** The items that may go into a recipe, soonest first. */

@@ -1,6 +1,7 @@
 import type { FridgeItem } from '../contract/fridge-item';
 import type { LeftOut } from '../contract/recipe';
-import { isHouseholdGood } from '../food/matching';
+import type { Aisle, Food } from '../food/food';
+import { findFood, findFoods, isHouseholdGood, isKindOf } from '../food/matching';
 import type { Day } from '../fridge/days';
 import { isHeldBack } from '../fridge/expiry';
 import { findNameConflicts, hasAllergy, isRecognised, type Restrictions } from '../safety';
@@ -25,4 +26,23 @@ export function objectionToItem(
     if (objection) return objection;
   }
   if (isHeldBack(item, day)) return { reason: 'past-date' };
+}
+
+/** Whether a plainer name would let a food into this user's recipes. No name tells what is in a bought curry. */
+export function needsPlainerName(name: string, restrictions: Restrictions): boolean {
+  if (!hasAllergy(restrictions) || isRecognised(name)) return false;
+  return (
+    objectionToName(name, restrictions)?.reason === 'unrecognised' &&
+    !findFood(name)?.traits.includes('varies')
+  );
+}
+
+/** Here the word that we cannot read is as a rule the filling: "chocolat noi" may be noisette. */
+const FLAVOURED_AISLES: readonly Aisle[] = ['snacks', 'frozen'];
+
+/** The food to propose for an unrecognised name, if that drops no other food that the name mentions. */
+export function plainFoodIn(name: string): Food | undefined {
+  const food = findFood(name);
+  if (!food || FLAVOURED_AISLES.includes(food.aisle) || !isRecognised(food.name)) return undefined;
+  return findFoods(name).every(({ id }) => isKindOf(food, id)) ? food : undefined;
 }

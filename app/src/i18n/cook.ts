@@ -1,4 +1,4 @@
-import type { LeftOut } from '@zestover/core';
+import { foldText, type LeftOut } from '@zestover/core';
 import { restrictionName } from './account';
 import { capitalised, counted, listed } from './formats';
 
@@ -8,6 +8,7 @@ export const cookWords = {
   week: { title: 'Weekly menu', detail: 'Seven dinners that empty your fridge', action: 'See the week' },
   urgent: (count: number) =>
     count > 0 ? `Two recipes from ${counted(count, 'item')} due soon` : 'All fresh for now',
+  tonight: 'On the menu tonight',
   kitchen: 'Your kitchen',
   picker: { title: 'Pick ingredients', detail: 'Choose what you fancy and get two recipes' },
   favourites: 'Favourites',
@@ -42,13 +43,15 @@ export const resultWords = {
   otherIdeas: 'Two other ideas',
   editIngredients: 'Edit ingredients',
   leftOut: 'Left out',
+  withLetIn: (names: string[]) => `New ideas with ${listed(names, 1)}`,
+  eatAsTheyAre: 'Leftovers to eat as they are',
   reasons(foods: LeftOut[]) {
     const reasonFor = ({ reason, restriction }: LeftOut) =>
       LEFT_OUT_REASONS[reason] + (restriction ? ` (${restrictionName(restriction)})` : '');
     const namesUnder = (reason: string) =>
       foods.filter((food) => reasonFor(food) === reason).map(({ name }) => name);
     return [...new Set(foods.map(reasonFor))]
-      .map((reason) => `${reason}: ${listed(namesUnder(reason))}.`)
+      .map((reason) => `${reason}: ${namesUnder(reason).join(', ')}.`)
       .join('\n');
   },
 };
@@ -61,6 +64,11 @@ export const recipeWords = {
   proImage: 'Pictures with PRO',
   have: 'You have',
   toAdd: 'To add',
+  /** Points to the pack when it goes by another name: "Macaroni (Pipe rigate)". */
+  ingredient(name: string, itemName = name) {
+    const isAlike = foldText(itemName).includes(foldText(name).replace(/e?s$/, ''));
+    return capitalised(isAlike ? name : `${name} (${itemName})`);
+  },
   nothing: 'Nothing',
   basics: 'Cupboard basics',
   plusBasics: 'cupboard basics',
@@ -79,6 +87,7 @@ export const recipeWords = {
   uncheckedLines: (names: string[]) => `We don't recognise ${listed(names)}.`,
   thawFirst: (names: string[]) => `Thaw first: ${listed(names)}.`,
   checkFirst: (names: string[]) => `Past the estimated date, so look and smell first: ${listed(names)}.`,
+  mayHave: 'You may have this already',
   favourite: 'Favourite',
   share: 'Share',
   shareMessage: (title: string, url: string) => `${title}, a recipe from my Zestover kitchen: ${url}`,
@@ -96,6 +105,8 @@ export const cookedWords = {
   },
   title: 'Enjoy your meal!',
   savedNothing: 'Nothing came out of your fridge list, so your impact stays as it is.',
+  openPacks: 'Open packs keep for less time',
+  markOpened: 'Mark as opened',
   leftovers: 'Any leftovers?',
   leftoverServings: 'Leftover servings',
   saveLeftovers: 'Save leftovers',

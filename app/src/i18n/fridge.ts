@@ -98,6 +98,18 @@ export const itemWords = {
   redated: (name: string, day: string) => `${shortened(name)}: use by ${shortDayText(day)}`,
 };
 
+export const nameCheckWords = {
+  flag: 'Check the name',
+  leftOut: 'Left out until you check the name',
+  why: "We can't check these names for allergens. Tap one to say what it is.",
+  rename: (name: string) => `Rename ${name}`,
+  unknown: "We can't check this name for allergens",
+  needed:
+    'It stays out of recipes for now. Read its label, then name it in plain words, with no brand or shorthand.',
+  itIs: (food: string) => `It's plain ${food}`,
+  known: 'We know this name',
+};
+
 export const urgentWords = {
   title: 'Due soon',
   pastDate: 'Past their date',

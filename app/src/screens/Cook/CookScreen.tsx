@@ -1,3 +1,4 @@
+import { isStillToCook } from '@zestover/core';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { FoodDisc, FoodPicture } from '../../components/FoodPicture';
@@ -17,6 +18,7 @@ import { cookWords } from '../../i18n/cook';
 import { fridgeWords } from '../../i18n/fridge';
 import { shoppingWords } from '../../i18n/plan';
 import { useRoutes } from '../../navigation/routes';
+import { useToday } from '../../store/clock';
 import { space, TARGET } from '../../styles/theme';
 import { useFinishSoon } from '../Fridge/use-finish-soon';
 import { RecipeRow } from './RecipeRow';
@@ -29,6 +31,10 @@ export function CookScreen() {
   const { data: recipes, ...loading } = useResource('recipes');
   const { urgent, finishSoon } = useFinishSoon();
   const toBuy = useKnown('shopping')?.filter((row) => !row.bought);
+  const today = useToday();
+  const tonight = useKnown('week')?.days.find(
+    (day) => day.date === today && isStillToCook(day, today),
+  )?.recipe;
   const favourites = recipes?.filter((recipe) => recipe.favourite);
 
   return (
@@ -36,6 +42,16 @@ export function CookScreen() {
       <Body>
         <TabTitle overline={cookWords.overline} title={cookWords.title} />
         <SyncStatus />
+        {tonight && (
+          <RecipeRow
+            recipe={tonight}
+            above={
+              <Text preset="overline" colour="mintText">
+                {cookWords.tonight}
+              </Text>
+            }
+          />
+        )}
         <WeekHero />
         <MenuRow
           dark

@@ -1,5 +1,5 @@
-import { LIMITS, screenRequest, type LeftOut } from '@zestover/core';
-import { useEffect } from 'react';
+import { LIMITS, type LeftOut } from '@zestover/core';
+import { useEffect, useState } from 'react';
 import { withRows } from '../../api/resource';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,18 +8,18 @@ import { Body, Screen } from '../../components/Screen';
 import { WaitingCard } from '../../components/WaitingCard';
 import { useAccount } from '../../hooks/contexts';
 import { useRequest } from '../../hooks/use-request';
-import { useKnown, useUser } from '../../hooks/use-resource';
 import { commonWords } from '../../i18n/common';
 import { resultWords } from '../../i18n/cook';
-import { fridgeWords } from '../../i18n/fridge';
+import { fridgeWords, nameCheckWords } from '../../i18n/fridge';
 import { useRoutes, type ScreenProps } from '../../navigation/routes';
-import { useToday } from '../../store/clock';
+import { NamesToCheck } from './NamesToCheck';
 import { RecipeCard } from './RecipeCard';
+import { useListedFood } from './use-listed-food';
 
 export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeResults'>) {
-  const { ingredients, without = [] } = route.params;
+  const { ingredients, without, usable, leftovers, toRename, ruledOut } = useListedFood(route.params);
   const account = useAccount();
-  const kitchen = { items: useKnown('fridge') ?? [], restrictions: useUser().preferences, day: useToday() };
+  const [cookedFrom, setCookedFrom] = useState(usable);
 
   const {
     start,
@@ -28,6 +28,7 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
     result,
     problem,
   } = useRequest(async (avoid: string[], signal) => {
+    setCookedFrom(usable);
     // The server must know of a new allergy, and of new food, before it writes.
     await account.sendEdits();
     const suggestions = await account.api('suggestRecipes', {
@@ -40,6 +41,7 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
   useEffect(() => start([]), [start]);
 
   function askForOthers() {
+    if (ingredients.length === 0) return editIngredients();
     const offered = result?.items.flatMap((recipe) => recipe.dish ?? []) ?? [];
     start([...avoided, ...offered].slice(-LIMITS.ingredientsPerRequest));
   }
@@ -50,43 +52,58 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
     else navigation.replace('Picker', { chosen: ingredients });
   }
 
+  const foundNone = problem?.code === 'no-safe-recipe';
+  const hasAnswer = result !== undefined || foundNone;
+  const letIn = usable.filter((name) => !cookedFrom.includes(name));
+
   return (
     <Screen
       title={resultWords.title}
       actions={
-        result && (
-          <Button grow look="plain" icon="refresh" label={resultWords.otherIdeas} onPress={askForOthers} />
+        hasAnswer && letIn.length > 0 ? (
+          <Button grow icon="flash" label={resultWords.withLetIn(letIn)} onPress={() => start([])} />
+        ) : (
+          result && (
+            <Button grow look="plain" icon="refresh" label={resultWords.otherIdeas} onPress={askForOthers} />
+          )
         )
       }
     >
       <Body>
         {!result && !problem && <WaitingCard message={resultWords.writing} onCancel={navigation.goBack} />}
+        {hasAnswer && (
+          <>
+            <LeftOutBanner foods={ruledOut} />
+            <NamesToCheck title={nameCheckWords.leftOut} items={toRename} />
+            {leftovers.length > 0 && (
+              <Banner tone="note" title={resultWords.eatAsTheyAre}>
+                {leftovers.map(({ name }) => name).join('\n')}
+              </Banner>
+            )}
+          </>
+        )}
         {result && (
           <>
-            <LeftOutBanner foods={result.leftOut.filter(({ reason }) => reason !== 'unused')} />
             {result.items.map((recipe) => (
               <RecipeCard key={recipe.id} recipe={recipe} />
             ))}
-            <LeftOutBanner foods={result.leftOut.filter(({ reason }) => reason === 'unused')} />
+            <LeftOutBanner
+              foods={result.leftOut.filter(
+                ({ name, reason }) => reason === 'unused' && usable.includes(name),
+              )}
+            />
           </>
         )}
-        {problem?.code === 'no-safe-recipe' ? (
-          <>
-            <LeftOutBanner foods={screenRequest({ ingredients, without }, kitchen).leftOut} />
-            <EmptyState
-              picture="cook"
-              title={problem.message}
-              action={{ label: resultWords.editIngredients, onPress: editIngredients }}
-            />
-          </>
-        ) : (
-          problem && (
-            <EmptyState
-              picture="satellite-antenna"
-              title={problem.message}
-              action={{ label: commonWords.retry, onPress: retry }}
-            />
-          )
+        {problem && (
+          <EmptyState
+            picture={foundNone ? 'cook' : 'satellite-antenna'}
+            title={problem.message}
+            action={
+              foundNone
+                ? { label: resultWords.editIngredients, onPress: editIngredients }
+                : { label: commonWords.retry, onPress: retry }
+            }
+          />
         )}
       </Body>
     </Screen>

@@ -1,4 +1,4 @@
-import { cookMeal, localDay, type Recipe, type Savings } from '@zestover/core';
+import { cookMeal, localDay, type Recipe, type Savings, type StockUse } from '@zestover/core';
 import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Body, Screen } from '../../components/Screen';
@@ -24,15 +24,15 @@ function useLatest(opened: Recipe): Recipe {
   return [...planned, ...kept].find((recipe) => recipe?.id === opened.id) ?? opened;
 }
 
-export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
+export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
   const account = useAccount();
   const device = useDevice();
   const today = useToday();
   const recipe = useLatest(route.params.recipe);
   const { id, title, favourite, lastCookedAt } = recipe;
-  const { linked, draws } = useLinkedRecipe(recipe);
+  const { linked, draws, toRename } = useLinkedRecipe(recipe);
   const { afterWarning, ask, dialog } = useWarningFirst(recipe, cookedWords.anyway);
-  const [sheet, setSheet] = useState<{ savings?: Savings }>();
+  const [sheet, setSheet] = useState<{ cooked?: { savings: Savings; uses: StockUse[] } }>();
   const closeSheet = () => setSheet(undefined);
 
   const sharing = useRequest(
@@ -52,7 +52,9 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
       newId,
     );
     account.edit('cookRecipe', { id, title, meal, savings });
-    setSheet({ savings });
+    const isFromScan = navigation.getState().routes.some(({ name }) => name === 'DetectionReview');
+    if (isFromScan) account.reviews.setState({ fridge: undefined });
+    setSheet({ cooked: { savings, uses } });
   }
 
   function onceSure(action: () => void) {
@@ -92,7 +94,7 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
     >
       <Body>
         <RecipeImage recipe={recipe} size="hero" />
-        <RecipeText linked={linked} draws={draws} />
+        <RecipeText linked={linked} draws={draws} toRename={toRename} />
         {draws.length > 0 && (
           <Button
             look="plain"
@@ -104,8 +106,8 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>) {
       </Body>
       {sheet && (
         <Sheet label={cookedWords.cooked} onClose={closeSheet}>
-          {sheet.savings ? (
-            <CookedPage recipe={recipe} savings={sheet.savings} onDone={closeSheet} />
+          {sheet.cooked ? (
+            <CookedPage recipe={recipe} {...sheet.cooked} onDone={closeSheet} />
           ) : (
             <AmountsUsedPage draws={draws} onCook={cook} />
           )}

@@ -2,6 +2,7 @@ import {
   isCupboardBasic,
   isPastDate,
   nutritionPerServing,
+  type FridgeItem,
   type Ingredient,
   type Recipe,
 } from '@zestover/core';
@@ -15,14 +16,15 @@ import { Row, Spread } from '../../components/Stack';
 import { FactPill } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { recipeWords } from '../../i18n/cook';
-import { amountText, capitalised } from '../../i18n/formats';
+import { amountText } from '../../i18n/formats';
 import { useToday } from '../../store/clock';
 import { disc } from '../../styles/theme';
+import { NamesToCheck } from './NamesToCheck';
 import { RecipeWarnings } from './RecipeWarnings';
 import type { useLinkedRecipe } from './use-recipe';
 
 /** A whole recipe as its reader's fridge sees it, from the title to the last step. */
-export function RecipeText({ linked: recipe, draws }: ReturnType<typeof useLinkedRecipe>) {
+export function RecipeText({ linked: recipe, draws, toRename }: ReturnType<typeof useLinkedRecipe>) {
   const today = useToday();
   const { uncounted, ...nutrition } = nutritionPerServing(recipe);
   const items = draws.map(({ item }) => item);
@@ -46,12 +48,13 @@ export function RecipeText({ linked: recipe, draws }: ReturnType<typeof useLinke
           </Text>
         )}
       </Section>
-      <IngredientList title={recipeWords.have} ingredients={recipe.haveIngredients} />
+      <IngredientList title={recipeWords.have} ingredients={recipe.haveIngredients} items={items} />
       <IngredientList
         title={recipeWords.toAdd}
         ingredients={recipe.addIngredients}
         firstBasic={recipe.addIngredients.find(({ name }) => isCupboardBasic(name))}
       />
+      <NamesToCheck title={recipeWords.mayHave} items={toRename} />
       <Text preset="caption" colour="quiet">
         {recipeWords.checkLabels}
       </Text>
@@ -84,10 +87,12 @@ export function RecipeFacts({ recipe }: { recipe: Recipe }) {
 function IngredientList({
   title,
   ingredients,
+  items = [],
   firstBasic,
 }: {
   title: string;
   ingredients: Ingredient[];
+  items?: FridgeItem[];
   firstBasic?: Ingredient;
 }) {
   if (ingredients.length === 0) return null;
@@ -103,7 +108,12 @@ function IngredientList({
           <Row key={index} gap="md">
             <FoodPicture picture={pictureOf(ingredient)} size={24} />
             <Spread grow>
-              <Text>{capitalised(ingredient.name)}</Text>
+              <Text>
+                {recipeWords.ingredient(
+                  ingredient.name,
+                  items.find(({ id }) => id === ingredient.fridgeItemId)?.name,
+                )}
+              </Text>
               <Text preset="label" colour="body">
                 {amountText(ingredient)}
               </Text>

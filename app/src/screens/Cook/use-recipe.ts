@@ -1,4 +1,13 @@
-import { findConflicts, findUnrecognised, hasAllergy, linkToFridge, type Recipe } from '@zestover/core';
+import {
+  findConflicts,
+  findUnrecognised,
+  hasAllergy,
+  isHeldBack,
+  linkToFridge,
+  needsPlainerName,
+  standsInFor,
+  type Recipe,
+} from '@zestover/core';
 import { useMemo } from 'react';
 import { useKnown, useUser } from '../../hooks/use-resource';
 import { useToday } from '../../store/clock';
@@ -15,18 +24,25 @@ export function useRecipeCheck(recipe: Recipe) {
   );
 }
 
-/** A recipe linked afresh to the fridge, with the items that cooking it would draw on. */
+/** A recipe linked afresh to the fridge, with the items that it draws on, and those that it would if renamed. */
 export function useLinkedRecipe(recipe: Recipe) {
   const { preferences } = useUser();
   const items = useKnown('fridge');
   const today = useToday();
   return useMemo(() => {
-    if (!items) return { linked: recipe, draws: [] };
+    if (!items) return { linked: recipe, draws: [], toRename: [] };
     const { uses, ...lists } = linkToFridge(recipe, { items, restrictions: preferences, day: today });
     const draws = uses.flatMap(({ fridgeItemId, grams }) =>
       items.filter((item) => item.id === fridgeItemId).map((item) => ({ item, grams })),
     );
-    return { linked: { ...recipe, ...lists }, draws };
+    const toRename = items.filter(
+      (item) =>
+        needsPlainerName(item.name, preferences) &&
+        !item.leftoverOf &&
+        !isHeldBack(item, today) &&
+        lists.addIngredients.some(({ name }) => standsInFor(item.name, name)),
+    );
+    return { linked: { ...recipe, ...lists }, draws, toRename };
   }, [recipe, items, preferences, today]);
 }
 

@@ -7,6 +7,7 @@ import { FormField, Labelled } from '../../components/Field';
 import { Row } from '../../components/Stack';
 import { foodLabel } from '../../i18n/formats';
 import { categoryWords, itemWords } from '../../i18n/fridge';
+import { NameCheck } from './NameCheck';
 import type { ItemForm } from './use-item-form';
 
 export function ItemFields({ form, autoFocus }: { form: ItemForm; autoFocus?: boolean }) {
@@ -21,6 +22,7 @@ export function ItemFields({ form, autoFocus }: { form: ItemForm; autoFocus?: bo
   return (
     <>
       <NameField form={form} autoFocus={autoFocus} />
+      <NameCheck form={form} />
       <AmountFields form={form} />
       <DateField
         label={itemWords.expiry}

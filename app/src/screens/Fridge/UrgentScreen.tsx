@@ -23,7 +23,7 @@ export function UrgentScreen({ navigation }: ScreenProps<'Urgent'>) {
   const today = useToday();
   const fridge = useResource('fridge');
   const { urgent = [], finishSoon } = useFinishSoon();
-  const canCook = urgent.some((item) => !isHeldBack(item, today));
+  const canCook = urgent.some((item) => !item.leftoverOf && !isHeldBack(item, today));
   const sections = [
     {
       title: urgentWords.pastDate,

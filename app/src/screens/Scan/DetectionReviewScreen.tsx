@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { completeItem, fillAmount, foodKey, type DetectedIngredient } from '@zestover/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
@@ -33,6 +34,11 @@ export function DetectionReviewScreen({ navigation }: ScreenProps<'DetectionRevi
   const there = foodsInFridge(useKnown('fridge'));
   const { addUnlessThere } = useFridgeActions();
   const [sheet, setSheet] = useState<{ food?: DetectedIngredient }>();
+  // Saving ends the review, and so does cooking one of its recipes.
+  const isOver = useIsFocused() && !review;
+  useEffect(() => {
+    if (isOver) navigation.popTo('Tabs', { screen: 'Fridge' });
+  }, [isOver, navigation]);
   if (!review) return null;
   const { photoUri, ingredients, removed } = review;
 
@@ -62,9 +68,7 @@ export function DetectionReviewScreen({ navigation }: ScreenProps<'DetectionRevi
   }
 
   function saveToFridge() {
-    if (!addUnlessThere(ingredients)) return;
-    navigation.popTo('Tabs', { screen: 'Fridge' });
-    reviews.setState({ fridge: undefined });
+    if (addUnlessThere(ingredients)) reviews.setState({ fridge: undefined });
   }
 
   const cook = () =>

@@ -1,16 +1,19 @@
-import { itemFromLine, type Day, type ReceiptLine } from '@zestover/core';
+import { itemFromLine, needsPlainerName, type Day, type ReceiptLine } from '@zestover/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FoodPicture, pictureOf } from '../../components/FoodPicture';
 import { Sheet, SheetPage } from '../../components/Sheet';
-import { Column, Spread } from '../../components/Stack';
+import { Column, Row, Spread } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Tickbox } from '../../components/Tickbox';
 import { Touchable } from '../../components/Touchable';
+import { useUser } from '../../hooks/use-resource';
 import { commonWords } from '../../i18n/common';
 import { amountText, moneyText, shortDayText } from '../../i18n/formats';
+import { nameCheckWords } from '../../i18n/fridge';
 import { receiptWords } from '../../i18n/scan';
 import { useToday } from '../../store/clock';
 import { corners, space } from '../../styles/theme';
@@ -26,6 +29,7 @@ interface RowProps {
 
 export const ReceiptLineRow = memo(function ReceiptLineRow({ line, currency, onChange, onEdit }: RowProps) {
   const isPast = line.estExpiresOn < useToday();
+  const { preferences } = useUser();
   const price = line.priceEur ?? line.price;
   return (
     <Card row style={styles.row}>
@@ -58,6 +62,11 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line, currency, onC
               </Text>
             )}
           </Spread>
+          {line.included && needsPlainerName(line.name, preferences) && (
+            <Row>
+              <Tag look="zest" label={nameCheckWords.flag} />
+            </Row>
+          )}
         </Column>
       </Touchable>
     </Card>

@@ -118,3 +118,43 @@ test('a model that fails gets Retry, and one that returns peanuts is never shown
   await phone.tap('Find recipes (1)');
   await expect(phone.part('recipe-card')).toHaveText([/Tomato rice/, /Tomato and rice soup/]);
 });
+
+test('a name that cannot be checked is mended from the results, and binned food is not asked for again', async ({
+  preview,
+  openPhone,
+}) => {
+  const cook = await preview.signIn(allergicTo('tree-nut'));
+  await stock(cook, due('Zorblax saucisse', 1), due('Leeks', 2), due('Salmon', -1));
+  const phone = await openPhone(cook);
+  await expect(phone.rows).toHaveCount(3);
+  await phone.tap('Finish soon');
+  await expect(phone.part('recipe-card')).toHaveCount(2);
+  await phone.tap('Review');
+  await phone.button('Thrown away').first().click();
+  await phone.tap('Back');
+
+  await phone.tap('Rename Zorblax saucisse');
+  await phone.tap("It's plain sausage");
+  await phone.tap('Save');
+  await phone.tap('New ideas with Sausages');
+  await expect(
+    phone
+      .part('you-have')
+      .filter({ hasText: /sausage/i })
+      .first(),
+  ).toBeVisible();
+  await expect(phone.text(/Left out|salmon/i)).toHaveCount(0);
+});
+
+test('Cooked offers a new date for the rest of a tin', async ({ preview, openPhone }) => {
+  const cook = await preview.signIn();
+  await stock(cook, { name: 'Chickpeas' });
+  const recipe = await cook.addRecipe({
+    body: { ...PESTO_PASTA, addIngredients: [{ name: 'chickpeas', quantity: 150, unit: 'g' }] },
+  });
+  const phone = await openPhone(cook);
+  await openRecipe(phone, recipe);
+  await phone.tap('Cooked');
+  await phone.tap('Mark as opened');
+  await expect.poll(fridgeOf(cook)).toMatchObject([{ quantity: 250, opened: true, expiresOn: inDays(3) }]);
+});

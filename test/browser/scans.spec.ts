@@ -34,6 +34,28 @@ test('with the camera denied, the gallery still scans, and the review survives a
   await expect.poll(fridgeOf(cook)).toHaveLength(2);
 });
 
+test('a fridge scan stops waiting once one of its recipes is cooked', async ({
+  preview,
+  model,
+  openPhone,
+}) => {
+  model.replyWith(replies.fridge('tomato', 'rice'));
+  const phone = await openPhone(await preview.signIn());
+  await phone.tap('Scan fridge');
+  await phone.takePhoto();
+  await expect(phone.button('Remove Rice')).toBeVisible();
+  model.replyWith(replies.recipes({ title: 'Tomato rice' }, { title: 'Tomato and rice soup', kind: 'soup' }));
+  await phone.tap('Cook');
+  await phone.part('recipe-card').first().click();
+  await phone.tap('Cooked');
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await expect(phone.heading('Two ideas')).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.heading('My fridge')).toBeVisible();
+  await expect(phone.text('A fridge scan is waiting')).toBeHidden();
+});
+
 test('Cancel, a timeout and a photo with no food cost no scan, and Retry sends the photo again', async ({
   preview,
   model,

@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { createServer } from './create-server';
 import { openDatabase } from './database';
 import { keepRunning, listen } from './lifecycle';
@@ -6,9 +7,12 @@ import { partsFromSettings } from './parts-from-settings';
 import type { ServerParts } from './parts/server-parts';
 import { readSettings, type Environment } from './settings';
 
+/** Saves a system call on every request. What is waiting is written when the process ends, unless it is killed. */
+const LOG_IN_BATCHES = { sync: false, minLength: 4096, periodicFlush: 250 };
+
 export async function startServer(environment: Environment, billingFor: ServerParts['billingFor']) {
   const settings = readSettings(environment);
-  const log = createLog('info');
+  const log = createLog('info', destination(LOG_IN_BATCHES));
   const database = await openDatabase(settings.DATABASE_URL, log);
 
   const parts = { ...partsFromSettings(settings), billingFor, database, log };

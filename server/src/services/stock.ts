@@ -10,7 +10,12 @@ const OWN_ITEMS = `${COLUMNS} FROM fridge_items WHERE "userId" = $1`;
 
 /** The active items, soonest expiry first. */
 export async function readFridge({ db, user }: Caller): Promise<FridgeItem[]> {
-  return inFridge(await db.query<FridgeItem[]>(`SELECT ${OWN_ITEMS} AND status = 'active'`, [user.id]));
+  // As one JSON value, which Node reads much faster than pg reads rows, a field at a time.
+  const [{ items }] = await db.query<[{ items: FridgeItem[] | null }]>(
+    `SELECT json_agg(item) AS items FROM (SELECT ${OWN_ITEMS} AND status = 'active') AS item`,
+    [user.id],
+  );
+  return inFridge(items ?? []);
 }
 
 export async function kitchenOf(caller: Caller, day = todayOf(caller)): Promise<Kitchen> {

@@ -1,7 +1,7 @@
 import type { FridgeItem } from '../contract/fridge-item';
 import type { Ingredient, Recipe, StockUse } from '../contract/recipe';
 import { foldText } from '../food/fold-text';
-import { findFood, isKindOf } from '../food/matching';
+import { findFood, foodById, isKindOf } from '../food/matching';
 import { roundTo } from '../food/units';
 import type { Day } from '../fridge/days';
 import { compareText, inFridge } from '../fridge/expiry';
@@ -37,6 +37,32 @@ export function isCupboardBasic(name: string): boolean {
   return findFood(name)?.traits.includes('basic') ?? false;
 }
 
+/** Many recipes are linked to one fridge, which may hold thousands of items. */
+const shelvesOf = new WeakMap<readonly FridgeItem[], Map<string, FridgeItem[]>>();
+
+/** A leftover dish is named after its foods, but is none of them. */
+const dishKey = (name: string) => `dish/${foldText(name)}`;
+
+/** Each item under its own food and under every wider one. */
+function shelve(items: readonly FridgeItem[]): Map<string, FridgeItem[]> {
+  const shelves = new Map<string, FridgeItem[]>();
+  for (const item of items) {
+    let key: string | undefined = item.leftoverOf ? dishKey(item.name) : foodKey(item.name);
+    for (; key !== undefined; key = foodById(key)?.kindOf) {
+      const shelf = shelves.get(key);
+      if (shelf) shelf.push(item);
+      else shelves.set(key, [item]);
+    }
+  }
+  shelvesOf.set(items, shelves);
+  return shelves;
+}
+
+function suppliersOf(name: string, items: readonly FridgeItem[]): FridgeItem[] {
+  const shelves = shelvesOf.get(items) ?? shelve(items);
+  return [foodKey(name), dishKey(name)].flatMap((key) => shelves.get(key) ?? []);
+}
+
 /** Joins what an earlier linking split over both lists. */
 function wholeIngredients({ haveIngredients, addIngredients }: IngredientLists) {
   const whole = new Map<string, Ingredient & { offFridge: number }>();
@@ -54,11 +80,6 @@ function wholeIngredients({ haveIngredients, addIngredients }: IngredientLists) 
     whole.set(key, joined);
   }
   return [...whole.values()].filter(({ name }) => foodKey(name) !== 'water');
-}
-
-/** A leftover dish is named after its foods, but is none of them. */
-function supplies(item: FridgeItem, name: string): boolean {
-  return item.leftoverOf ? foldText(item.name) === foldText(name) : standsInFor(item.name, name);
 }
 
 /** Soonest first. Of packs with one date, the open one is finished before another is started. */
@@ -109,7 +130,7 @@ export function linkToFridge(
   const haveIngredients: Ingredient[] = [];
   const toAdd: Ingredient[] = [];
   for (const { offFridge, ...ingredient } of wholeIngredients(recipe)) {
-    const stock = inDrawingOrder(items.filter((item) => supplies(item, ingredient.name) && isUsable(item)));
+    const stock = inDrawingOrder(suppliersOf(ingredient.name, items).filter(isUsable));
     const { covered, fridgeItemId } = draw(ingredient, stock, gramsLeft);
     const missing = shortfall(ingredient, Math.max(covered, isRemoved(ingredient.name) ? 0 : offFridge));
     const quantity = roundTo(ingredient.quantity - missing, 3);

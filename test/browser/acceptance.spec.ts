@@ -91,7 +91,7 @@ test('Acceptance check 4: with a peanut allergy, no ingredient or step holds pea
   await phone.tap('Save');
   await phone.openTab('Fridge');
   await phone.tap('Finish soon');
-  await expect(phone.text(/Ruled out \(Peanut\): Peanut butter and Peanuts/i)).toBeVisible();
+  await expect(phone.text(/Ruled out \(Peanut\): Peanut butter, Peanuts/i)).toBeVisible();
   await expect(phone.part('recipe-card')).toHaveCount(2);
   for (const card of await phone.part('recipe-card').all()) {
     await card.click();

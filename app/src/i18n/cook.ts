@@ -1,6 +1,6 @@
 import { foldText, type LeftOut } from '@zestover/core';
 import { restrictionName } from './account';
-import { capitalised, counted, listed } from './formats';
+import { capitalised, counted, listed, shortened } from './formats';
 
 export const cookWords = {
   overline: 'Use it up',
@@ -43,7 +43,8 @@ export const resultWords = {
   otherIdeas: 'Two other ideas',
   editIngredients: 'Edit ingredients',
   leftOut: 'Left out',
-  withLetIn: (names: string[]) => `New ideas with ${listed(names, 1)}`,
+  withLetIn: (names: string[]) =>
+    `New ideas with ${names.length > 1 ? `these ${names.length} foods` : shortened(listed(names))}`,
   eatAsTheyAre: 'Leftovers to eat as they are',
   reasons(foods: LeftOut[]) {
     const reasonFor = ({ reason, restriction }: LeftOut) =>
@@ -69,6 +70,7 @@ export const recipeWords = {
     const isAlike = foldText(itemName).includes(foldText(name).replace(/e?s$/, ''));
     return capitalised(isAlike ? name : `${name} (${itemName})`);
   },
+  more: (name: string) => `more ${name}`,
   nothing: 'Nothing',
   basics: 'Cupboard basics',
   plusBasics: 'cupboard basics',

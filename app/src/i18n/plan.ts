@@ -24,7 +24,7 @@ export const weekWords = {
   today: 'Today',
   earlier: 'Earlier this week',
   rescues: (items: FridgeItem[]) => `Rescues ${listed([...new Set(items.map(inSentence))], 3)}`,
-  gone: (names: string[]) => `No longer in your fridge: ${listed(names, 3)}`,
+  gone: (names: string[]) => `You are now short of ${listed(names, 3)}`,
   cooked: 'Cooked',
   unplanned: 'Not planned yet',
   redo: (weekday: string) => `Another dinner for ${weekday}`,

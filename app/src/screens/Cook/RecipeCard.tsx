@@ -15,6 +15,11 @@ import { useLinkedRecipe } from './use-recipe';
 export function RecipeCard({ recipe }: { recipe: Recipe }) {
   const routes = useRoutes();
   const { haveIngredients, addIngredients } = useLinkedRecipe(recipe).linked;
+  const have = haveIngredients.map(({ name }) => name);
+  const toAdd = addIngredients.map(({ name }) => {
+    if (isCupboardBasic(name)) return recipeWords.plusBasics;
+    return have.includes(name) ? recipeWords.more(name) : name;
+  });
   return (
     <Card testID="recipe-card" style={styles.card} onPress={() => routes.navigate('Recipe', { recipe })}>
       <RecipeImage recipe={recipe} size="card" />
@@ -22,12 +27,8 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
         <Text preset="heading">{recipe.title}</Text>
         <RecipeFacts recipe={recipe} />
         <RecipeWarnings recipe={recipe} />
-        <Names testID="you-have" label={recipeWords.have} names={haveIngredients.map(({ name }) => name)} />
-        <Names
-          testID="to-add"
-          label={recipeWords.toAdd}
-          names={addIngredients.map(({ name }) => (isCupboardBasic(name) ? recipeWords.plusBasics : name))}
-        />
+        <Names testID="you-have" label={recipeWords.have} names={have} />
+        <Names testID="to-add" label={recipeWords.toAdd} names={toAdd} />
       </Column>
     </Card>
   );

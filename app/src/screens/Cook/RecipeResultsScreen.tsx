@@ -1,4 +1,4 @@
-import { LIMITS, type LeftOut } from '@zestover/core';
+import { LIMITS, type LeftOut, type ListedIngredient } from '@zestover/core';
 import { useEffect, useState } from 'react';
 import { withRows } from '../../api/resource';
 import { Banner } from '../../components/Banner';
@@ -16,6 +16,13 @@ import { NamesToCheck } from './NamesToCheck';
 import { RecipeCard } from './RecipeCard';
 import { useListedFood } from './use-listed-food';
 
+interface Wish {
+  /** The dishes already offered. */
+  avoid?: string[];
+  /** Narrows the request to food that the cook has just let in. */
+  around?: ListedIngredient[];
+}
+
 export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeResults'>) {
   const { ingredients, without, usable, leftovers, toRename, ruledOut } = useListedFood(route.params);
   const account = useAccount();
@@ -24,26 +31,26 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
   const {
     start,
     retry,
-    input: avoided = [],
+    input: asked,
     result,
     problem,
-  } = useRequest(async (avoid: string[], signal) => {
+  } = useRequest(async ({ avoid = [], around = ingredients }: Wish, signal) => {
     setCookedFrom(usable);
     // The server must know of a new allergy, and of new food, before it writes.
     await account.sendEdits();
     const suggestions = await account.api('suggestRecipes', {
-      body: { ingredients, without, avoid },
+      body: { ingredients: around, without, avoid },
       signal,
     });
     account.learn('recipes', (known = []) => withRows(suggestions.items, known));
     return suggestions;
   });
-  useEffect(() => start([]), [start]);
+  useEffect(() => start({}), [start]);
 
   function askForOthers() {
     if (ingredients.length === 0) return editIngredients();
     const offered = result?.items.flatMap((recipe) => recipe.dish ?? []) ?? [];
-    start([...avoided, ...offered].slice(-LIMITS.ingredientsPerRequest));
+    start({ avoid: [...(asked?.avoid ?? []), ...offered].slice(-LIMITS.ingredientsPerRequest) });
   }
 
   function editIngredients() {
@@ -55,13 +62,14 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
   const foundNone = problem?.code === 'no-safe-recipe';
   const hasAnswer = result !== undefined || foundNone;
   const letIn = usable.filter((name) => !cookedFrom.includes(name));
+  const cookWithLetIn = () => start({ around: ingredients.filter(({ name }) => letIn.includes(name)) });
 
   return (
     <Screen
       title={resultWords.title}
       actions={
         hasAnswer && letIn.length > 0 ? (
-          <Button grow icon="flash" label={resultWords.withLetIn(letIn)} onPress={() => start([])} />
+          <Button grow icon="flash" label={resultWords.withLetIn(letIn)} onPress={cookWithLetIn} />
         ) : (
           result && (
             <Button grow look="plain" icon="refresh" label={resultWords.otherIdeas} onPress={askForOthers} />

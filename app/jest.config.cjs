@@ -1,4 +1,3 @@
-/* global module, __dirname */
 const projectFor = (platform, folders) => ({
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,

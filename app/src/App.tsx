@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ import { listenForArrivals } from './store/arrivals';
 import { startClock } from './store/clock';
 import { createSession } from './store/session';
 import { hideToast, showToast } from './store/toast';
+import { warmUpCatalogue } from './store/warm-up';
 import { FONT_FILES } from './styles/font-files';
 import { paperTheme } from './styles/paper-theme';
 import { colours } from './styles/theme';
@@ -47,6 +49,9 @@ export function createApp(parts: Device) {
 
   return function App() {
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+    useEffect(() => {
+      if (fontsLoaded) warmUpCatalogue();
+    }, [fontsLoaded]);
     return (
       <ScrubbedCrashes>
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: colours.page }}>

@@ -3,6 +3,9 @@ import { useClock } from '../store/clock';
 import { useAccount } from './contexts';
 import { useOnline } from './use-online';
 
+/** The screen in view reads its own data at once, and should not queue behind the rest. */
+const SCREEN_FIRST_MS = 500;
+
 /** Sends what waits and renews the whole cache on opening, returning and reconnecting. */
 export function useKeepingUp(): void {
   const account = useAccount();
@@ -17,6 +20,7 @@ export function useKeepingUp(): void {
   useEffect(() => {
     if (!isOnline) return;
     void account.queue.send();
-    void account.refresh();
+    const timer = setTimeout(() => account.refresh(), SCREEN_FIRST_MS);
+    return () => clearTimeout(timer);
   }, [account, isOnline, today, returns]);
 }

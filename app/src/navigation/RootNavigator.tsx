@@ -57,26 +57,26 @@ function SignedIn() {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Add" component={AddScreen} />
-            <Stack.Screen name="Urgent" component={UrgentScreen} />
-            <Stack.Screen name="Camera" component={CameraScreen} />
-            <Stack.Screen name="DetectionReview" component={DetectionReviewScreen} />
-            <Stack.Screen name="ReceiptReview" component={ReceiptReviewScreen} />
-            <Stack.Screen name="DishResult" component={DishResultScreen} />
-            <Stack.Screen name="DishHistory" component={DishHistoryScreen} />
-            <Stack.Screen name="Picker" component={PickerScreen} />
-            <Stack.Screen name="RecipeResults" component={RecipeResultsScreen} />
-            <Stack.Screen name="Recipe" component={RecipeScreen} />
-            <Stack.Screen name="Favourites" component={FavouritesScreen} />
-            <Stack.Screen name="Week" component={WeekScreen} />
-            <Stack.Screen name="Shopping" component={ShoppingScreen} />
-            <Stack.Screen name="Community" component={CommunityScreen} />
-            <Stack.Screen name="SharedRecipe" component={SharedRecipeScreen} />
-            <Stack.Screen name="Preferences" component={PreferencesScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Add" getComponent={() => AddScreen} />
+            <Stack.Screen name="Urgent" getComponent={() => UrgentScreen} />
+            <Stack.Screen name="Camera" getComponent={() => CameraScreen} />
+            <Stack.Screen name="DetectionReview" getComponent={() => DetectionReviewScreen} />
+            <Stack.Screen name="ReceiptReview" getComponent={() => ReceiptReviewScreen} />
+            <Stack.Screen name="DishResult" getComponent={() => DishResultScreen} />
+            <Stack.Screen name="DishHistory" getComponent={() => DishHistoryScreen} />
+            <Stack.Screen name="Picker" getComponent={() => PickerScreen} />
+            <Stack.Screen name="RecipeResults" getComponent={() => RecipeResultsScreen} />
+            <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
+            <Stack.Screen name="Favourites" getComponent={() => FavouritesScreen} />
+            <Stack.Screen name="Week" getComponent={() => WeekScreen} />
+            <Stack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+            <Stack.Screen name="Community" getComponent={() => CommunityScreen} />
+            <Stack.Screen name="SharedRecipe" getComponent={() => SharedRecipeScreen} />
+            <Stack.Screen name="Preferences" getComponent={() => PreferencesScreen} />
+            <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
           </>
         ) : (
-          <Stack.Screen name="Wizard" component={WizardScreen} />
+          <Stack.Screen name="Wizard" getComponent={() => WizardScreen} />
         )}
       </Stack.Navigator>
       <ItemSheetHost />

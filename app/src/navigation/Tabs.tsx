@@ -15,10 +15,10 @@ export function Tabs() {
   return (
     <>
       <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-        <Tab.Screen name="Fridge" component={FridgeScreen} />
-        <Tab.Screen name="Cook" component={CookScreen} />
-        <Tab.Screen name="Impact" component={ImpactScreen} />
-        <Tab.Screen name="Profile" component={ProfileScreen} />
+        <Tab.Screen name="Fridge" getComponent={() => FridgeScreen} />
+        <Tab.Screen name="Cook" getComponent={() => CookScreen} />
+        <Tab.Screen name="Impact" getComponent={() => ImpactScreen} />
+        <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
       </Tab.Navigator>
       <AlertsAndLinks />
     </>

@@ -1,19 +1,17 @@
-import { CATEGORIES, matchesSearch, type Category, type FridgeItem } from '@zestover/core';
+import { CATEGORIES, matchesSearch, type FridgeItem } from '@zestover/core';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, ScrollView } from 'react-native';
-import { ChipChoice } from '../../components/Chip';
+import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Page, useScrollingBody } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { Column } from '../../components/Stack';
 import { usePullToReload, useResource } from '../../hooks/use-resource';
-import { categoryWords, fridgeWords } from '../../i18n/fridge';
-import { space } from '../../styles/theme';
+import { fridgeWords } from '../../i18n/fridge';
+import { FridgeFilter, type Filter } from './FridgeFilter';
 import { FridgeHeader } from './FridgeHeader';
 import { FridgeRow } from './FridgeRow';
 
-const EVERYTHING = { search: '', category: 'all' as Category | 'all' };
+const EVERYTHING: Filter = { search: '', category: 'all' };
 
 const drawRow = ({ item }: { item: FridgeItem }) => <FridgeRow item={item} />;
 
@@ -41,35 +39,14 @@ export function FridgeScreen() {
         {...usePullToReload(loading.reload)}
         data={shown}
         renderItem={drawRow}
-        initialNumToRender={7}
-        windowSize={5}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         ListHeaderComponent={
           <Column gap="md">
             <FridgeHeader />
             {Boolean(items?.length) && (
-              <>
-                <SearchField
-                  label={fridgeWords.search}
-                  value={filter.search}
-                  onChangeText={(text) => setFilter({ ...filter, search: text })}
-                />
-                <ScrollView
-                  horizontal
-                  showsHorizontalScrollIndicator={false}
-                  keyboardShouldPersistTaps="handled"
-                  style={{ marginHorizontal: -space.side }}
-                  contentContainerStyle={{ paddingHorizontal: space.side }}
-                >
-                  <ChipChoice
-                    wrap={false}
-                    label={fridgeWords.categories}
-                    options={['all', ...stocked] as const}
-                    nameOf={(option) => (option === 'all' ? fridgeWords.all : categoryWords[option])}
-                    value={filter.category}
-                    onChange={(option) => setFilter({ ...filter, category: option })}
-                  />
-                </ScrollView>
-              </>
+              <FridgeFilter filter={filter} categories={stocked} onChange={setFilter} />
             )}
           </Column>
         }

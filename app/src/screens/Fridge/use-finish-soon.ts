@@ -17,7 +17,7 @@ export function useFinishSoon() {
   function finishSoon() {
     if (!urgent) return showToast(commonWords.needsInternet);
     if (urgent.length === 0) return showToast(fridgeWords.nothingUrgent);
-    const cookable = urgent.filter((item) => !isHeldBack(item, today));
+    const cookable = urgent.filter((item) => !item.leftoverOf && !isHeldBack(item, today));
     if (cookable.length === 0) return routes.navigate('Urgent');
 
     // What is held back goes along, so that the results can list it for review.

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { whenOnline } from '../../hooks/use-online';
 import { addWords } from '../../i18n/fridge';
 import { useRoutes, type ScanKind } from '../../navigation/routes';
@@ -5,13 +6,14 @@ import { openItemSheet } from '../../store/item-sheet';
 
 export function useWaysToAdd() {
   const routes = useRoutes();
+  const here = useRoute().name;
   const scan = (kind: ScanKind) => ({
     ...addWords[kind],
     onPress: () => whenOnline(() => routes.navigate('Camera', { kind })),
   });
 
   function addManually() {
-    routes.popTo('Tabs', { screen: 'Fridge' });
+    if (here !== 'Fridge') routes.popTo('Tabs', { screen: 'Fridge' });
     openItemSheet();
   }
 

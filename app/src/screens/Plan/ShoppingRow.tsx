@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Tickbox } from '../../components/Tickbox';
 import { newId } from '../../device/new-id';
 import { useAccount } from '../../hooks/contexts';
-import { amountText, capitalised } from '../../i18n/formats';
+import { capitalised } from '../../i18n/formats';
 import { shoppingWords } from '../../i18n/plan';
 import { showToast } from '../../store/toast';
 import { colours, corners, space } from '../../styles/theme';
@@ -49,7 +49,7 @@ export const ShoppingRow = memo(function ShoppingRow({
             {name}
           </Text>
           <Text preset="small" colour="body">
-            {amountText(row)}
+            {shoppingWords.amount(row)}
           </Text>
         </Spread>
       </Tickbox>

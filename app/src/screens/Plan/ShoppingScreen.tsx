@@ -9,7 +9,7 @@ import { Column } from '../../components/Stack';
 import { SyncStatus } from '../../components/SyncStatus';
 import { useAccount, useDevice } from '../../hooks/contexts';
 import { usePullToReload, useResource, useUser } from '../../hooks/use-resource';
-import { amountText, capitalised } from '../../i18n/formats';
+import { capitalised } from '../../i18n/formats';
 import { fridgeWords } from '../../i18n/fridge';
 import { paywallWords } from '../../i18n/membership';
 import { shoppingWords, weekWords } from '../../i18n/plan';
@@ -29,7 +29,7 @@ function byAisle(rows: ShoppingItem[]) {
 }
 
 function asText(rows: ShoppingItem[]): string {
-  const line = (row: ShoppingItem) => `- ${capitalised(row.name)}, ${amountText(row)}`;
+  const line = (row: ShoppingItem) => `- ${capitalised(row.name)}, ${shoppingWords.amount(row)}`;
   return byAisle(rows)
     .map(({ title, data }) => [title, ...data.map(line)].join('\n'))
     .join('\n\n');

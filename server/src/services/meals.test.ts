@@ -65,3 +65,10 @@ test("a meal belongs to the month on the cook's own calendar", async () => {
     { month: '2027-04', savedKg: 0.2 },
   ]);
 });
+
+test('a dish that is thrown away counts as leftovers, and not as a food in its title', async () => {
+  const sam = await server.signIn();
+  const dish = await sam.addItem({ body: { name: 'Eggy bread', leftoverOf: ['eggs', 'bread'] } });
+  await sam.changeItem({ params: dish, body: { status: 'wasted' } });
+  expect((await sam.getImpact()).mostWasted).toMatchObject([{ name: 'leftovers' }]);
+});

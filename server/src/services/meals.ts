@@ -18,6 +18,7 @@ import type { Caller } from './caller';
 import { ownRecipe } from './recipe-box';
 import { kitchenOf, lockItems, writeItems } from './stock';
 import { commitOnce } from './transactions';
+import { stopShoppingFor } from './week-plans';
 
 export function cookRecipe(caller: Caller, recipeId: string, meal: Meal): Promise<CookLog> {
   const { user, now } = caller;
@@ -46,6 +47,7 @@ export function cookRecipe(caller: Caller, recipeId: string, meal: Meal): Promis
     await db.insert(CookLogs, { ...log, userId: user.id, cookedOn });
     if (cookedAt > (recipe.lastCookedAt ?? '')) {
       await db.update(Recipes, { userId: user.id, id: recipeId }, { lastCookedAt: cookedAt });
+      await stopShoppingFor(caller, recipeId);
     }
     return log;
   });
@@ -59,9 +61,10 @@ export async function readImpact({ db, user }: Caller): Promise<Impact> {
     [user.id],
   );
   const wastes = await db.query<Waste[]>(
-    `SELECT name, count(*) AS times, sum("weightGrams") AS grams,
+    `SELECT CASE WHEN "leftoverOf" IS NULL THEN name ELSE 'leftovers' END AS name,
+            count(*) AS times, sum("weightGrams") AS grams,
             sum(coalesce("pricePaidEur", round("weightGrams"::numeric * $2, 2))) AS eur
-     FROM fridge_items WHERE "userId" = $1 AND status = 'wasted' GROUP BY name`,
+     FROM fridge_items WHERE "userId" = $1 AND status = 'wasted' GROUP BY 1`,
     [user.id, FALLBACK_EUR_PER_GRAM],
   );
   return addWaste(months.reduce(addMeals, NO_IMPACT), wastes);

@@ -53,6 +53,12 @@ describe('from the cookbook', () => {
     expect(idsOf(await sam.redoDay({ params: { date: TODAY } }))).not.toContain(before);
   });
 
+  test('once its dinners are cooked, nothing is left to buy for them', async () => {
+    const sam = await server.signIn({ subscribed: true });
+    for (const id of idsOf(await sam.planWeek())) await sam.cookRecipe({ params: { id } });
+    expect(await listOf(sam)).toEqual([]);
+  });
+
   test('after a lapse, the plan and its list stay usable until the week ends', async () => {
     const sam = await server.signIn({ subscribed: true });
     const plan = await sam.planWeek();

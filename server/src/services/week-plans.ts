@@ -59,6 +59,13 @@ export async function saveWeek(caller: Caller, { plan, passedOver }: StoredWeek,
   await listWhatToAdd(caller, { ...plan, days: linked });
 }
 
+/** Takes what a dinner that has been cooked was still missing off the list, if it was planned. */
+export async function stopShoppingFor(caller: Caller, recipeId: string): Promise<void> {
+  const week = await findWeek(caller);
+  if (!week?.plan.days.some((day) => day.recipeId === recipeId)) return;
+  await saveWeek(caller, week, await weekKitchenOf(caller));
+}
+
 /** Empties the day that a deleted recipe was planned for, if any. */
 export async function dropDinner(caller: Caller, recipeId: string): Promise<void> {
   const week = await findWeek(caller);

@@ -82,6 +82,8 @@ export interface Food {
   nutrients: Nutrients;
   /** As served, where cooking changes them. */
   cooked?: Nutrients;
+  /** How much of a tin's weight is left once it is drained, where recipes go by the tin. */
+  drainedShare?: number;
   allergens: readonly Allergen[];
   dietClasses: readonly DietClass[];
   traits: readonly FoodTrait[];

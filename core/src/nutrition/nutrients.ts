@@ -8,6 +8,13 @@ export interface Helping {
 
 const SAYS_RAW = /\b(raw|uncooked|dry|crue?s?)\b/;
 const SAYS_COOKED = /\b(cooked|boiled|steamed|roast|roasted|grilled|leftovers?|cuite?s?|restes?)\b/;
+const SAYS_DRAINED = /^drained\b|\b(drained weight|poids egoutte)\b/;
+
+/** A recipe weighs its beans with the tin's liquid, unless it calls for cooked or drained beans. */
+export function eatenShare({ drainedShare = 1 }: Food, name: string): number {
+  const folded = foldText(name);
+  return SAYS_COOKED.test(folded) || SAYS_DRAINED.test(folded) ? 1 : drainedShare;
+}
 
 /** A recipe weighs its rice dry, unless it calls for cooked rice. */
 export function asWeighed(food: Food, name: string): Nutrients {

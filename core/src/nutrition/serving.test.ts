@@ -33,6 +33,14 @@ test('rice is dry unless the recipe says that it is cooked', () => {
   }
 });
 
+test('a tin of chickpeas counts without its liquid, and baked beans with their sauce', () => {
+  const drained = Math.round(2.4 * findFood('chickpeas')!.nutrients.kcal);
+  expect(forOne(of(400, 'g', 'chickpeas')).kcal).toBe(drained);
+  expect(forOne(of(240, 'g', 'cooked chickpeas')).kcal).toBe(drained);
+  expect(forOne(of(240, 'g', 'drained chickpeas')).kcal).toBe(drained);
+  expect(forOne(of(400, 'g', 'baked beans')).kcal).toBe(4 * findFood('baked beans')!.nutrients.kcal);
+});
+
 test('a food that the catalogue lacks is named and not guessed at', () => {
   const carrots = of(200, 'g', 'carrots');
   expect(forOne(carrots, of(300, 'g', 'zorblax'))).toEqual({ ...forOne(carrots), uncounted: ['zorblax'] });

@@ -1,6 +1,6 @@
 import { findFood } from '../food/matching';
 import { weigh, type Amount } from '../food/units';
-import { asWeighed, macrosOf, type Helping } from './nutrients';
+import { asWeighed, eatenShare, macrosOf, type Helping } from './nutrients';
 
 interface MeasuredRecipe {
   servings: number;
@@ -14,8 +14,10 @@ export function nutritionPerServing({ servings, haveIngredients, addIngredients 
   const uncounted = new Set<string>();
   for (const { name, ...amount } of [...haveIngredients, ...addIngredients]) {
     const food = findFood(name);
-    if (food) helpings.push({ grams: weigh(amount, food.pieceGrams), per100g: asWeighed(food, name) });
-    else uncounted.add(name);
+    if (food) {
+      const grams = weigh(amount, food.pieceGrams) * eatenShare(food, name);
+      helpings.push({ grams, per100g: asWeighed(food, name) });
+    } else uncounted.add(name);
   }
   return { ...macrosOf(helpings, servings), uncounted: [...uncounted] };
 }

@@ -15,7 +15,9 @@ type Per100g = readonly [
 
 /** What the foods of a group share. An entry's own value replaces the group's. */
 type Shared = Pick<Food, 'category' | 'aisle' | 'picture' | 'pieceGrams'> &
-  Partial<Pick<Food, 'kindOf' | 'madeWith' | 'allergens' | 'dietClasses' | 'traits' | 'openedDays'>> & {
+  Partial<
+    Pick<Food, 'kindOf' | 'madeWith' | 'allergens' | 'dietClasses' | 'traits' | 'openedDays' | 'drainedShare'>
+  > & {
     pack: readonly [quantity: number, unit: Unit];
   };
 

@@ -50,9 +50,10 @@ export function judge({ dish, helpings }: FilledDish, { goal, servings }: Prefer
   let [rescued, bonus, drawbacks, kcal, protein] = [0, 0, 0, 0, 0];
   for (const helping of helpings) {
     const { ingredient, amount, supply } = helping;
-    const hundredsEach = amount.grams / 100 / servings;
-    kcal += hundredsEach * ingredient.nutrients.kcal;
-    protein += hundredsEach * ingredient.nutrients.proteinG;
+    const { nutrients, drainedShare = 1 } = ingredient.food;
+    const hundredsEach = (amount.grams * drainedShare) / 100 / servings;
+    kcal += hundredsEach * nutrients.kcal;
+    protein += hundredsEach * nutrients.proteinG;
     drawbacks += troubleToBuy(helping);
     if (!supply) continue;
     rescued += pointsForUsing(supply.lots, amount.grams);

@@ -1,4 +1,4 @@
-import { FOODS, foodById, weigh, type Food, type Nutrients } from '@zestover/core';
+import { FOODS, foodById, weigh, type Food } from '@zestover/core';
 import { DAIRY } from './dairy';
 import { FISH } from './fish';
 import { FLAVOURINGS } from './flavourings';
@@ -20,7 +20,6 @@ export interface Ingredient extends Names {
   /** The food and every wider food that it is a kind of. */
   lineage: readonly Food[];
   portionGrams: number;
-  nutrients: Nutrients;
   isBasic: boolean;
   isMeatOrFish: boolean;
   isHardToFind: boolean;
@@ -54,7 +53,6 @@ function ingredientOf(food: Food): Ingredient[] {
       role: handling.like ?? known.id,
       lineage,
       portionGrams: weigh(handling.portion, food.pieceGrams),
-      nutrients: food.nutrients,
       isBasic: food.traits.includes('basic'),
       isMeatOrFish: food.category === 'meat' || food.category === 'fish',
       isHardToFind: handling.hardToFind === true,

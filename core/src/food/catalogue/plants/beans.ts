@@ -10,6 +10,7 @@ export const TINNED_BEANS = foodGroup(
     pack: [400, 'g'],
     traits: ['fruit-veg-legume'],
     openedDays: 3,
+    drainedShare: 0.6,
   },
   [
     {
@@ -108,6 +109,7 @@ export const TINNED_BEANS = foodGroup(
       french: 'haricots blancs à la tomate',
       synonyms: 'beans in tomato sauce, beanz, haricots à la sauce tomate, Heinz beans',
       madeWith: ['white-beans', 'tomato', 'onion'],
+      drainedShare: 1,
       per100g: [80, 4.8, 11.7, 3, 0.5, 0.2, 5, 0.87],
     },
     {
@@ -117,6 +119,7 @@ export const TINNED_BEANS = foodGroup(
       madeWith: ['pinto-beans', 'onion', 'garlic'],
       dietClasses: ['meat', 'pork'],
       openedDays: 2,
+      drainedShare: 1,
       per100g: [113, 8.2, 13.8, 0.2, 0.8, 0.1, 9.5, 0.16],
     },
     {
@@ -127,6 +130,7 @@ export const TINNED_BEANS = foodGroup(
       pieceGrams: 200,
       pack: [200, 'ml'],
       traits: [],
+      drainedShare: 1,
       per100g: [13, 0.6, 1.4, 0.8, 0.1, 0.1, 2, 0.54],
     },
   ],

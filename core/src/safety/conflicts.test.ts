@@ -17,6 +17,7 @@ describe('an ingredient', () => {
       'gluten',
       'semolina; boulgour; épeautre; seitan; soy sauce; farine de blé; strozzapreti; breaded cod; roti; ale',
     ],
+    ['gluten', 'levure chimique; baking powder'],
     [
       'tree-nut',
       'pesto; praliné; Nutella; almond milk; walnut bread; noix de muscade et noix concassées; amaretto',

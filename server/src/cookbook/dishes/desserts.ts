@@ -74,7 +74,7 @@ export const DESSERTS = dishesOf('dessert', {
       banana: star('banana', 1, { cut: 'grated' }),
       flour: need(FLOURS, 1.7, EXACT),
       milk: need(`${MILKS} buttermilk`, 0.6, EXACT),
-      raising: need('baking-powder', 0.7, EXACT),
+      raising: need('baking-powder gluten-free-baking-powder', 0.7, EXACT),
       berries: spare(BERRIES),
       butter: need('vegetable-oil butter'),
     },

@@ -209,7 +209,7 @@ export const PANCAKES = dishesOf('pancakes', {
       topping: need(`smoked-salmon avocado ham ${TOMATOES}`),
       egg,
       flour: need(FLOURS, 1.8, EXACT),
-      raising: need('baking-powder', 0.5, EXACT),
+      raising: need('baking-powder gluten-free-baking-powder', 0.5, EXACT),
     },
     steps: [
       'Beat {base+egg+anyDill}, then fold in {flour+raising+salt}. Add a splash of water if the batter will not drop from a spoon.',

@@ -8,6 +8,15 @@ export const RAISING_AND_SETTING = foodGroup(
       french: 'levure chimique',
       synonyms: 'raising agent, poudre à lever, poudre levante, poudre à pâte',
       pieceGrams: 11,
+      // Many are bulked with wheat flour or wheat starch.
+      allergens: ['gluten'],
+      per100g: [108, 0.1, 26.9, 0, 0, 0, 0.2, 0],
+    },
+    {
+      name: 'gluten-free baking powder',
+      french: 'levure chimique sans gluten',
+      kindOf: 'baking-powder',
+      pieceGrams: 11,
       per100g: [108, 0.1, 26.9, 0, 0, 0, 0.2, 0],
     },
     {

@@ -44,6 +44,32 @@ describe('two recipes', () => {
     expect(gramsOf('chicken-breast', second)).toBe(500);
   });
 
+  it("rescue more of tomorrow's meat before a salad's worth of later vegetables", async () => {
+    const meat = [
+      item('cooked turkey', 160, 'g', 1),
+      item('pork loin', 800, 'g', 1),
+      item('sausages', 6, 'pcs', 1),
+    ];
+    const later = ['carrots', 'tomatoes', 'cucumber', 'bell pepper', 'pitta'].map((name) =>
+      item(name, 400, 'g', 2),
+    );
+    const [, second] = await suggest([...meat, ...later], { servings: 4 });
+    expect(gramsOf('pork-loin', second) + gramsOf('sausage', second)).toBeGreaterThan(0);
+  });
+
+  it('raise gluten-free pancakes with gluten-free baking powder', async () => {
+    const drafts = [];
+    for (let round = 0; round < 12; round++)
+      drafts.push(
+        ...(await suggest(named('ricotta'), {
+          diets: ['gluten-free'],
+          avoid: drafts.map(({ dish }) => dish),
+        })),
+      );
+    expect(gramsOf('gluten-free-baking-powder', ...drafts)).toBeGreaterThan(0);
+    expect(gramsOf('baking-powder', ...drafts)).toBe(0);
+  });
+
   it('finish a 500 g pack of chicken for two, but not a 2 kg one', async () => {
     for (const draft of await suggest([item('chicken', 500, 'g', 1)]))
       expect(gramsOf('chicken', draft)).toBe(500);

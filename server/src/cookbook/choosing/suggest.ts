@@ -16,6 +16,7 @@ const FULL_USE_PORTIONS = 2;
 
 interface Wanted {
   lot: Lot;
+  urgency: number;
   priority: number;
 }
 
@@ -28,7 +29,8 @@ function wantedFrom(foods: readonly FoodAtHome[], priorityOf: (urgency: number) 
   return foods.flatMap((food) => {
     const lot = lotOf(food);
     const worth = lot?.ingredient.handling.isRaw ? PRIORITY.meatOrFish : 1;
-    return lot ? { lot, priority: worth * priorityOf(urgencyOf(food)) } : [];
+    const urgency = urgencyOf(food);
+    return lot ? { lot, urgency, priority: worth * priorityOf(urgency) } : [];
   });
 }
 
@@ -42,6 +44,14 @@ function listedFoods({ listed }: RecipeBrief, { mayEat, enjoys }: Household): Wa
 function otherFoods({ stock }: RecipeBrief, { enjoys }: Household): Wanted[] {
   const all = wantedFrom(stock, (urgency) => PRIORITY.anyStock + PRIORITY.urgentStock * urgency);
   return all.filter(({ lot }) => enjoys(lot.ingredient));
+}
+
+/** Meat and fish are held back once past their date, while vegetables of the same date can still be cooked. */
+function meatOrFishDueFirst(foods: readonly Wanted[]): Ingredient[] {
+  const soonest = Math.max(...foods.map(({ urgency }) => urgency));
+  return foods
+    .filter(({ lot, urgency }) => urgency === soonest && lot.ingredient.isMeatOrFish)
+    .map(({ lot }) => lot.ingredient);
 }
 
 function value(lot: Lot, priority: number, servings: number): ValuedLot {
@@ -77,22 +87,26 @@ export function suggest(brief: RecipeBrief): RecipeDraft[] {
     );
   }
 
-  function ranked(filled: FilledDish) {
+  function ranked(filled: FilledDish, cannotWait: readonly Ingredient[]) {
     const uses = filled.helpings.map(({ ingredient }) => ingredient).filter((each) => isListed.has(each));
     const usesMostUrgent = uses.some((each) => each === mostUrgent);
     const isDinner = filled.dish.kind !== 'dessert';
     if (!isDinner && !usesMostUrgent) return [];
     const rescues = drafts.length === 0 ? usesMostUrgent : uses.some((each) => !offered.has(each));
+    const savesMeat = drafts.length > 0 && uses.some((each) => cannotWait.includes(each));
     const { rescued, bonus, drawbacks } = judge(filled, preferences);
-    const musts = [uses.length > 0, !avoid.includes(filled.dish.id), rescues, isDinner].map(Number);
+    const musts = [uses.length > 0, !avoid.includes(filled.dish.id), rescues, savesMeat, isDinner].map(
+      Number,
+    );
     return { filled, rank: [...musts, rescued + bonus + drawbacks * POINTS.drawback] };
   }
 
   function nextBest(): RecipeDraft | undefined {
     const larder = stockLarder(atHome.map(valueNow), preferences.servings);
+    const cannotWait = meatOrFishDueFirst(listed.filter(({ lot }) => !offered.has(lot.ingredient)));
     const candidates = DISHES.filter(({ kind }) => !drafts.some((draft) => draft.kind === kind))
       .flatMap((dish) => fillDish(dish, larder, household) ?? [])
-      .flatMap(ranked)
+      .flatMap((filled) => ranked(filled, cannotWait))
       .sort((a, b) => byRank(a.rank, b.rank));
     for (const { filled } of candidates) {
       const draft = writeRecipe(filled, preferences);

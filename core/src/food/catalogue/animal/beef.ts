@@ -27,7 +27,7 @@ export const BEEF = foodGroup(
       pieceGrams: 500,
       dietClasses: ['meat', 'pork'],
       per100g: [215, 20.2, 0.5, 0, 14.8, 6.9, 0, 0.1],
-      cooked: [239, 23.6, 0, 0, 16.1, 5.9, 0, 0.21],
+      cooked: [229, 23.8, 0, 0, 14.9, 5.6, 0, 0.2],
     },
     {
       name: 'beef',
@@ -47,7 +47,7 @@ export const BEEF = foodGroup(
       madeWith: ['beef'],
       pieceGrams: 500,
       per100g: [215, 20.2, 0.5, 0, 14.8, 6.9, 0, 0.1],
-      cooked: [239, 23.6, 0, 0, 16.1, 5.9, 0, 0.21],
+      cooked: [229, 23.8, 0, 0, 14.9, 5.6, 0, 0.2],
     },
     {
       name: 'beef burger',
@@ -60,7 +60,7 @@ export const BEEF = foodGroup(
       pack: [4, 'pcs'],
       allergens: ['gluten', 'sulphite'],
       per100g: [215, 20.2, 0.5, 0, 14.8, 6.9, 0, 0.1],
-      cooked: [239, 23.6, 0, 0, 16.1, 5.9, 0, 0.21],
+      cooked: [229, 23.8, 0, 0, 14.9, 5.6, 0, 0.2],
     },
     {
       name: 'minced steak patty',

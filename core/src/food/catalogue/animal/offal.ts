@@ -74,7 +74,7 @@ export const OFFAL = foodGroup(
       dietClasses: ['meat', 'pork'],
       traits: ['red-meat'],
       per100g: [94, 14.7, 1.1, 0.2, 3.4, 0.9, 0, 0.52],
-      cooked: [131, 23.7, 1, 0, 3.6, 1.2, 0, 0.38],
+      cooked: [165, 26.3, 0, 0, 6.7, 2.1, 0, 0.25],
     },
     {
       name: 'ox heart',

@@ -106,7 +106,7 @@ export const OILY_AND_RIVER_FISH = foodGroup(
       french: 'anguille',
       synonyms: 'unagi, elver, civelle, lamprey, lamproie, conger, congre, anago',
       per100g: [240, 16.1, 2.1, 0, 18.6, 4.2, 0, 0.16],
-      cooked: [229, 23.6, 0, 0, 15, 3, 0, 0.16],
+      cooked: [213, 22.1, 0, 0, 13.8, 3.1, 0, 0.16],
     },
     {
       name: 'tilapia',

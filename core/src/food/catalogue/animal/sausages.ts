@@ -21,7 +21,7 @@ export const SAUSAGES = foodGroup(
         wurst, crépinette, diot, sausage casing, snag, lorne, sabodet, godiveau, hot link, little smokies,
         cumberland ring, Jimmy Dean`,
       per100g: [321, 13.3, 0.6, 0.5, 29.5, 11.3, 0, 1.89],
-      cooked: [279, 18.8, 1.3, 0.6, 22.1, 8.2, 0, 1.71],
+      cooked: [286, 17.4, 1.2, 0.8, 23.4, 9.6, 0.2, 2.06],
     },
     {
       name: 'chipolata',

@@ -18,7 +18,7 @@ export const VEAL_AND_LAMB = foodGroup(
         quasi de veau, sauté de veau`,
       kindOf: 'meat',
       per100g: [145, 27.3, 0, 0, 4, 2.3, 0, 0.2],
-      cooked: [143, 28.1, 0, 0, 3.4, 1.2, 0, 0.17],
+      cooked: [164, 29.1, 0, 0, 5.2, 1.9, 0, 0.19],
     },
     {
       name: 'veal escalope',
@@ -48,7 +48,7 @@ export const VEAL_AND_LAMB = foodGroup(
         méchoui, lamb noisette, noisette of lamb, backstrap, baron d'agneau`,
       kindOf: 'meat',
       per100g: [128, 20, 0.5, 0, 5.1, 2, 0, 0.12],
-      cooked: [169, 26.8, 0, 0, 6.8, 2.6, 0, 0.19],
+      cooked: [193, 28.5, 0, 0, 8.8, 3.1, 0, 0.19],
     },
     {
       name: 'minced lamb',
@@ -69,8 +69,8 @@ export const VEAL_AND_LAMB = foodGroup(
       picture: 'meat-on-bone',
       pieceGrams: 90,
       pack: [4, 'pcs'],
-      per100g: [333, 15.4, 0, 0, 30.1, 14, 0, 0.17],
-      cooked: [240, 25.7, 0, 0, 15.2, 6.7, 0, 0.31],
+      per100g: [262, 16.6, 0.3, 0.1, 21.5, 9.4, 0, 0.19],
+      cooked: [157, 26.3, 0, 0, 5.8, 2.2, 0, 0.31],
     },
     {
       name: 'leg of lamb',

@@ -18,7 +18,7 @@ export const YOGURTS = foodGroup(
       synonyms: `plain yogurt, natural yogurt, whole milk yogurt, yaourt nature, yogourt, yoghourt,
         joghurt, dahi, activia, bifidus, oikos, dannon, chobani, danone, yoplait, müller corner,
         perle de lait, yoghart`,
-      per100g: [50, 3.8, 4.3, 4, 1.7, 1.1, 0, 0.1],
+      per100g: [62, 3.9, 5.8, 5.5, 2.3, 1.5, 0, 0.09],
     },
     {
       name: 'Greek yogurt',
@@ -35,7 +35,7 @@ export const YOGURTS = foodGroup(
       synonyms: 'flavoured yogurt, yaourt aromatisé, petits filous',
       madeWith: ['yogurt', 'strawberry', 'raspberry', 'peach', 'apricot', 'cherry'],
       pack: [4, 'pcs'],
-      per100g: [89, 3.2, 12.6, 11.6, 2.4, 1.6, 0.6, 0.1],
+      per100g: [91, 3.2, 11.7, 11, 3.1, 2, 0.4, 0.1],
     },
     {
       name: "goat's milk yogurt",

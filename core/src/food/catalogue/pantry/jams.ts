@@ -17,7 +17,7 @@ export const JAMS = foodGroup(
       synonyms: `preserves, fruit preserves, fruit spread, grape jelly, apple jelly, plum jam,
         peach jam, peach preserves, rhubarb jam, confiture de prunes, confiture de rhubarbe,
         gelée de pomme`,
-      per100g: [244, 0.3, 59.3, 57.7, 0.3, 0.1, 1.3, 0.01],
+      per100g: [235, 0.4, 57.1, 55.7, 0.3, 0.1, 1.3, 0.01],
     },
     {
       name: 'strawberry jam',
@@ -114,7 +114,7 @@ export const JAMS = foodGroup(
       pack: [400, 'g'],
       traits: ['fruit-veg-legume'],
       openedDays: 7,
-      per100g: [107, 0.2, 25.8, 22.6, 0.2, 0, 1.5, 0.03],
+      per100g: [94, 0.2, 22.4, 20, 0.2, 0, 1.5, 0.02],
     },
     {
       name: 'fruit compote',

@@ -19,7 +19,7 @@ export const DESSERTS = foodGroup(
         angel delight`,
       allergens: ['gluten', 'egg', 'milk'],
       traits: ['varies'],
-      per100g: [138, 3.4, 17.4, 14.9, 5.8, 3.7, 0.8, 0.14],
+      per100g: [255, 4.4, 32.9, 21.3, 11.3, 5, 1.7, 0.33],
     },
     {
       name: 'custard',

@@ -17,7 +17,7 @@ export const ICES = foodGroup(
       allergens: ['egg', 'soy', 'milk'],
       dietClasses: ['lactose'],
       traits: ['varies'],
-      per100g: [191, 2.5, 26.1, 21.9, 8.4, 5.4, 1.5, 0.12],
+      per100g: [171, 2.8, 25, 21.5, 6.5, 4.2, 1.5, 0.11],
     },
     {
       name: 'choc ice',

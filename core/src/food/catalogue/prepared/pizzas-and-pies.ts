@@ -43,7 +43,7 @@ export const PIZZAS_AND_PIES = foodGroup(
       pieceGrams: 400,
       allergens: ['gluten', 'egg', 'milk'],
       dietClasses: ['lactose'],
-      per100g: [216, 5, 21.8, 3.2, 11.7, 6, 1.7, 0.98],
+      per100g: [268, 8, 24.3, 3, 15.1, 7.9, 1.6, 1.13],
     },
     {
       name: 'quiche lorraine',

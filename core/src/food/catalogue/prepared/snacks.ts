@@ -38,7 +38,7 @@ export const SNACKS = foodGroup(
       allergens: ['gluten', 'soy', 'milk', 'sesame'],
       dietClasses: ['lactose'],
       openedDays: 90,
-      per100g: [499, 10.4, 59.1, 5.5, 23.8, 12.2, 3.1, 2.32],
+      per100g: [480, 10.2, 61.2, 4.4, 20.9, 10.6, 3.3, 2.59],
     },
     {
       name: 'pretzel',

@@ -195,7 +195,7 @@ export const TARTS_AND_PASTRIES = foodGroup(
       pieceGrams: 50,
       pack: [6, 'pcs'],
       allergens: ['gluten', 'egg', 'soy', 'milk', 'lupin'],
-      per100g: [455, 6.2, 52.1, 26.9, 24.1, 10.5, 2.4, 0.75],
+      per100g: [301, 8, 36.1, 4.8, 13.4, 5.1, 1.9, 0.99],
     },
   ],
 );

@@ -37,3 +37,8 @@ test('waste saves nothing, is summed by food in either language, and can be take
     mostWasted: [{ name: 'leek' }],
   });
 });
+
+test('leftovers that are thrown away are listed as leftovers, whatever their title names', () => {
+  const leftovers = { ...food('Eggy bread with tomatoes', 300, 0), leftoverOf: {} };
+  expect(addWaste(NO_IMPACT, [wasteOf(leftovers)]).mostWasted).toMatchObject([{ name: 'leftovers' }]);
+});

@@ -72,7 +72,9 @@ export interface Waste {
 
 /** With `times` at -1, this takes back an item that was thrown away by mistake. */
 export function wasteOf(item: FridgeItem, times = 1): Waste {
-  return { name: item.name, grams: item.weightGrams * times, eur: worthOf(item) * times, times };
+  // A dish's title would be taken for one of its foods.
+  const name = item.leftoverOf ? 'leftovers' : item.name;
+  return { name, grams: item.weightGrams * times, eur: worthOf(item) * times, times };
 }
 
 export function addWaste(impact: Impact, wastes: readonly Waste[]): Impact {

@@ -18,7 +18,7 @@ export function Text({ preset = 'body', colour = 'ink', centred, grow, style, ..
       style={[
         styles.text,
         styles[preset],
-        { color: colours[colour] },
+        inks[colour],
         centred && styles.centred,
         grow && styles.grow,
         style,
@@ -34,3 +34,7 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   grow: { flex: 1 },
 });
+
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
+);

@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { NavigationContext, useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { User } from '@zestover/core';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { use, useCallback, useState, useSyncExternalStore } from 'react';
 import { asProblem, type Problem } from '../api/problem';
 import type { ResourceName, Resources } from '../api/resource';
 import { useAccount } from './contexts';
@@ -13,13 +13,32 @@ export interface Loading<Data> {
   reload(): Promise<unknown>;
 }
 
-/** What the phone knows now, waiting edits included, without asking the server. */
-export function useKnown<Name extends ResourceName>(name: Name): Resources[Name] | undefined {
+/** Part of what the phone knows now, waiting edits included. A hidden screen catches up when it returns. */
+export function useKnownPart<Name extends ResourceName, Part>(
+  name: Name,
+  pick: (data?: Resources[Name]) => Part,
+): Part {
   const account = useAccount();
-  return useSyncExternalStore(account.subscribe, () => account.view(name));
+  const screen = use(NavigationContext);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      if (!screen) return account.subscribe(redraw);
+      const stops = [
+        account.subscribe(() => screen.isFocused() && redraw()),
+        screen.addListener('focus', redraw),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [account, screen],
+  );
+  return useSyncExternalStore(subscribe, () => pick(account.view(name)));
 }
 
-/** The same, for a screen that is about this resource: it is read again when the screen comes into view. */
+export function useKnown<Name extends ResourceName>(name: Name): Resources[Name] | undefined {
+  return useKnownPart(name, (data) => data);
+}
+
+/** For a screen that is about this resource: it is read again when the screen comes into view. */
 export function useResource<Name extends ResourceName>(name: Name): Loading<Resources[Name]> {
   const { queries, queryFor } = useAccount();
   const { error, refetch } = useQuery(queryFor(name));

@@ -52,7 +52,7 @@ export const shoppingWords = {
   },
   deleteRow: (name: string) => `Delete ${name}`,
   deleted: (name: string) => `${shortened(name)} deleted`,
-  unpack: (count: number) => `Move ${counted(count, 'item')} to the fridge`,
+  unpack: (count: number) => `Move ${count > 0 ? counted(count, 'item') : 'ticked items'} to the fridge`,
   aisles: {
     produce: 'Fruit and vegetables',
     bakery: 'Bakery',

@@ -4,6 +4,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { AccountContext, useSession } from '../hooks/contexts';
+import { useExpiryAlerts } from '../hooks/use-alerts';
 import { useKeepingUp } from '../hooks/use-keeping-up';
 import { useUser } from '../hooks/use-resource';
 import { SignInScreen } from '../screens/Auth/SignInScreen';
@@ -80,6 +81,13 @@ function SignedIn() {
         )}
       </Stack.Navigator>
       <ItemSheetHost />
+      <ExpiryAlerts />
     </NavigationContainer>
   );
+}
+
+/** A component of its own, so that a change in the fridge does not redraw the navigator. */
+function ExpiryAlerts() {
+  useExpiryAlerts();
+  return null;
 }

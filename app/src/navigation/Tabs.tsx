@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { useExpiryAlerts } from '../hooks/use-alerts';
 import { CookScreen } from '../screens/Cook/CookScreen';
 import { FridgeScreen } from '../screens/Fridge/FridgeScreen';
 import { ImpactScreen } from '../screens/Impact/ImpactScreen';
@@ -12,24 +11,20 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
+  useFollowingArrivals();
   return (
-    <>
-      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-        <Tab.Screen name="Fridge" getComponent={() => FridgeScreen} />
-        <Tab.Screen name="Cook" getComponent={() => CookScreen} />
-        <Tab.Screen name="Impact" getComponent={() => ImpactScreen} />
-        <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
-      </Tab.Navigator>
-      <AlertsAndLinks />
-    </>
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Fridge" getComponent={() => FridgeScreen} />
+      <Tab.Screen name="Cook" getComponent={() => CookScreen} />
+      <Tab.Screen name="Impact" getComponent={() => ImpactScreen} />
+      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
+    </Tab.Navigator>
   );
 }
 
-/** A component of its own, so that a change in the fridge does not redraw the tabs. */
-function AlertsAndLinks() {
+function useFollowingArrivals() {
   const routes = useRoutes();
   const { sharedCode, tappedAlert } = useArrivals();
-  useExpiryAlerts();
 
   useEffect(() => {
     if (sharedCode) routes.navigate('SharedRecipe', { code: sharedCode });
@@ -37,6 +32,4 @@ function AlertsAndLinks() {
     else return;
     useArrivals.setState({ sharedCode: undefined, tappedAlert: false });
   }, [routes, sharedCode, tappedAlert]);
-
-  return null;
 }

@@ -1,4 +1,3 @@
-import type { ShoppingItem } from '@zestover/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
@@ -8,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Tickbox } from '../../components/Tickbox';
 import { newId } from '../../device/new-id';
 import { useAccount } from '../../hooks/contexts';
+import { useKnownPart } from '../../hooks/use-resource';
 import { capitalised } from '../../i18n/formats';
 import { shoppingWords } from '../../i18n/plan';
 import { showToast } from '../../store/toast';
@@ -15,24 +15,26 @@ import { colours, corners, space } from '../../styles/theme';
 
 /** The rows of an aisle join into one card. */
 export const ShoppingRow = memo(function ShoppingRow({
-  row,
+  id,
   isFirst,
   isLast,
 }: {
-  row: ShoppingItem;
+  id: string;
   isFirst: boolean;
   isLast: boolean;
 }) {
   const { edit } = useAccount();
+  const row = useKnownPart('shopping', (rows) => rows?.find((listed) => listed.id === id));
+  if (!row) return null;
   const name = capitalised(row.name);
 
-  function remove() {
+  const remove = () => {
     edit('deleteFromList', { row });
     // A deleted id is never reused, so Undo adds the row anew.
     showToast(shoppingWords.deleted(name), () =>
       edit('addToList', { row: { ...row, id: newId(), fromPlanId: null } }),
     );
-  }
+  };
 
   return (
     <Row gap="xs" style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}>

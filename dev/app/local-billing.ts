@@ -3,7 +3,7 @@ import axios from 'axios';
 import { asProblem } from '../../app/src/api/problem';
 import type { Device } from '../../app/src/device/device';
 
-export type BillingState = Subscription['status'] | 'none';
+type BillingState = Subscription['status'] | 'none';
 
 /** Billing that the dev server grants on request. */
 export function localBilling({ apiUrl, tokenStore }: Pick<Device, 'apiUrl' | 'tokenStore'>): Billing & {

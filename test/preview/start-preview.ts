@@ -13,7 +13,7 @@ import { PHONE } from './chromium';
 /** A user's own client of the API. */
 export type Cook = Client & { id: string; email: string; token: string };
 
-export type Who = UserChange & { email?: string; subscribed?: boolean };
+type Who = UserChange & { email?: string; subscribed?: boolean };
 
 export interface Opening {
   /** Such as a share link's `/r/CODE`. */

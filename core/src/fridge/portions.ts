@@ -6,7 +6,7 @@ const CRUMB_SHARE = 0.02;
 const CRUMB_GRAMS = 10;
 const SMALLEST_QUANTITY = 0.001;
 
-export type Fate = Pick<FridgeItem, 'status' | 'statusAt'> & { cookLogId?: string };
+type Fate = Pick<FridgeItem, 'status' | 'statusAt'> & { cookLogId?: string };
 
 /**
  * Takes some grams out of an item. Returns the changed rows: the part taken, with its share of weight

@@ -3,7 +3,7 @@ export type Tier = (typeof TIERS)[number];
 
 export const POINTS_PER_ADOPTION = 10;
 
-export const TIER_LADDER = [
+const TIER_LADDER = [
   { tier: 'bronze', points: 0, bonusScans: 0 },
   { tier: 'silver', points: 100, bonusScans: 1 },
   { tier: 'gold', points: 300, bonusScans: 2 },

@@ -1,6 +1,6 @@
 import type { DishScan } from '../contract/scan';
 
-export interface NutriScoreInput {
+interface NutriScoreInput {
   kj: number;
   sugarsG: number;
   saturatesG: number;

@@ -6,7 +6,7 @@ import { readOwnTerm } from './own-terms';
 import { readName, type Sighting } from './reading';
 import type { Restrictions } from './restrictions';
 
-export interface Conflict {
+interface Conflict {
   /** The id or own term, as the user has it. */
   restriction: string;
   /** The ingredient's name, or the words of the title or step. */

@@ -1,4 +1,4 @@
 export type { CheckedRecipe } from './checked-recipe';
-export { findConflicts, findNameConflicts, hasAllergy, type Conflict } from './conflicts';
+export { findConflicts, findNameConflicts, hasAllergy } from './conflicts';
 export { findUnrecognised, isRecognised } from './recognition';
 export * from './restrictions';

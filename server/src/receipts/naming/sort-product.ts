@@ -2,7 +2,7 @@ import { findFood, foldText, isHouseholdGood, isRecognised, type Aisle, type Cat
 import type { PrintedLine } from '../printed-receipt';
 import { sectionKind } from '../sections';
 
-export type NamedLine = PrintedLine & { name: string };
+type NamedLine = PrintedLine & { name: string };
 
 const CHARGE =
   /\b(deposit|consignes?|crv|redemp|pfand|livraison|delivery|frais de|fee|levy|donation|dons?|arrondi|rounding|eco part)\b/;

@@ -56,6 +56,14 @@ describe("a line's name", () => {
   });
 
   it.each([
+    ['ROTI DINDE 4TR', 'cooked-turkey'],
+    ['ROTI DE PORC 2 TRANCHES', 'cooked-pork'],
+    ['ROTI DINDE 800G', 'turkey'],
+  ])('tells a sliced rôti from a raw one: %s is %s', (label, id) => {
+    expect(findFood(lineFor(label).name).id).toBe(id);
+  });
+
+  it.each([
     ['YAOURT NOISETTE', 'tree-nut'],
     ['BISC.CHOC/NOIS 180G', 'tree-nut'],
     ['GLACE PISTAC', 'tree-nut'],

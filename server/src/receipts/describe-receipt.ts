@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { estimateExpiry, findFood, LIMITS, priceField, roundTo, type Day } from '@zestover/core';
 import type { ReceiptReading } from '../parts/photo-readers';
 import { nameProduct } from './naming/name-product';
-import { readPackSize } from './naming/pack-size';
+import { readPackSize, type PackSize } from './naming/pack-size';
 import { categoryOf, isFood, taxTellsFood } from './naming/sort-product';
 import { spellOut } from './naming/spell-out';
 import { vocabularyFor, type Vocabulary } from './naming/vocabulary';
@@ -23,10 +23,15 @@ function tidy(text: string | null | undefined, length = LONGEST_TEXT): string {
 
 const asPrice = (amount: number | null) => priceField.safeParse(amount).data ?? null;
 
+/** A rôti is a raw joint, unless it is sold by the slice. */
+function wordsOf({ words, isSliced }: PackSize): string {
+  return isSliced && /\br[oô]ti\b(?!.*\bcuit)/i.test(words) ? `${words} CUIT` : words;
+}
+
 function nameAndWeigh(line: PrintedLine, vocabulary: Vocabulary) {
   const [label, proposed] = [tidy(line.label), tidy(line.name)];
   const size = readPackSize(label);
-  const spelt = spellOut(size.words, vocabulary) || label.toLowerCase();
+  const spelt = spellOut(wordsOf(size), vocabulary) || label.toLowerCase();
   const food = findFood(proposed) ?? findFood(spelt);
   const amount = weighProduct(line, size, food);
   const isSeveral =

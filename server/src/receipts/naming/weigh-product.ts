@@ -21,7 +21,7 @@ function onePack(
   const comesInCartons = food?.aisle === 'dairy' && ['ml', 'l'].includes(food.pack.unit);
   if (pieces && comesInCartons) return { ...food.pack, quantity: pieces * food.pack.quantity };
   // Four slices of a roast are not four roasts.
-  if (pieces && isSliced && food?.aisle === 'meat' && food.pieceGrams > 2 * SLICE_GRAMS)
+  if (pieces && isSliced && food?.category === 'meat' && food.pieceGrams > 2 * SLICE_GRAMS)
     return { quantity: pieces * SLICE_GRAMS, unit: 'g' };
   if (pieces) return { quantity: pieces, unit: 'pcs' };
   // Three lemons at the till are three lemons, not three nets.

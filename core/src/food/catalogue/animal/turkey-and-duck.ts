@@ -55,7 +55,8 @@ export const TURKEY_AND_DUCK = foodGroup(
     {
       name: 'cooked turkey',
       french: 'dinde cuite',
-      synonyms: 'roast turkey, leftover turkey, dinde rôtie, reste de dinde',
+      synonyms: `roast turkey, leftover turkey, dinde rôtie, reste de dinde, rôti de dinde cuit,
+        rôti de dinde tranché, tranche de rôti de dinde`,
       madeWith: ['turkey'],
       aisle: 'chilled',
       pieceGrams: 120,

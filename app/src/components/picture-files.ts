@@ -10,9 +10,7 @@ import banana from '../../assets/pictures/banana.png';
 import beans from '../../assets/pictures/beans.png';
 import beerMug from '../../assets/pictures/beer-mug.png';
 import bellPepper from '../../assets/pictures/bell-pepper.png';
-import bentoBox from '../../assets/pictures/bento-box.png';
 import beverageBox from '../../assets/pictures/beverage-box.png';
-import birthdayCake from '../../assets/pictures/birthday-cake.png';
 import blossom from '../../assets/pictures/blossom.png';
 import blueberries from '../../assets/pictures/blueberries.png';
 import bottleWithPoppingCork from '../../assets/pictures/bottle-with-popping-cork.png';
@@ -20,7 +18,6 @@ import bowlWithSpoon from '../../assets/pictures/bowl-with-spoon.png';
 import bread from '../../assets/pictures/bread.png';
 import broccoli from '../../assets/pictures/broccoli.png';
 import brownMushroom from '../../assets/pictures/brown-mushroom.png';
-import bubbleTea from '../../assets/pictures/bubble-tea.png';
 import burrito from '../../assets/pictures/burrito.png';
 import butter from '../../assets/pictures/butter.png';
 import camera from '../../assets/pictures/camera.png';
@@ -58,7 +55,6 @@ import fishCakeWithSwirl from '../../assets/pictures/fish-cake-with-swirl.png';
 import flatbread from '../../assets/pictures/flatbread.png';
 import fondue from '../../assets/pictures/fondue.png';
 import forkAndKnifeWithPlate from '../../assets/pictures/fork-and-knife-with-plate.png';
-import fortuneCookie from '../../assets/pictures/fortune-cookie.png';
 import frenchFries from '../../assets/pictures/french-fries.png';
 import friedShrimp from '../../assets/pictures/fried-shrimp.png';
 import garlic from '../../assets/pictures/garlic.png';
@@ -82,13 +78,11 @@ import leafyGreen from '../../assets/pictures/leafy-green.png';
 import lemon from '../../assets/pictures/lemon.png';
 import lime from '../../assets/pictures/lime.png';
 import lobster from '../../assets/pictures/lobster.png';
-import lollipop from '../../assets/pictures/lollipop.png';
 import magnifyingGlassTiltedLeft from '../../assets/pictures/magnifying-glass-tilted-left.png';
 import mango from '../../assets/pictures/mango.png';
 import mapleLeaf from '../../assets/pictures/maple-leaf.png';
 import meatOnBone from '../../assets/pictures/meat-on-bone.png';
 import melon from '../../assets/pictures/melon.png';
-import moonCake from '../../assets/pictures/moon-cake.png';
 import octopus from '../../assets/pictures/octopus.png';
 import oden from '../../assets/pictures/oden.png';
 import olive from '../../assets/pictures/olive.png';
@@ -112,7 +106,6 @@ import rabbit from '../../assets/pictures/rabbit.png';
 import receipt from '../../assets/pictures/receipt.png';
 import redApple from '../../assets/pictures/red-apple.png';
 import redHeart from '../../assets/pictures/red-heart.png';
-import riceBall from '../../assets/pictures/rice-ball.png';
 import riceCracker from '../../assets/pictures/rice-cracker.png';
 import roastedSweetPotato from '../../assets/pictures/roasted-sweet-potato.png';
 import sake from '../../assets/pictures/sake.png';
@@ -164,9 +157,7 @@ export const PICTURE_FILES: Record<Picture, ImageSourcePropType> = {
   beans,
   'beer-mug': beerMug,
   'bell-pepper': bellPepper,
-  'bento-box': bentoBox,
   'beverage-box': beverageBox,
-  'birthday-cake': birthdayCake,
   blossom,
   blueberries,
   'bottle-with-popping-cork': bottleWithPoppingCork,
@@ -174,7 +165,6 @@ export const PICTURE_FILES: Record<Picture, ImageSourcePropType> = {
   bread,
   broccoli,
   'brown-mushroom': brownMushroom,
-  'bubble-tea': bubbleTea,
   burrito,
   butter,
   camera,
@@ -212,7 +202,6 @@ export const PICTURE_FILES: Record<Picture, ImageSourcePropType> = {
   flatbread,
   fondue,
   'fork-and-knife-with-plate': forkAndKnifeWithPlate,
-  'fortune-cookie': fortuneCookie,
   'french-fries': frenchFries,
   'fried-shrimp': friedShrimp,
   garlic,
@@ -236,13 +225,11 @@ export const PICTURE_FILES: Record<Picture, ImageSourcePropType> = {
   lemon,
   lime,
   lobster,
-  lollipop,
   'magnifying-glass-tilted-left': magnifyingGlassTiltedLeft,
   mango,
   'maple-leaf': mapleLeaf,
   'meat-on-bone': meatOnBone,
   melon,
-  'moon-cake': moonCake,
   octopus,
   oden,
   olive,
@@ -266,7 +253,6 @@ export const PICTURE_FILES: Record<Picture, ImageSourcePropType> = {
   receipt,
   'red-apple': redApple,
   'red-heart': redHeart,
-  'rice-ball': riceBall,
   'rice-cracker': riceCracker,
   'roasted-sweet-potato': roastedSweetPotato,
   sake,

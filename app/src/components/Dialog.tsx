@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   confirm: string;

@@ -3,7 +3,7 @@ import type { StackNavigationProp, StackScreenProps } from '@react-navigation/st
 import type { DishScan, ListedIngredient, Recipe } from '@zestover/core';
 
 export type ScanKind = 'fridge' | 'receipt' | 'dish';
-export type PaywallReason = 'fridge' | 'dish' | 'week' | 'shopping' | 'profile';
+type PaywallReason = 'fridge' | 'dish' | 'week' | 'shopping' | 'profile';
 
 export type TabRoutes = {
   Fridge: undefined;

@@ -19,7 +19,7 @@ import type { Storage } from './stored-rows';
 import { createViews } from './views';
 
 /** Scans that the cook has not finished checking. */
-export interface Reviews {
+interface Reviews {
   fridge?: { photoUri: string; ingredients: DetectedIngredient[]; removed: string[] };
   receipt?: Receipt;
 }

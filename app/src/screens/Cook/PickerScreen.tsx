@@ -65,7 +65,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
         numColumns={2}
         columnWrapperStyle={styles.pair}
         initialNumToRender={5}
-        windowSize={5}
+        windowSize={3}
         renderItem={({ item }) => (
           <FridgeTile item={item} isChosen={chosenKeys.has(item.id)} onToggle={toggle} />
         )}

@@ -149,7 +149,7 @@ test('Finish soon holds back what is past its date, for a quick review', async (
   const phone = await openPhone(cook);
   await expect(phone.text('2 items are past their date')).toBeVisible();
   await phone.tap('Finish soon');
-  await expect(phone.text(/Past the date: Salmon and Yoghurt/i)).toBeVisible();
+  await expect(phone.text(/Past the date: Salmon, Yoghurt/i)).toBeVisible();
   await expect(phone.part('you-have')).toHaveText([/^You haveCourgettes?$/, /^You haveCourgettes?$/]);
 
   await phone.tap('Review');

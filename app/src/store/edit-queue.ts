@@ -83,7 +83,8 @@ export function createEditQueue({ api, shelf, onAnswered, onEmpty }: QueueParts)
     send,
     add(edit: Edit) {
       store.setState(({ waiting }) => ({ waiting: [...waiting, edit] }));
-      void send();
+      // The screen shows the edit first.
+      setTimeout(send);
     },
     dismissNotices: () => store.setState({ setAside: [] }),
     close() {

@@ -7,6 +7,7 @@ import { Column, Spread } from '../../components/Stack';
 import { SwipeRow } from '../../components/SwipeRow';
 import { ExpiryBadge } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useKnownPart } from '../../hooks/use-resource';
 import { fridgeWords } from '../../i18n/fridge';
 import { openItemSheet } from '../../store/item-sheet';
 import { corners, space } from '../../styles/theme';
@@ -14,6 +15,8 @@ import { REMOVALS, useFridgeActions } from './use-fridge-actions';
 
 export const FridgeRow = memo(function FridgeRow({ item }: { item: FridgeItem }) {
   const { remove } = useFridgeActions();
+  const isInFridge = useKnownPart('fridge', (items) => items?.some(({ id }) => id === item.id));
+  if (!isInFridge) return null;
   const actions = REMOVALS.map((removal) => ({ ...removal, onPress: () => remove(item, removal.status) }));
   return (
     <SwipeRow actions={actions} onPress={() => openItemSheet(item)}>

@@ -1,11 +1,11 @@
 import { CATEGORIES, matchesSearch, type FridgeItem } from '@zestover/core';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Page, useScrollingBody } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { usePullToReload, useResource } from '../../hooks/use-resource';
+import { usePullToReload, useResource, type Loading } from '../../hooks/use-resource';
 import { fridgeWords } from '../../i18n/fridge';
 import { FridgeFilter, type Filter } from './FridgeFilter';
 import { FridgeHeader } from './FridgeHeader';
@@ -16,7 +16,13 @@ const EVERYTHING: Filter = { search: '', category: 'all' };
 const drawRow = ({ item }: { item: FridgeItem }) => <FridgeRow item={item} />;
 
 export function FridgeScreen() {
-  const { data: items, ...loading } = useResource('fridge');
+  const fridge = useResource('fridge');
+  // A swiped row takes itself away at once, so the list can catch up without holding up the next frame.
+  const settled = useDeferredValue(fridge.data) ?? fridge.data;
+  return <FridgeList {...fridge} data={settled} />;
+}
+
+const FridgeList = memo(function FridgeList({ data: items, ...loading }: Loading<FridgeItem[]>) {
   const [filter, setFilter] = useState(EVERYTHING);
   const { search, category } = useDeferredValue(filter);
 
@@ -66,4 +72,4 @@ export function FridgeScreen() {
       />
     </Page>
   );
-}
+});

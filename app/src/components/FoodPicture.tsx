@@ -24,13 +24,13 @@ export function FoodDisc({
   size = 44,
   colour = 'page',
 }: {
-  picture: Picture;
+  picture?: Picture;
   size?: number;
   colour?: Colour;
 }) {
   return (
     <View style={disc(size, colour)}>
-      <FoodPicture picture={picture} size={Math.round(size * 0.64)} />
+      {picture && <FoodPicture picture={picture} size={Math.round(size * 0.64)} />}
     </View>
   );
 }

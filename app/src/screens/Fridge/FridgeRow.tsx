@@ -1,5 +1,5 @@
 import type { FridgeItem } from '@zestover/core';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { FoodDisc, pictureOf } from '../../components/FoodPicture';
@@ -13,15 +13,21 @@ import { openItemSheet } from '../../store/item-sheet';
 import { corners, space } from '../../styles/theme';
 import { REMOVALS, useFridgeActions } from './use-fridge-actions';
 
+/** The first picture waits for the catalogue's index to be built, and the fridge should show before that. */
+function useLatePicture(item: FridgeItem) {
+  return useDeferredValue(true, false) ? pictureOf(item) : undefined;
+}
+
 export const FridgeRow = memo(function FridgeRow({ item }: { item: FridgeItem }) {
   const { remove } = useFridgeActions();
   const isInFridge = useKnownPart('fridge', (items) => items?.some(({ id }) => id === item.id));
+  const picture = useLatePicture(item);
   if (!isInFridge) return null;
   const actions = REMOVALS.map((removal) => ({ ...removal, onPress: () => remove(item, removal.status) }));
   return (
     <SwipeRow actions={actions} onPress={() => openItemSheet(item)}>
       {(press) => (
-        <Card row testID="fridge-row" watermark={pictureOf(item)} style={styles.row} onPress={press}>
+        <Card row testID="fridge-row" watermark={picture} style={styles.row} onPress={press}>
           <ItemSummary item={item} />
         </Card>
       )}
@@ -30,9 +36,10 @@ export const FridgeRow = memo(function FridgeRow({ item }: { item: FridgeItem })
 });
 
 export function ItemSummary({ item }: { item: FridgeItem }) {
+  const picture = useLatePicture(item);
   return (
     <>
-      <FoodDisc picture={pictureOf(item)} />
+      <FoodDisc picture={picture} />
       <Spread grow>
         <Column style={styles.words}>
           <Text preset="name" numberOfLines={2}>

@@ -18,7 +18,8 @@ export type Routes = {
   Add: undefined;
   Urgent: undefined;
   Camera: { kind: ScanKind };
-  DetectionReview: undefined;
+  /** The photo is a temporary file, so a review that is resumed later has none. */
+  DetectionReview: { photoUri: string } | undefined;
   ReceiptReview: undefined;
   DishResult: { scan: DishScan };
   DishHistory: undefined;

@@ -20,7 +20,7 @@ import { createViews } from './views';
 
 /** Scans that the cook has not finished checking. */
 interface Reviews {
-  fridge?: { photoUri: string; ingredients: DetectedIngredient[]; removed: string[] };
+  fridge?: { ingredients: DetectedIngredient[]; removed: string[] };
   receipt?: Receipt;
 }
 

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { completeItem, fillAmount, foodKey, type DetectedIngredient } from '@zestover/core';
 import { useEffect, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { pictureOf } from '../../components/FoodPicture';
+import { FramedImage } from '../../components/FramedImage';
 import { Body, Screen } from '../../components/Screen';
 import { Sheet, SheetPage } from '../../components/Sheet';
 import { Column, Row } from '../../components/Stack';
@@ -22,13 +23,13 @@ import { detectionWords } from '../../i18n/scan';
 import type { ScreenProps } from '../../navigation/routes';
 import { useToday } from '../../store/clock';
 import { showToast } from '../../store/toast';
-import { colours, corners } from '../../styles/theme';
+import { colours } from '../../styles/theme';
 import { FoodSearch } from '../Cook/FoodSearch';
 import { AmountFields } from '../Fridge/ItemFields';
 import { foodsInFridge, useFridgeActions } from '../Fridge/use-fridge-actions';
 import { useItemForm } from '../Fridge/use-item-form';
 
-export function DetectionReviewScreen({ navigation }: ScreenProps<'DetectionReview'>) {
+export function DetectionReviewScreen({ route, navigation }: ScreenProps<'DetectionReview'>) {
   const { reviews } = useAccount();
   const review = useStore(reviews, (all) => all.fridge);
   const there = foodsInFridge(useKnown('fridge'));
@@ -40,7 +41,7 @@ export function DetectionReviewScreen({ navigation }: ScreenProps<'DetectionRevi
     if (isOver) navigation.popTo('Tabs', { screen: 'Fridge' });
   }, [isOver, navigation]);
   if (!review) return null;
-  const { photoUri, ingredients, removed } = review;
+  const { ingredients, removed } = review;
 
   function keep(food: DetectedIngredient) {
     const isOther = (name: string) => foodKey(name) !== foodKey(food.name);
@@ -59,7 +60,6 @@ export function DetectionReviewScreen({ navigation }: ScreenProps<'DetectionRevi
   function remove(food: DetectedIngredient) {
     reviews.setState({
       fridge: {
-        photoUri,
         ingredients: ingredients.filter((kept) => kept !== food),
         removed: [...removed, food.name],
       },
@@ -98,7 +98,7 @@ export function DetectionReviewScreen({ navigation }: ScreenProps<'DetectionRevi
     >
       <Body>
         <Card row>
-          <Image aria-hidden source={{ uri: photoUri }} style={styles.photo} />
+          <FramedImage size="thumbnail" uri={route.params?.photoUri} placeholder="camera" />
           <Column grow>
             <Text preset="section">{detectionWords.found(ingredients.length)}</Text>
             <Text preset="small" colour="body">
@@ -160,7 +160,6 @@ function AmountPage({ food, onSave }: { food: DetectedIngredient; onSave(food: D
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 72, height: 72, borderRadius: corners.row, backgroundColor: colours.mintWash },
   pair: { gap: 0, maxWidth: '100%', alignItems: 'stretch' },
   name: { flexShrink: 1, borderTopRightRadius: 0, borderBottomRightRadius: 0, borderRightWidth: 0 },
   amount: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0, backgroundColor: colours.mintWash },

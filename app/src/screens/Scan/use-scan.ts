@@ -25,8 +25,8 @@ export function useScan(kind: ScanKind) {
     } else if (kind === 'fridge') {
       const found = await account.api('scanFridge', upload);
       const ingredients = found.ingredients.map((food) => ({ ...food, name: capitalised(food.name) }));
-      account.reviews.setState({ fridge: { photoUri, ingredients, removed: [] } });
-      routes.replace('DetectionReview');
+      account.reviews.setState({ fridge: { ingredients, removed: [] } });
+      routes.replace('DetectionReview', { photoUri });
     } else {
       // The tip must respect an allergy that is still waiting to be sent.
       await account.sendEdits();

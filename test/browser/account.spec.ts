@@ -56,6 +56,12 @@ test('a newcomer signs in with an e-mailed code and answers the wizard', async (
   await expect(phone.heading('My fridge')).toBeVisible();
 });
 
+/** The app reads everything soon after it starts, and a session that ended meanwhile would meet those reads. */
+async function waitForFirstReads(phone: Phone) {
+  for (const name of ['fridge', 'usage', 'impact', 'community', 'recipes', 'week', 'shopping', 'dishScans'])
+    await expect.poll(phone.stored).toContain(`/${name}/`);
+}
+
 test('a session that has ended returns to sign-in, and the edit that met it is kept', async ({
   preview,
   openPhone,
@@ -65,9 +71,8 @@ test('a session that has ended returns to sign-in, and the edit that met it is k
   await expect(phone.text('Your fridge is empty')).toBeVisible();
   await phone.tap('Add manually');
   await phone.field('Name').fill('Leeks');
-  await phone.page.route('**/fridge-items', (route) => cook.signOut().then(() => route.continue()), {
-    times: 1,
-  });
+  await waitForFirstReads(phone);
+  await cook.signOut();
   phone.allowRefusal('signed-out');
   await phone.tap('Add to fridge');
   await expect(phone.text('Your session has ended')).toBeVisible();
@@ -169,6 +174,7 @@ test('a cook exports their data, then deletes the account', async ({ preview, op
     fridgeItems: [CHICKEN],
   });
 
+  await waitForFirstReads(phone);
   await phone.tap('Delete account');
   await expect(phone.text('This does not cancel a store subscription')).toBeVisible();
   await phone.tap('Delete for good');

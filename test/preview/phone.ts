@@ -92,11 +92,13 @@ export async function holdPhone(page: Page, preview: Preview) {
       await front.getByLabel(label, { exact: true }).fill(day);
     },
 
-    async swipe(row: Locator, direction: 'left' | 'right') {
+    async swipe(row: Locator, direction: 'left' | 'right', distance = 175) {
       await row.hover();
       const { x, y, width, height } = (await row.boundingBox())!;
       await page.mouse.down();
-      await page.mouse.move(direction === 'left' ? x : x + width, y + height / 2, { steps: 6 });
+      await page.mouse.move(x + width / 2 + (direction === 'left' ? -distance : distance), y + height / 2, {
+        steps: 6,
+      });
       await page.mouse.up();
     },
 

@@ -1,12 +1,20 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
+import { useState, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import {
+  PanGestureHandler,
+  State,
+  type PanGestureHandlerStateChangeEvent,
+} from 'react-native-gesture-handler';
 import { colours, corners, layout, space, type Colour } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 88;
+const SIDEWAYS_BY: [number, number] = [-10, 10];
+/** A flick counts for as far as it would travel in this time. */
+const FLICK_SECONDS = 0.05;
+const DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 interface SwipeAction {
   label: string;
@@ -22,60 +30,119 @@ interface Props {
   children(press: () => void): ReactNode;
 }
 
-export function SwipeRow({ actions, onPress, children }: Props) {
-  // At rest the actions are not drawn, which keeps rows cheap and hidden buttons out of a screen reader's way.
-  const [isSwiping, setSwiping] = useState(false);
-  const isMoved = useRef(false);
+function createSlide() {
+  const drag = new Animated.Value(0);
+  const rest = new Animated.Value(0);
+  const offset = Animated.add(rest, drag);
+  return {
+    offset,
+    style: { transform: [{ translateX: offset }] },
+    follow: Animated.event([{ nativeEvent: { translationX: drag } }], DRIVER),
+    placeAt(place: number) {
+      drag.setValue(0);
+      rest.setValue(place);
+    },
+    glideTo(toValue: number, onArrival: () => void) {
+      Animated.timing(rest, { toValue, duration: 160, ...DRIVER }).start(
+        ({ finished }) => finished && onArrival(),
+      );
+    },
+  };
+}
 
-  function setMoved(moved: boolean) {
-    isMoved.current = moved;
-    setSwiping(moved);
+/** Not gesture-handler's Swipeable, which measures every row three times and redraws it after each. */
+export function SwipeRow({ actions, onPress, children }: Props) {
+  const [slide] = useState(createSlide);
+  const [restsAt, setRestsAt] = useState(0);
+  const [isMoving, setMoving] = useState(false);
+  const isShut = restsAt === 0 && !isMoving;
+
+  function settleAt(place: number) {
+    setRestsAt(place);
+    setMoving(true);
+    slide.glideTo(place, () => setMoving(false));
   }
 
-  const drawActions = (shown: SwipeAction[]) => (
-    <View style={[styles.actions, { width: shown.length * ACTION_WIDTH }]}>
-      {isSwiping &&
-        shown.map(({ label, icon, colour, onPress: act }) => {
-          const content = colour === 'red' ? 'white' : 'ink';
-          return (
-            <Touchable
-              key={label}
-              style={[styles.action, { backgroundColor: colours[colour] }]}
-              onPress={act}
-            >
-              <Icon name={icon} colour={content} />
-              <Text preset="tag" colour={content} centred>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-    </View>
-  );
+  function onStateChange({ nativeEvent: pan }: PanGestureHandlerStateChangeEvent) {
+    if (pan.state === State.ACTIVE) {
+      slide.placeAt(restsAt);
+      setMoving(true);
+    }
+    if (pan.oldState !== State.ACTIVE) return;
+    const place = restsAt + pan.translationX;
+    // A drag that the system took over decides nothing.
+    const aim = pan.state === State.END ? place + pan.velocityX * FLICK_SECONDS : restsAt;
+    if (restsAt === 0 && aim > ACTION_WIDTH) {
+      slide.placeAt(0);
+      setMoving(false);
+      return actions[0]?.onPress();
+    }
+    const uncovers = aim < restsAt + (restsAt === 0 ? -ACTION_WIDTH : ACTION_WIDTH / 2);
+    slide.placeAt(place);
+    settleAt(uncovers ? -ACTION_WIDTH * (actions.length - 1) : 0);
+  }
 
   return (
-    <Swipeable
-      containerStyle={styles.row}
-      useNativeAnimations={Platform.OS !== 'web'}
-      touchAction="pan-y"
-      leftThreshold={ACTION_WIDTH}
-      renderLeftActions={() => drawActions(actions.slice(0, 1))}
-      renderRightActions={() => drawActions(actions.slice(1))}
-      onSwipeableOpenStartDrag={() => setMoved(true)}
-      onSwipeableClose={() => setMoved(false)}
-      onSwipeableWillOpen={(side) => side === 'left' && actions[0]?.onPress()}
-    >
-      {children(() => isMoved.current || onPress())}
-    </Swipeable>
+    <View>
+      {/* A shut row draws no actions, which keeps it cheap and hidden buttons out of a screen reader's way. */}
+      {isMoving && restsAt === 0 && (
+        <Actions side="left" actions={actions.slice(0, 1)} offset={slide.offset} />
+      )}
+      {!isShut && <Actions side="right" actions={actions.slice(1)} offset={slide.offset} />}
+      <PanGestureHandler
+        activeOffsetX={SIDEWAYS_BY}
+        touchAction="pan-y"
+        onGestureEvent={slide.follow}
+        onHandlerStateChange={onStateChange}
+      >
+        <Animated.View style={slide.style}>
+          {children(isShut ? onPress : () => isMoving || settleAt(0))}
+        </Animated.View>
+      </PanGestureHandler>
+    </View>
+  );
+}
+
+interface ActionsProps {
+  side: 'left' | 'right';
+  actions: SwipeAction[];
+  offset: Animated.AnimatedAddition<number>;
+}
+
+function Actions({ side, actions, offset }: ActionsProps) {
+  const opacity = offset.interpolate({
+    inputRange: [-1, 1],
+    outputRange: side === 'left' ? [0, 1] : [1, 0],
+    extrapolate: 'clamp',
+  });
+  return (
+    <Animated.View style={[styles.actions, styles[side], { opacity }]}>
+      {actions.map(({ label, icon, colour, onPress }) => {
+        const content = colour === 'red' ? 'white' : 'ink';
+        return (
+          <Touchable
+            key={label}
+            style={[styles.action, { backgroundColor: colours[colour] }]}
+            onPress={onPress}
+          >
+            <Icon name={icon} colour={content} />
+            <Text preset="tag" colour={content} centred>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { overflow: 'visible' },
-  actions: { flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
+  left: { left: 0 },
+  right: { right: 0 },
   action: {
     ...layout.centred,
-    flex: 1,
+    width: ACTION_WIDTH - 2 * space.xs,
     marginHorizontal: space.xs,
     paddingHorizontal: space.xs,
     borderRadius: corners.row,

@@ -7,7 +7,8 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { FoodDisc, pictureOf } from '../../components/FoodPicture';
 import { Icon } from '../../components/Icon';
-import { Screen, useScrollingBody } from '../../components/Screen';
+import { useListBody } from '../../components/list-body';
+import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Column, Row, Spread } from '../../components/Stack';
 import { ExpiryBadge } from '../../components/Tag';
@@ -60,12 +61,12 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
       }
     >
       <FlatList
-        {...useScrollingBody()}
+        {...useListBody()}
         data={items}
         numColumns={2}
         columnWrapperStyle={styles.pair}
         initialNumToRender={5}
-        windowSize={3}
+        maxToRenderPerBatch={2}
         renderItem={({ item }) => (
           <FridgeTile item={item} isChosen={chosenKeys.has(item.id)} onToggle={toggle} />
         )}

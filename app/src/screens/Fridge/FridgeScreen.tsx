@@ -2,8 +2,9 @@ import { CATEGORIES, matchesSearch, type FridgeItem } from '@zestover/core';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { useListBody } from '../../components/list-body';
 import { NotLoaded } from '../../components/NotLoaded';
-import { Page, useScrollingBody } from '../../components/Screen';
+import { Page } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { usePullToReload, useResource, type Loading } from '../../hooks/use-resource';
 import { fridgeWords } from '../../i18n/fridge';
@@ -41,13 +42,12 @@ const FridgeList = memo(function FridgeList({ data: items, ...loading }: Loading
   return (
     <Page>
       <FlatList
-        {...useScrollingBody()}
+        {...useListBody()}
         {...usePullToReload(loading.reload)}
         data={shown}
         renderItem={drawRow}
-        initialNumToRender={6}
+        initialNumToRender={5}
         maxToRenderPerBatch={4}
-        windowSize={3}
         ListHeaderComponent={
           <Column gap="md">
             <FridgeHeader />

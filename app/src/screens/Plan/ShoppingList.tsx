@@ -2,8 +2,8 @@ import { AISLES, type ShoppingItem } from '@zestover/core';
 import { memo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { JoinedCell, useListBody } from '../../components/list-body';
 import { NotLoaded } from '../../components/NotLoaded';
-import { useScrollingBody } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
 import { SyncStatus } from '../../components/SyncStatus';
@@ -34,7 +34,6 @@ function hasSameLayout(before: Props, after: Props): boolean {
 export const ShoppingList = memo(function ShoppingList({ data: rows, ...loading }: Props) {
   const routes = useRoutes();
   const { subscription } = useUser();
-  const { contentContainerStyle, ...scrolling } = useScrollingBody();
 
   const empty = subscription
     ? {
@@ -51,13 +50,14 @@ export const ShoppingList = memo(function ShoppingList({ data: rows, ...loading 
 
   return (
     <SectionList
-      {...scrolling}
+      {...useListBody()}
       {...usePullToReload(loading.reload)}
-      contentContainerStyle={[contentContainerStyle, styles.joined]}
+      CellRendererComponent={JoinedCell}
+      ListHeaderComponentStyle={null}
       sections={byAisle(rows ?? [])}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={16}
-      windowSize={3}
+      initialNumToRender={12}
+      maxToRenderPerBatch={5}
       renderSectionHeader={({ section }) => (
         <Column style={styles.aisle}>
           <Section title={section.title} />
@@ -80,6 +80,5 @@ export const ShoppingList = memo(function ShoppingList({ data: rows, ...loading 
 }, hasSameLayout);
 
 const styles = StyleSheet.create({
-  joined: { gap: 0 },
   aisle: { paddingVertical: space.md },
 });

@@ -13,8 +13,11 @@ export function useKeepingUp(): void {
   const { today, utcOffset, returns } = useClock();
 
   useEffect(() => {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    if (account.view('user')?.timeZone !== timeZone) account.edit('changeUser', { timeZone });
+    const timer = setTimeout(() => {
+      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+      if (account.view('user')?.timeZone !== timeZone) account.edit('changeUser', { timeZone });
+    }, SCREEN_FIRST_MS);
+    return () => clearTimeout(timer);
   }, [account, utcOffset, returns]);
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { findFood, isHouseholdGood, type Picture } from '@zestover/core';
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { corners, disc, type Colour } from '../styles/theme';
 import { PICTURE_FILES } from './picture-files';
@@ -8,7 +9,7 @@ export function pictureOf({ name, leftoverOf }: { name: string; leftoverOf?: unk
   return findFood(name)?.picture ?? (isHouseholdGood(name) ? 'soap' : 'fork-and-knife-with-plate');
 }
 
-export function FoodPicture({ picture, size }: { picture: Picture; size: number }) {
+export const FoodPicture = memo(function FoodPicture({ picture, size }: { picture: Picture; size: number }) {
   return (
     <Image
       aria-hidden
@@ -17,7 +18,7 @@ export function FoodPicture({ picture, size }: { picture: Picture; size: number 
       style={{ width: size, height: size }}
     />
   );
-}
+});
 
 export function FoodDisc({
   picture,
@@ -36,13 +37,13 @@ export function FoodDisc({
 }
 
 /** A large, faint, tilted copy of a picture, bleeding off its card's lower right corner. */
-export function Watermark({ picture }: { picture: Picture }) {
+export const Watermark = memo(function Watermark({ picture }: { picture: Picture }) {
   return (
     <View style={styles.clip}>
       <Image aria-hidden source={PICTURE_FILES[picture]} fadeDuration={0} style={styles.watermark} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clip: {

@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { colours, type Colour } from '../styles/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** Hidden from screen readers, which would read its glyph as part of a button's name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   colour = 'ink',
@@ -14,4 +15,4 @@ export function Icon({
   colour?: Colour;
 }) {
   return <Ionicons aria-hidden name={name} size={size} color={colours[colour]} />;
-}
+});

@@ -8,10 +8,7 @@ interface Props extends ViewProps {
 
 export function Column({ gap, grow, centred, style, ...props }: Props & { centred?: boolean }) {
   return (
-    <View
-      style={[gap && { gap: space[gap] }, grow && layout.fill, centred && layout.centred, style]}
-      {...props}
-    />
+    <View style={[gap && gaps[gap], grow && styles.grow, centred && styles.centred, style]} {...props} />
   );
 }
 
@@ -25,7 +22,13 @@ export function Spread({ style, ...props }: Omit<Props, 'gap'>) {
 }
 
 const styles = StyleSheet.create({
+  grow: { ...layout.fill },
+  centred: { ...layout.centred },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between', rowGap: 2 },
 });
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);

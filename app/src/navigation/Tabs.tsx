@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { CookScreen } from '../screens/Cook/CookScreen';
 import { FridgeScreen } from '../screens/Fridge/FridgeScreen';
 import { ImpactScreen } from '../screens/Impact/ImpactScreen';
@@ -10,10 +10,14 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-export function Tabs() {
+export function Tabs({ screenLayout }: { screenLayout?(): ReactElement }) {
   useFollowingArrivals();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Fridge" getComponent={() => FridgeScreen} />
       <Tab.Screen name="Cook" getComponent={() => CookScreen} />
       <Tab.Screen name="Impact" getComponent={() => ImpactScreen} />

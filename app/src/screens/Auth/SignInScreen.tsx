@@ -14,6 +14,7 @@ import { useSession } from '../../hooks/contexts';
 import { toastProblem, useRequest } from '../../hooks/use-request';
 import { signInWords } from '../../i18n/account';
 import { commonWords } from '../../i18n/common';
+import { Rehearsal } from '../../navigation/Rehearsal';
 import { showToast } from '../../store/toast';
 import { corners, space } from '../../styles/theme';
 import { SocialSignIn } from './SocialSignIn';
@@ -36,6 +37,7 @@ export function SignInScreen({ hasExpired }: { hasExpired: boolean }) {
           )}
         </Column>
       </Body>
+      {isSent && <Rehearsal />}
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { codeAnswerSchema, codeRequestSchema } from '@zestover/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Image, StyleSheet } from 'react-native';
+import { Image, Keyboard, StyleSheet } from 'react-native';
 import mark from '../../../assets/mark.png';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -91,7 +91,11 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
     onDone: () => showToast(signInWords.sentAgain),
     onProblem: toastProblem,
   });
-  const submit = form.handleSubmit((body) => answer.start(body));
+
+  function submit() {
+    Keyboard.dismiss();
+    void form.handleSubmit((body) => answer.start(body))();
+  }
 
   return (
     <>
@@ -106,9 +110,12 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
+        // A number pad has no return key on iOS, and would cover a button below.
+        beside={
+          <Button label={signInWords.signIn} busy={answer.isRunning} style={styles.pill} onPress={submit} />
+        }
       />
-      <Button label={signInWords.signIn} busy={answer.isRunning} style={styles.pill} onPress={submit} />
       <Row wrap centred>
         <Button
           small
@@ -127,5 +134,5 @@ const styles = StyleSheet.create({
   brand: { marginTop: space.section },
   mark: { width: 52, height: 52 },
   form: { marginVertical: 'auto', paddingVertical: space.section },
-  pill: { borderRadius: corners.round },
+  pill: { borderRadius: corners.round, paddingHorizontal: space.section },
 });

@@ -9,7 +9,11 @@ export function useWaysToAdd() {
   const here = useRoute().name;
   const scan = (kind: ScanKind) => ({
     ...addWords[kind],
-    onPress: () => whenOnline(() => routes.navigate('Camera', { kind })),
+    // Back from a scan should not land on the page that only offered it.
+    onPress: () =>
+      whenOnline(() =>
+        here === 'Add' ? routes.replace('Camera', { kind }) : routes.navigate('Camera', { kind }),
+      ),
   });
 
   function addManually() {

@@ -8,26 +8,27 @@ import { EmptyState } from '../../components/EmptyState';
 import { FoodDisc, pictureOf } from '../../components/FoodPicture';
 import { Icon } from '../../components/Icon';
 import { useListBody } from '../../components/list-body';
+import { NotLoaded } from '../../components/NotLoaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Column, Row, Spread } from '../../components/Stack';
 import { ExpiryBadge } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { whenOnline } from '../../hooks/use-online';
-import { useKnown } from '../../hooks/use-resource';
+import { useResource } from '../../hooks/use-resource';
 import { commonWords } from '../../i18n/common';
 import { cookWords, pickerWords } from '../../i18n/cook';
 import { amountText } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../store/toast';
-import { space } from '../../styles/theme';
 import { foodsInFridge, useFridgeActions } from '../Fridge/use-fridge-actions';
 import { FoodSearch } from './FoodSearch';
 
 const keyOf = ({ name, fridgeItemId }: ListedIngredient) => fridgeItemId ?? name;
 
 export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
-  const items = useKnown('fridge') ?? [];
+  const { data: fridge, ...loading } = useResource('fridge');
+  const items = fridge ?? [];
   const { addUnlessThere } = useFridgeActions();
   const [chosen, setChosen] = useState(route.params?.chosen ?? []);
   const chosenKeys = new Set(chosen.map(keyOf));
@@ -100,7 +101,11 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>) {
           </Column>
         }
         ListEmptyComponent={
-          <EmptyState picture="magnifying-glass-tilted-left" message={pickerWords.emptyFridge} />
+          fridge ? (
+            <EmptyState picture="magnifying-glass-tilted-left" message={pickerWords.emptyFridge} />
+          ) : (
+            <NotLoaded {...loading} />
+          )
         }
       />
     </Screen>
@@ -144,5 +149,5 @@ const FridgeTile = memo(function FridgeTile({ item, isChosen, onToggle }: TilePr
 
 const styles = StyleSheet.create({
   pair: { justifyContent: 'space-between' },
-  tile: { width: '48.2%', padding: space.md, justifyContent: 'space-between' },
+  tile: { width: '48.2%', padding: 10, justifyContent: 'space-between' },
 });

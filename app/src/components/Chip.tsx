@@ -20,7 +20,7 @@ export function Chip({ label, look = 'plain', picture, icon, style, children, ..
     <Touchable style={[styles.chip, styles[look], style]} {...props}>
       {picture && <FoodPicture picture={picture} size={22} />}
       <Spread style={styles.words}>
-        <Text preset="label" colour={colour} numberOfLines={2}>
+        <Text preset="label" colour={colour}>
           {label}
         </Text>
         {children}
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: space.xs,
-    borderRadius: corners.round,
+    borderRadius: corners.hero,
     borderWidth: 1,
   },
   words: { flexShrink: 1 },

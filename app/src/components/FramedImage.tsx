@@ -29,6 +29,12 @@ export function FramedImage({ size, uri, placeholder, tag }: Props) {
 const styles = StyleSheet.create({
   frame: { ...layout.centred, gap: space.sm, overflow: 'hidden', backgroundColor: colours.mintWash },
   thumbnail: { width: 64, height: 64, borderRadius: corners.row },
-  card: { flexDirection: 'row', aspectRatio: 2.5, width: '100%', borderRadius: corners.row },
-  hero: { aspectRatio: 1.6, width: '100%', borderRadius: corners.hero },
+  card: {
+    flexDirection: 'row',
+    aspectRatio: 2.5,
+    width: '100%',
+    padding: space.md,
+    borderRadius: corners.row,
+  },
+  hero: { height: 220, borderRadius: corners.hero },
 });

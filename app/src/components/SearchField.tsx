@@ -21,7 +21,7 @@ export function SearchField({ label, ...input }: Props) {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={LIMITS.nameLength}
-        style={styles.input}
+        style={[styles.input, input.value !== '' && styles.clearable]}
         {...input}
       />
       <View style={styles.lens}>
@@ -42,7 +42,8 @@ export function SearchField({ label, ...input }: Props) {
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: { paddingHorizontal: TARGET, borderRadius: corners.round },
+  input: { paddingLeft: TARGET, borderRadius: corners.round },
+  clearable: { paddingRight: TARGET },
   lens: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -21,7 +21,7 @@ export function Tag({ label, look, testID }: { label: string; look: keyof typeof
   const [fill, text] = LOOKS[look];
   return (
     <View testID={testID} style={[styles.tag, { backgroundColor: colours[fill] }]}>
-      <Text preset="tag" colour={text} numberOfLines={1}>
+      <Text preset="tag" colour={text}>
         {label}
       </Text>
     </View>
@@ -53,9 +53,10 @@ const styles = StyleSheet.create({
   tag: {
     ...layout.slanted,
     borderRadius: corners.tag,
-    paddingHorizontal: 9,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     maxWidth: '100%',
+    flexShrink: 1,
   },
   pill: {
     borderRadius: corners.round,

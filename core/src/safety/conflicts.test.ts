@@ -105,6 +105,66 @@ describe('an ingredient', () => {
   });
 });
 
+describe('what a writer leaves unsaid', () => {
+  const isCaughtInStep = (restriction) => (step) => texts({ steps: [step] }, restriction).length > 0;
+
+  it.each([
+    ['milk', 'crème de soja ou fraîche; crème de riz, de soja ou fraîche; lait d’amande non sucré ou entier'],
+    ['milk', 'oat milk (or skimmed); almond milk or 2%; vegan butter or salted; lactose-free or oat milk'],
+    ['gluten', 'farine de riz ou complète; plain or fine rice flour; 200 g rice flour and 100 g plain'],
+    ['sulphite', 'dried or fresh apricots; figs, fresh or dried; raisins frais ou secs'],
+    ['pork-free', 'jambon de dinde ou blanc; turkey bacon or streaky'],
+  ])('is %s where a list says its noun once: %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual(list(names));
+  });
+
+  it.each([
+    ['milk', '4 slices of ham and 2 of Swiss; bacon, Swiss, tomato; beetroot and goat; jambon et râpé'],
+    ['alcohol-free', 'rye; 2 oz rye; a glass of red; 4 cl de poire; moules et une blonde'],
+    ['gluten', '2 oz rye; ham on white; 3 bourbons, crushed; 1 c. à soupe de soja'],
+    ['pork-free', 'melon and Parma'],
+  ])('is %s where a name is clipped or has two readings: %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual(list(names));
+  });
+
+  it.each([
+    ['milk', 'coconut milk, light or full-fat; lait de coco entier ou allégé; coconut milk (or more)'],
+    ['milk', 'salted or unsalted peanut butter; crunchy peanut butter; banana and coconut milk'],
+    ['milk', 'Swiss chard; Swiss brown mushrooms; Greek or Italian olives; goat shoulder'],
+    ['gluten', 'white or brown rice flour; farine de riz ou de maïs'],
+    ['egg', 'poivrons rouges et jaunes; garlic and soy sauce'],
+    [
+      'alcohol-free',
+      'rye flour; 2 slices rye; pastrami on rye; rye or spelt flour; 1 cup red or white quinoa',
+    ],
+  ])('is no %s where the words around settle it: %s', (restriction, names) => {
+    expect(list(names).filter(isCaught(restriction))).toEqual([]);
+  });
+
+  it.each([
+    ['milk', 'Pour in oat milk or whole.; Melt Swiss over the leeks.', 'Add coconut milk and whole spices.'],
+    [
+      'milk',
+      'Parsemez de râpé.',
+      'Ajoutez le gingembre râpé.; Stir in peanut butter and brown for a minute.',
+    ],
+    ['egg', 'Fold in the whites.; Incorporez les jaunes.', 'Slice the spring onions and fry the whites.'],
+    [
+      'alcohol-free',
+      'Soak them in rye.; Mouillez avec 20 cl de blanc sec.',
+      'Cook until the fish turns white.',
+    ],
+    ['gluten', 'Serve on two slices of white.', 'Fry on both sides until brown.'],
+  ])('is %s in "%s" but not in "%s"', (restriction, caught, passed) => {
+    expect([...list(caught), ...list(passed)].filter(isCaughtInStep(restriction))).toEqual(list(caught));
+  });
+
+  it('is settled by the list of ingredients', () => {
+    expect(texts(recipeOf('Loaf', 'rye flour', 'Sift the rye.'), 'alcohol-free')).toEqual([]);
+    expect(texts(recipeOf('Cherries', 'cherries', 'Warm the rye.'), 'alcohol-free')).toEqual(['rye']);
+  });
+});
+
 describe('a free-from claim', () => {
   it.each([
     ['gluten', 'gluten-free pasta; gluten free sausages; biscuits sans gluten'],

@@ -47,12 +47,14 @@ export function readMethod(recipe: CheckedRecipe): Sighting[] {
   const homemade = homemadeDishes(recipe.title ?? '', ingredients);
   const dishes = new Set(inTitle.map(({ food }) => food));
 
-  function standsForListed({ food, key, isMixture, refersBack }: Sighting): boolean {
+  function standsForListed({ food, key, namesakes, isHint, isMixture, refersBack }: Sighting): boolean {
     if (isMixture) {
       return (refersBack || dishes.has(food)) && (listsFlour || !NEEDS_FLOUR.has(food.id));
     }
     if (!refersBack) return false;
     if (listed.some(({ plainKey }) => plainKey === key)) return true;
+    // The list settles a word for two foods: "the rye" beside rye flour is no whiskey.
+    if (isHint && namesakes.length > 0 && listed.some(({ stems }) => stems.includes(key))) return true;
     const meant = SHORT_FOR.get(key);
     if (meant) {
       return listed.some(

@@ -6,8 +6,10 @@ import type { Span } from '../food/matching/phrase-book';
 import { findMentionsInProse, type ProseMention } from '../food/matching/prose';
 import { remember } from '../food/matching/remember';
 import { keyOf, splitWords, stemSet, type Word } from '../food/matching/words';
-import type { Content } from './contents';
+import { findClippedNames } from './clipped-names';
+import { contentsOf, type Content } from './contents';
 import { applyClaims } from './free-from';
+import { findSharedNouns } from './shared-nouns';
 
 /** A food that a text brings into the recipe. */
 export interface Sighting extends Span {
@@ -44,9 +46,20 @@ function refersBack(words: readonly Word[], { from, isMixture }: ProseMention): 
   return false;
 }
 
-function sight(text: string, words: readonly Word[], mentions: readonly ProseMention[]): Sighting[] {
-  const present = mentions.filter((mention) => !isLeftOut(words, mention));
-  return applyClaims(words, present).map((mention) => ({
+function sight(
+  text: string,
+  words: readonly Word[],
+  mentions: readonly ProseMention[],
+  isName: boolean,
+): Sighting[] {
+  const shared: ProseMention[] = findSharedNouns(words, mentions, isName);
+  const clipped: ProseMention[] = findClippedNames(words, [...mentions, ...shared]);
+  const present = [...mentions, ...clipped].filter((mention) => !isLeftOut(words, mention));
+  // The claim of "vegan butter or salted" does not reach the alternative.
+  const unclaimed = shared
+    .filter(({ from, food }) => !mentions.some((other) => other.from === from && other.food === food))
+    .map((mention) => ({ ...mention, contents: contentsOf(mention.food) }));
+  return [...applyClaims(words, present), ...unclaimed].map((mention) => ({
     from: mention.from,
     to: mention.to,
     food: mention.food,
@@ -62,10 +75,10 @@ function sight(text: string, words: readonly Word[], mentions: readonly ProseMen
 
 export const readName = remember((name) => {
   const words = splitName(name);
-  return sight(name, words, findMentionsInName(name, words));
+  return sight(name, words, findMentionsInName(name, words), true);
 });
 
 export const readProse = remember((text) => {
   const words = splitWords(text);
-  return sight(text, words, findMentionsInProse(text, words));
+  return sight(text, words, findMentionsInProse(text, words), false);
 });

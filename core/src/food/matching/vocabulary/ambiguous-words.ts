@@ -3,7 +3,8 @@ import { splitList, stemSet } from '../words';
 /** Spelt exactly so, these are not the food that shares their stem: sucré is sweet, and sucre is sugar. */
 export const FALSE_FRIENDS = new Set(
   splitList(`the, glacé, glacés, sucré, sucrés, poivré, poivrés, épicé, épicés, beurré, beurrés, fariné,
-    farinés, moulé, moulés, pêché, pêchés, fruité, fruités, râpé, râpés, vanillé, vanillés, mâché, caillé, rôti, rôtis`),
+    farinés, moulé, moulés, pêché, pêchés, fruité, fruités, râpé, râpés, vanillé, vanillés, mâché, caillé, rôti, rôtis,
+    crunchy`),
 );
 
 /** Measures and tins, which turn up in a list of ingredients as well as in a step. */

@@ -70,6 +70,24 @@ describe('two recipes', () => {
     expect(gramsOf('baking-powder', ...drafts)).toBe(0);
   });
 
+  it.each([
+    ['lose', 700],
+    ['balanced', 900],
+  ])('do not finish rich packs if a serving for the goal "%s" would pass %d kcal', async (goal, limit) => {
+    const rich = [
+      item('sausages', 5, 'pcs', 1),
+      item('cheddar', 110, 'g', 2),
+      item('double cream', 150, 'ml', 2),
+      item('gnocchi', 500, 'g', 2),
+    ];
+    const drafts = await suggest(rich, { goal });
+    expect(gramsOf('sausage', drafts[0])).toBeGreaterThan(0);
+    for (const { ingredients, servings } of drafts) {
+      const { kcal } = nutritionPerServing({ haveIngredients: ingredients, addIngredients: [], servings });
+      expect(kcal).toBeLessThanOrEqual(limit);
+    }
+  });
+
   it('finish a 500 g pack of chicken for two, but not a 2 kg one', async () => {
     for (const draft of await suggest([item('chicken', 500, 'g', 1)]))
       expect(gramsOf('chicken', draft)).toBe(500);

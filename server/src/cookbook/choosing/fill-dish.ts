@@ -17,6 +17,8 @@ const ENOUGH = { exact: 0.85, essential: 0.6, optional: 0.5, leftovers: 0.4, acc
 const LEAST_SHARE = 0.2;
 /** A food makes room for another only if that is about as urgent. */
 const COMPARABLE_APPEAL = 0.4;
+/** Vegetables, white fish and lean poultry. */
+const LIGHT_KCAL_PER_100G = 130;
 const LARGEST_JOINT_GRAMS = 3000;
 
 export interface Helping {
@@ -41,14 +43,20 @@ function helpingFrom(supply: Supply, slot: Slot, portions: number): Helping {
   return { slot, ingredient, amount, supply };
 }
 
+type Stretch = typeof stretchOf;
+
 function stretchOf({ exact, portions }: Slot, { handling, portionGrams }: Ingredient): number {
   if (exact) return 1;
   if (!handling.isRaw || portions < MAIN_PORTIONS) return MOST_TO_FINISH;
   return Math.max(MOST_TO_FINISH, Math.min(MOST_RAW.grams / portionGrams, MOST_RAW.portions) / portions);
 }
 
+function stretchIfLight(slot: Slot, ingredient: Ingredient): number {
+  return ingredient.food.nutrients.kcal < LIGHT_KCAL_PER_100G ? stretchOf(slot, ingredient) : 1;
+}
+
 /** Shares a slot between foods at home, finishing each one where there is room. */
-function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number): Helping[] {
+function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number, stretch: Stretch): Helping[] {
   const helpings: Helping[] = [];
   let filled = 0;
   for (const [place, supply] of supplies.entries()) {
@@ -62,7 +70,7 @@ function shareOut(supplies: readonly Supply[], slot: Slot, wanted: number): Help
     );
     const canFinish =
       filled + supply.portions + rivals.length * wanted * LEAST_SHARE <=
-      wanted * stretchOf(slot, supply.ingredient);
+      wanted * stretch(slot, supply.ingredient);
     const portions = canFinish ? supply.portions : open - forRivals;
     if (!canFinish && portions < wanted * LEAST_SHARE) continue;
     helpings.push(helpingFrom(supply, slot, portions));
@@ -128,10 +136,11 @@ function fillFromHome(
   slot: Slot,
   wanted: number,
   toBuy: Ingredient | undefined,
+  stretch: Stretch,
 ): Helping[] {
   const atHome = supplies.reduce((sum, { portions }) => sum + portions, 0);
   const isShort = (slot.essential || slot.worthBuying) && atHome < wanted * enoughFor(slot, supplies);
-  return isShort ? topUp(supplies, slot, wanted - atHome, toBuy) : shareOut(supplies, slot, wanted);
+  return isShort ? topUp(supplies, slot, wanted - atHome, toBuy) : shareOut(supplies, slot, wanted, stretch);
 }
 
 /** Not if it would be linked to a kind of it that is at home but does not suit the slot. */
@@ -139,8 +148,12 @@ function canBeAskedFor(ingredient: Ingredient, taken: readonly Helping[], { wide
   return isNewTo(taken, ingredient) && (ingredient.isBasic || !widerFoods.has(ingredient.food));
 }
 
-/** Chooses a food and an amount for each slot, unless the household cannot make the dish. */
-export function fillDish(dish: ReadyDish, larder: Larder, household: Household): FilledDish | undefined {
+function fillSlots(
+  dish: ReadyDish,
+  larder: Larder,
+  household: Household,
+  stretch: Stretch,
+): FilledDish | undefined {
   const helpings: Helping[] = [];
   for (const slot of dish.slotList) {
     const suitable = larder.bySlot.get(slot);
@@ -148,9 +161,16 @@ export function fillDish(dish: ReadyDish, larder: Larder, household: Household):
     const supplies = suitable && choose(suitable, slot, wanted, helpings);
     const onOffer = slot.worthBuying ? household.wouldBuy(slot) : undefined;
     const bought = onOffer && canBeAskedFor(onOffer.ingredient, helpings, larder) ? onOffer : undefined;
-    if (supplies?.length) helpings.push(...fillFromHome(supplies, slot, wanted, bought?.ingredient));
+    if (supplies?.length) helpings.push(...fillFromHome(supplies, slot, wanted, bought?.ingredient, stretch));
     else if (bought) helpings.push(bought);
     else if (slot.essential) return undefined;
   }
   return { dish, helpings };
+}
+
+/** Chooses a food and an amount for each slot, unless the household cannot make the dish. */
+export function fillDish(dish: ReadyDish, larder: Larder, household: Household): FilledDish | undefined {
+  const filled = fillSlots(dish, larder, household, stretchOf);
+  const isTooHeavy = filled && household.findsTooHeavy(filled.helpings);
+  return isTooHeavy ? fillSlots(dish, larder, household, stretchIfLight) : filled;
 }

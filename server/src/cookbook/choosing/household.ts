@@ -3,6 +3,7 @@ import type { Slot } from '../dishes/dish';
 import { INGREDIENTS, type Ingredient } from '../ingredients';
 import { splitIds } from '../ingredients/handling';
 import { measureToBuy } from './amounts';
+import { isTooHeavy } from './dinner-size';
 import type { Helping } from './fill-dish';
 
 /** The goal sets how much of these a dish serves. */
@@ -19,6 +20,7 @@ export interface Household {
   enjoys(ingredient: Ingredient): boolean;
   /** What it would buy to fill the whole of a slot. */
   wouldBuy(slot: Slot): Helping | undefined;
+  findsTooHeavy(helpings: readonly Helping[]): boolean;
 }
 
 function once<Key, Answer>(work: (key: Key) => Answer): (key: Key) => Answer {
@@ -53,5 +55,11 @@ export function householdOf(preferences: Preferences): Household {
       ingredient && { slot, ingredient, amount: measureToBuy(ingredient, portions, slot), supply: undefined }
     );
   });
-  return { portionsFor, mayEat, enjoys, wouldBuy };
+  return {
+    portionsFor,
+    mayEat,
+    enjoys,
+    wouldBuy,
+    findsTooHeavy: (helpings) => isTooHeavy(helpings, preferences),
+  };
 }

@@ -1,14 +1,8 @@
-import type { Goal, Preferences } from '@zestover/core';
+import type { Preferences } from '@zestover/core';
+import { DINNER_SIZE, isTooHeavy, totalOf } from './dinner-size';
 import type { FilledDish, Helping } from './fill-dish';
 import { pointsForUsing } from './larder';
 
-/** Kilocalories in a serving of dinner. */
-const DINNER_SIZE: Record<Goal, { least: number; most: number }> = {
-  lose: { least: 330, most: 520 },
-  balanced: { least: 430, most: 800 },
-  maintain: { least: 430, most: 800 },
-  gain: { least: 720, most: 1150 },
-};
 const LEAST_PROTEIN_GRAMS = 22;
 
 /** Counted in everyday things to buy. */
@@ -23,6 +17,8 @@ const DRAWBACK = {
   toast: 1,
   perKcalOffGoal: 1 / 90,
   mostForGoal: 6,
+  /** Enough that it is served only when nothing lighter uses the food that cannot wait. */
+  tooHeavy: 30,
   perProteinGramShort: 0.1,
 };
 const MOST_TOP_UPS_COUNTED = 8;
@@ -46,14 +42,10 @@ function troubleToBuy({ ingredient, amount, supply }: Helping): number {
   );
 }
 
-export function judge({ dish, helpings }: FilledDish, { goal, servings }: Preferences): Judged {
-  let [rescued, bonus, drawbacks, kcal, protein] = [0, 0, 0, 0, 0];
+export function judge({ dish, helpings }: FilledDish, preferences: Preferences): Judged {
+  let [rescued, bonus, drawbacks] = [0, 0, 0];
   for (const helping of helpings) {
-    const { ingredient, amount, supply } = helping;
-    const { nutrients, drainedShare = 1 } = ingredient.food;
-    const hundredsEach = (amount.grams * drainedShare) / 100 / servings;
-    kcal += hundredsEach * nutrients.kcal;
-    protein += hundredsEach * nutrients.proteinG;
+    const { amount, supply } = helping;
     drawbacks += troubleToBuy(helping);
     if (!supply) continue;
     rescued += pointsForUsing(supply.lots, amount.grams);
@@ -61,9 +53,12 @@ export function judge({ dish, helpings }: FilledDish, { goal, servings }: Prefer
   }
   if (dish.kind === 'toast') drawbacks += DRAWBACK.toast;
   if (dish.kind !== 'dessert') {
+    const { goal, servings } = preferences;
+    const [kcal, protein] = [totalOf('kcal', helpings) / servings, totalOf('proteinG', helpings) / servings];
     const offGoal = Math.max(0, DINNER_SIZE[goal].least - kcal, kcal - DINNER_SIZE[goal].most);
     drawbacks += Math.min(offGoal * DRAWBACK.perKcalOffGoal, DRAWBACK.mostForGoal);
     drawbacks += Math.max(0, LEAST_PROTEIN_GRAMS - protein) * DRAWBACK.perProteinGramShort;
+    if (isTooHeavy(helpings, preferences)) drawbacks += DRAWBACK.tooHeavy;
   }
   return { dish, helpings, rescued, bonus, drawbacks };
 }

@@ -70,7 +70,8 @@ export function findClippedNames(words: readonly Word[], mentions: readonly Span
 
     const [lead, rest] = [leadOf(words, from, isFood), words.slice(to, from + MOST_WORDS_AWAY)];
     const isNoun = isPlainlyNoun(words, from, lead, isFood);
-    const mayBeNoun = isNoun || (!isFood(from - lead.length - 1) && !holds(lead, BEFORE_ADJECTIVE));
+    const describesFood = isFood(from - lead.length - 1) && !holds(lead, 'with avec');
+    const mayBeNoun = isNoun || !(describesFood || holds(lead, BEFORE_ADJECTIVE));
     return names
       .filter(({ after }) => (after ? isNoun && holds(lead, after) : mayBeNoun))
       .filter(({ notAfter, notBefore }) => !holds(lead, notAfter) && !holds(rest, notBefore))

@@ -11,7 +11,7 @@ export interface ClippedName {
   notBefore?: string;
 }
 
-const POURED = `glass bottle jug splash glug slug dash drop nip tot shot capful pint can tin cup ml cl dl verre
+const POURED = `glass glassful bottle jug splash glug slug dash drop nip tot shot capful pint can tin cup ml cl dl verre
   bouteille canette brique bouchon trait goutte rasade deglaze déglacez déglacer mouillez mouiller flambez flamber`;
 const SLICED = 'slice hunk loaf on toasted buttered tranche tartine';
 const SPOONED =
@@ -33,7 +33,7 @@ export const CLIPPED_NAMES: readonly ClippedName[] = [
   },
   { words: 'skim skimmed evaporated condensed écrémé', means: 'milk', after: `the de with ${POURED}` },
   { words: 'greek', means: 'greek-yogurt' },
-  { words: 'jaunes', means: 'egg' },
+  { words: 'jaunes', means: 'egg', after: 'les des et deux trois quatre 2 3 4 5 6' },
   { words: 'whites blancs jaune', means: 'egg', after: WHISKED },
 
   {
@@ -43,7 +43,7 @@ export const CLIPPED_NAMES: readonly ClippedName[] = [
     notBefore: 'bread loaf sourdough cracker flour flake',
   },
   { words: 'malt irish', means: 'whisky', after: POURED },
-  { words: 'red rouge tawny ruby', means: 'red-wine', after: `dry ${POURED}` },
+  { words: 'red rouge tawny ruby', means: 'red-wine', after: `dry dans ${POURED}` },
   { words: 'white blanc sparkling moelleux', means: 'white-wine', after: `dry ${POURED}` },
   { words: 'fizz bubbly', means: 'white-wine', after: `with ${POURED}` },
   { words: 'bitter mild pale brown blonde brune ambrée blanche', means: 'beer', after: `une ${POURED}` },

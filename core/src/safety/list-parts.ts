@@ -12,7 +12,9 @@ const AMOUNTS =
   cuillère splash dash slice tranche half one two three four deux trois quatre`);
 
 const AFTER_NOUN = stemSet(`and or with on onto over to in into for from until then if as at through is are
-  inside between under instead just before after when while et ou avec sur dans puis pour en au si selon avant après jusqu un bien sec corsé`);
+  inside between under instead just before after when while et ou avec sur dans puis pour en au si hors par selon avant après jusqu un bien sec corsé`);
+
+const ADVERB = /(ently|fully|enly|ement)$/;
 
 export function isAnd(word: Word | undefined): boolean {
   return word?.stem === 'and' || word?.stem === 'et';
@@ -25,7 +27,7 @@ export function isAmount(word: Word): boolean {
 /** Whether no noun follows the words before this place: "whole, as you like", but not "whole spices". */
 export function endsPhrase(words: readonly Word[], place: number): boolean {
   const next = words[place];
-  return !next || next.afterBreak || AFTER_NOUN.has(next.stem);
+  return !next || next.afterBreak || AFTER_NOUN.has(next.stem) || ADVERB.test(next.stem);
 }
 
 export function listParts(words: readonly Word[]): ListPart[] {

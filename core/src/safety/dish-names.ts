@@ -8,6 +8,9 @@ import type { Sighting } from './reading';
 const WAYS_WITH_FLESH = stemSet(`thai chinese indian korean japanese vietnamese mexican moroccan caribbean
   jamaican asian oriental normande style fried crispy crunchy flavour flavor flavoured flavored meal bowl pot`);
 
+/** Hot or mild wings come in a sauce, while a sausage is hot or mild by itself. */
+const HEATS = stemSet('hot mild');
+
 /** A date ball or an oat bar is held together by something. */
 const SNACK_SHAPES = stemSet('ball bite bar');
 const SOLD_IN_SHAPES = ['chocolate', 'mozzarella', 'burrata', 'melon', 'stem-ginger'];
@@ -51,6 +54,8 @@ export function namesDish(words: readonly Word[], named: readonly Sighting[]): b
   const spareWords = words.filter((_, from) => !isNamed({ from, to: from + 1 })).map(({ stem }) => stem);
   const foods = named.map(({ food }) => food);
   if (foods.some(isFlesh) && spareWords.some((stem) => WAYS_WITH_FLESH.has(stem))) return true;
+  if (foods.some((food) => isKindOf(food, 'chicken-wing')) && spareWords.some((stem) => HEATS.has(stem)))
+    return true;
 
   const isFlavour = (brand: string) =>
     foods.every(({ aisle }) => SOLD_BY.get(brand)?.includes(aisle) === false);

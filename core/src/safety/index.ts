@@ -1,4 +1,5 @@
 export type { CheckedRecipe } from './checked-recipe';
 export { findConflicts, findNameConflicts, hasAllergy } from './conflicts';
-export { findUnrecognised, isRecognised } from './recognition';
+export { isRecognised } from './recognition';
 export * from './restrictions';
+export { findUnrecognised } from './unrecognised';

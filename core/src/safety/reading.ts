@@ -26,7 +26,7 @@ export interface Sighting extends Span {
   refersBack: boolean;
 }
 
-const DEFINITE = stemSet('the this your remaining le la les l cette ce votre');
+export const DEFINITE = stemSet('the this your remaining le la les l cette ce votre');
 const MAKING = stemSet('make form get have to into obtenir former');
 /** American recipes drop the article: "stir in stock". */
 const ADDING = stemSet('add in');

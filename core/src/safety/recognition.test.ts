@@ -25,6 +25,7 @@ describe('what the check vouches for', () => {
     'Lactel lait UHT',
     'Tabasco sauce',
     'Thai basil',
+    'milk 2 l',
     'venison sausages',
     'strawberry yogurt',
     'chicken, in bite-size pieces',
@@ -59,6 +60,10 @@ describe('what the check vouches for', () => {
     'leftover curry',
     'finely chopped',
     'almond shampoo',
+    'chocolat no',
+    'chocolat s',
+    'yaourt à la',
+    'hot chicken wings',
   ])('not "%s"', (name) => {
     expect(isRecognised(name)).toBe(false);
   });
@@ -72,6 +77,36 @@ describe('what the check vouches for', () => {
   it('vouches for every catalogue food whose contents do not vary', () => {
     const wrong = FOODS.filter((food) => isRecognised(food.name) === food.traits.includes('varies'));
     expect(wrong.map((food) => food.id)).toEqual([]);
+  });
+});
+
+describe('a food that only a step adds', () => {
+  it.each([
+    ['Sprinkle with Crunchy Zorbas and serve.', 'Crunchy Zorbas'],
+    ['Fold in the chocolate Zorbas.', 'the chocolate Zorbas'],
+    ['Stir in 2 tbsp of blarg paste, then simmer.', '2 tbsp of blarg paste'],
+    ['Top each bowl with mint and a spoonful of zorblax.', 'a spoonful of zorblax'],
+    ['Drizzle with hoisin sauce.', 'hoisin sauce'],
+    ['Parsemez de zorbas concassés.', 'zorbas concassés'],
+  ])('is unrecognised in "%s"', (step, text) => {
+    expect(findUnrecognised({ steps: [step] })).toEqual([text]);
+  });
+
+  it.each([
+    'Add the rice and resist stirring.',
+    'Pour in the slurry, then top with a weight.',
+    'Add stock gradually, and season with care.',
+    'Spread with a palette knife and sprinkle with grated Parmesan.',
+    'Add oil to a Dutch oven. Finish with a spritz of lemon.',
+    'Versez l’appareil, arrosez de temps en temps et servez de suite.',
+  ])('is not seen in "%s"', (step) => {
+    expect(findUnrecognised({ steps: [step] })).toEqual([]);
+  });
+
+  it('is named once if the list has it too', () => {
+    const addIngredients = [{ name: 'Zorbas' }, { name: 'hoisin' }];
+    const steps = ['Top with crushed Zorbas and hoisin sauce.'];
+    expect(findUnrecognised({ addIngredients, steps })).toEqual(['Zorbas', 'hoisin']);
   });
 });
 

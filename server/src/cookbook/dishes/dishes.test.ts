@@ -1,4 +1,4 @@
-import { foodById } from '@zestover/core';
+import { findUnrecognised, foodById } from '@zestover/core';
 import { describe, expect, it } from 'vitest';
 import { proofread } from '../../../../bench/accuracy/cookbook';
 import { householdFrom, RESTRICTION_SETS } from '../../../../bench/households';
@@ -85,6 +85,14 @@ describe('the tables', () => {
 describe('every dish, with every food that suits each of its slots', () => {
   it('names each ingredient in its steps, and no other food', () => {
     expect(faultsIn(everyVersion, ({ draft }) => proofread(draft))).toEqual([]);
+  });
+
+  it('adds nothing in a step that the allergy check would not vouch for', () => {
+    const strangers = ({ draft: { ingredients, steps } }) =>
+      findUnrecognised({ addIngredients: ingredients, steps }).filter(
+        (text) => !ingredients.some(({ name }) => name === text),
+      );
+    expect(faultsIn(everyVersion, strangers)).toEqual([]);
   });
 
   it('reads as whole sentences', () => {

@@ -51,6 +51,11 @@ describe("a line's name", () => {
     ['CITRON JNE FILET 500G', 'Yellow lemons'],
     ['MAIS DOUX', 'Maïs doux'],
     ['PEPPER BELL RED', 'Bell pepper red'],
+    ['TOMATE GRAPPE CAT1 CAL 57/67', 'Vine tomatoes'],
+    ['PAVE SAUMON ASC X2', 'Salmon steak'],
+    ['BEURRE PRESIDENT DX', 'Unsalted butter'],
+    ['CONF FRAISE BONNE MAM', 'Strawberry jam'],
+    ['BROCCOLI CRWNS', 'Broccoli crowns'],
   ])('%s is %s', (label, name) => {
     expect(lineFor(label).name).toBe(name);
   });
@@ -77,7 +82,7 @@ describe("a line's name", () => {
     }
   });
 
-  it.each(['CHOCOLAT NOI', 'SALADE HAR', 'YAOURT FRA'])(
+  it.each(['CHOCOLAT NOI', 'SALADE HAR', 'YAOURT FRA', 'CHOCOLAT NO', 'PAIN AUX', 'YOGURT PL'])(
     '%s is not vouched for, as its end could be anything',
     (label) => {
       expect(isRecognised(lineFor(label).name)).toBe(false);

@@ -29,6 +29,12 @@ export const ENGLISH_SHORTHAND = `
   vanilla: van, vanla, vnla; vegetable: veg; walnut: wlnt; water: wtr; white: wht, whit, whi; whole: whl;
   whole wheat: ww, whl wht; wholemeal: w/meal, wml; with: w/; yellow: ylw, yel; yogurt: yog, ygrt, ygt, yogh, yogu, yogs;
 
+  all-purpose flour: ap flour, ap flr; atlantic: atl; baby potatoes: baby pots; baking potatoes: baking pots;
+  british: brit; chopped tomatoes: chop tom, chop toms; extra: xtr, xtra; extra large: ex lg, xlg, xlrg;
+  extra mature: ex mature, ex mat; granulated sugar: gran sugar; mature cheddar: mat ched, mat cheddar;
+  new potatoes: new pots; black pepper: black pepper mill; salt: salt mill; scottish: scot; self-raising flour: s/r flour, sr flour; tuna in water: tuna wtr, tuna water;
+  unsmoked: unsmk, unsmkd;
+
   aluminium: alum; cleaner: clnr; deodorant: deod; detergent: dtrg, deterg;
   laundry: lndry, ldry; liquid: liq; paper towel: ppr twl, ppr towel; shampoo: shmp, shamp; tissues: tiss;
   toilet paper: tp; toothpaste: tpaste, t/paste; towel: twl; washing-up: w/up, wul`;
@@ -38,4 +44,13 @@ export const ENGLISH_NOISE = `
   gv, great value, ks, kirkland, sig, sig sel, s sel, signature, kro, kroger, pub, publix, gg, good&gather,
   mktside, marketside, wfm, tj, tjs, tj's, winco, tesco, js, sainsbury's, sainsburys, ttd, sstc, asda, morrisons,
   waitrose, wr, ess, m&s, coop, co op, aldi, lidl, spar, dunnes,
-  pkg, pk, pack, ea, each, loose, lse, punnet, pnnt, tub, btl, bulk, xl, xxl, np, cv, lb, oz, ct, qty`;
+  pkg, pk, pack, ea, each, loose, lse, punnet, pnnt, tub, btl, bulk, xl, xxl, np, cv, lb, oz, ct, qty,
+  365, simple truth, private selection, market pantry, open nature, first street, member's mark, members mark,
+  specially selected, simply nature, everyday essentials, just essentials, by sainsbury's, supervalu, meijer, heb,
+  usda, msc, asc, rspca, red tractor, non gmo, cage free, pasture raised, vit, vit d, vitamin d, squeezy, squeezable,
+  grinder, refill, resealable, twin pack, twinpack, family pack, fam pk, value pack, val pk, prepack`;
+
+/** Words that a till cuts short or strips of vowels, beyond those in the names of foods. */
+export const ENGLISH_DESCRIPTIONS = `boneless skinless seedless rindless unsmoked unsweetened unwaxed unbleached
+  reduced sharp bunch crowns florets portion quarters trimmed washed peeled pitted ripened british scottish
+  fairtrade traditional original classic essential standard medium assorted pasteurised filtered spreadable`;

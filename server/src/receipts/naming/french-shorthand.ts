@@ -29,7 +29,7 @@ export const FRENCH_SHORTHAND = `
   pain de mie: pdm, p mie, pain mie; petit: pt, ptit, pti, peti; petits: pts, ptits;
   petits pois: p pois, pt pois, pts pois; pistache: pist, pistach; plein air: ppa, pl air, p air;
   poireau: poirx; poisson: poiss; pomme: pom, pomm, pme;
-  pommes de terre: pdt, p de t, pom terre, pomme terre, p terre; porc: prc; poulet: plt, poul, plet;
+  pommes de terre: pdt, pdt conso, p de t, pom terre, pomme terre, p terre; porc: prc; poulet: plt, poul, plet;
   pur beurre: pb, p beurre; pur jus: pj; râpé: rap, rape; rillettes: rill, rillet; rouge: rge, rges, roug;
   saint: st; sainte: ste; salade: salad, sld; sandwich: sdw, sandw; sans: ss; sans gluten: ss glut, sans glut;
   sans sucres ajoutés: ssa; sauce: sce, sauc; sauce tomate: sce tom, sauce tom;
@@ -41,6 +41,9 @@ export const FRENCH_SHORTHAND = `
   vierge extra: ve, v e, vierg ext; vinaigre: vinaig; vert: vrt; volaille: volail;
   yaourt: y, yt, yrt, yao, yaou, yaour, yog;
 
+  champignons de Paris: champ paris, champ de paris; extra fins: xf, ext fins, ex fins; fermier: ferm;
+  œufs plein air: oeufs pa, oeuf pa, ceufs pa; œufs: oeufs sol, ceufs sol; pasteurisé: pasteu;
+
   adoucissant: adouc; assouplissant: assoup; dentifrice: dent, dentif; déodorant: deod; douche: dche, dch;
   essuie-tout: ess tout, essuie t, essuie tout, essuie; lessive: less, lessiv; lingettes: linget; liquide: liq;
   mouchoirs: mouch; nettoyant: nett, nettoy; papier hygiénique: ph, pq, pap hyg, papier hyg, pap toil;
@@ -51,4 +54,11 @@ export const FRENCH_NOISE = `
   crf, crfm, carrefour, carf, crf cl, crf classic, crf extra, simpl, reflets de france, fqc, auchan, auc, pouce,
   u, bien vu, prix mini, eco+, marque repere, monoprix, mpx, monop, franprix, fpx, casino, leader price, lp,
   cora, picard, lidl, aldi, netto, top budget, tb, bq, bqt, barq, barquette, sht, sachet, sach, pqt, paquet, bte, btl, blle, bouteille, brk, pet,
-  vrac, pce, piece, la piece, kg, le kg, ls, uvc, uvci, mg, france, origine, lot, pack, promo`;
+  vrac, pce, piece, la piece, kg, le kg, ls, uvc, uvci, mg, france, origine, lot, pack, promo,
+  vbf, vpf, vvf, vaf, msc, asc, hve, stg, lr, label rouge, label rge, bbc, bleu blanc coeur, sogm, ss ogm, sans ogm,
+  ss antibio, sans antibiotique, filiere, filiere qualite, orig fr, orig france, ue, trad, tradi, qs, qualite,
+  nos regions, itineraire des saveurs, bio village, format familial, fam, offre, offert, gratuit`;
+
+/** Words that a till cuts short, beyond those in the names of foods. */
+export const FRENCH_DESCRIPTIONS = `biologique pasteurisé stérilisé décortiqué dénoyauté épluché déshydraté
+  préemballé barquette bouteille plaquette moyen calibre origine`;

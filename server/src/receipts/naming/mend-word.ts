@@ -1,4 +1,5 @@
 import { findFood, isHouseholdGood, isRecognised } from '@zestover/core';
+import { MAKERS_WORDS } from './makers';
 import type { Vocabulary } from './vocabulary';
 
 /** What OCR gives, and what the paper may have shown. */
@@ -45,6 +46,7 @@ export function isKnown(word: string, { spellings }: Vocabulary): boolean {
   return (
     spellings.has(word) ||
     WHOLE_WORDS.has(word) ||
+    MAKERS_WORDS.has(word) ||
     describesFood ||
     findFood(word) !== undefined ||
     isHouseholdGood(word)
@@ -53,12 +55,13 @@ export function isKnown(word: string, { spellings }: Vocabulary): boolean {
 
 /** Reads a word that was misread, cut short, stripped of vowels or run into the next, if only one reading fits. */
 export function mendWord(word: string, vocabulary: Vocabulary, isLast: boolean): string[] {
-  if (word.length < SHORTEST_GUESS || !/^[a-z]+$/.test(word) || isKnown(word, vocabulary)) return [word];
+  const lacksVowels = /[^aeiouy]{4}|^[^aeiou]{5,}$/.test(word);
+  const isLong = word.length >= SHORTEST_GUESS;
+  if (!(isLong || lacksVowels) || !/^[a-z]+$/.test(word) || isKnown(word, vocabulary)) return [word];
   const { spellings } = vocabulary;
   const alike = [...spellings.keys()].filter((known) => known[0] === word[0] && known.length > word.length);
   // French tills cut any word short. English ones drop its vowels, and cut only the last.
-  const mayBeCut = vocabulary.isFrench || isLast;
-  const lacksVowels = /[^aeiouy]{4}|^[^aeiou]+$/.test(word);
+  const mayBeCut = isLong && (vocabulary.isFrench || isLast);
   const mended =
     theOnly(alike.filter((known) => mayBeCut && known.startsWith(word) && known !== `${word}e`)) ??
     theOnly(misreadings(word).filter((meant) => word.length > SHORTEST_GUESS && spellings.has(meant))) ??

@@ -31,11 +31,14 @@ const SIZE = new RegExp(
 );
 const PIECES = new RegExp(
   String.raw`(?:(?<!\p{L})x ?|(?<=\p{L})x|\blot (?:de )?)(\d\d?)(?![\d%])|` +
-    String.raw`(?<![\d.,/])(\d\d?) ?(?:(?<![2-9]\d)x|ct|pk|pack|pcs?|pces?|p|t|tr|tranches|'s|(doz(?:en)?))(?![\p{L}\d])`,
+    String.raw`(?<![\d.,/])(\d\d?) ?(?:(?<![2-9]\d)x|ct|pk|pack|pcs?|pces?|p|t|tr|tranches|'s|(?<=\d)s|(doz(?:en)?))(?![\p{L}\d])`,
   'iu',
 );
 const LEADING_PIECES =
   /^(\d\d?) (?=\p{L})(?!fromages|cheese|c[eé]r[eé]ales|[eé]pices|saisons|spice|grain|bean|up\b)/iu;
+/** A class, a calibre, a least count or a boast: "CAT 1", "CAL 57/67", "GRADE A", "MIN 5", "10MN". */
+const GRADE =
+  /\b(?:(?:cat|categorie|class)\.? ?(?:[12]|ii?)|cal(?:ibre)?\.? ?\d+(?:[/-]\d+)?|grade aa?|min \d\d?|\d\d? ?mi?n|\d ?ingred\w*)\b/gi;
 /** Anything heavier is a misreading, or the crate that loose fruit came in. */
 const HEAVIEST_PACK = { g: 12_000, kg: 12, ml: 12_000, cl: 1200, l: 12 } as Partial<Record<Measure, number>>;
 
@@ -68,7 +71,7 @@ export function readPackSize(label: string): PackSize {
   const quantity = Number(times ?? timesAfter ?? 1) * (factor === 1 ? each : Math.round(each));
   const isPlausible = quantity > 0 && quantity <= (HEAVIEST_PACK[unit] ?? 0);
 
-  const unsized = text.replace(SIZE, ' ').trim();
+  const unsized = text.replace(SIZE, ' ').replace(GRADE, ' ').trim();
   const [printed = '', after, before, dozen] = PIECES.exec(unsized) ?? LEADING_PIECES.exec(unsized) ?? [];
   return {
     words: unsized.replace(printed, ' ').trim(),

@@ -4,7 +4,8 @@ import type { Vocabulary } from './vocabulary';
 
 const TOKEN =
   /\d\/\d|\d+(?:[.,]\d+)? ?%|\d+[.,]\d+|\bw\/(?=\p{L}{5})|\b\p{L}\/\p{L}*|[\p{L}\d]+(?:['’&]\p{L}+)*\+?|&/gu;
-const DEPARTMENT_LETTER = /^\p{L}-(?=\w{4})(?!bone)/u;
+/** A department's letter, or PL for a private label. At the end of a line, PL may be plum or plaice. */
+const PREFIX = /^(?:\p{L}-(?!bone)|pl )(?=\w{4})/u;
 const LONGEST_SHORTHAND = 3;
 const LETTERS_FOR: Record<string, string[]> = { 0: ['o'], 1: ['i', 'l'], 5: ['s'], 8: ['b'], 9: ['g'] };
 
@@ -38,7 +39,7 @@ function withoutStrayDigits(token: string, vocabulary: Vocabulary): string[] {
 }
 
 function expandShorthand(label: string, vocabulary: Vocabulary): string[] {
-  const printed = label.toLowerCase().replace(DEPARTMENT_LETTER, '').match(TOKEN) ?? [];
+  const printed = label.toLowerCase().replace(PREFIX, '').match(TOKEN) ?? [];
   const tokens = printed.flatMap((token) => withoutStrayDigits(token, vocabulary));
   const unaccented = (token: string) => token.replace(/\p{L}+/gu, foldText);
   const meaningOf = (length: number) =>

@@ -56,7 +56,8 @@ function partsOf(words: readonly string[]): Part[] | undefined {
 /** "Yaourt noisette bio" gives "organic hazelnut yogurt". One word without a translation gives nothing. */
 export function translate(french: string, isSeveral: boolean): string | undefined {
   const parts = partsOf(wordsOf(french));
-  if (!parts) return undefined;
+  // "Pain aux" was cut short, which "bread" would hide.
+  if (!parts || wordsOf(french.split(' ').at(-1) ?? '').length === 0) return undefined;
   const [head] = parts.flatMap((part) => ('food' in part ? part.food : []));
   // Only butter is unsalted when doux, and a filet of lemons is a net.
   if (/\bdoux\b/.test(french) && !/\bbeurre\b/.test(french)) return undefined;

@@ -1,6 +1,6 @@
 import { foldText, FOODS } from '@zestover/core';
-import { ENGLISH_NOISE, ENGLISH_SHORTHAND } from './english-shorthand';
-import { FRENCH_NOISE, FRENCH_SHORTHAND } from './french-shorthand';
+import { ENGLISH_DESCRIPTIONS, ENGLISH_NOISE, ENGLISH_SHORTHAND } from './english-shorthand';
+import { FRENCH_DESCRIPTIONS, FRENCH_NOISE, FRENCH_SHORTHAND } from './french-shorthand';
 import { DESCRIPTIONS } from './translate';
 
 export interface Vocabulary {
@@ -37,10 +37,15 @@ function vocabularyOf(own: ReadonlyMap<string, string>, table: string, noise: st
   return { spellings: new Map([...shared, ...own]), shorthand };
 }
 
-const FRENCH_WORDS = spellingsOf([...FOODS.map((food) => food.french), ...DESCRIPTIONS.keys()]);
+const FRENCH_WORDS = spellingsOf([
+  ...FOODS.map((food) => food.french),
+  ...DESCRIPTIONS.keys(),
+  FRENCH_DESCRIPTIONS,
+]);
 const ENGLISH_WORDS = spellingsOf([
   ...FOODS.flatMap((food) => [food.name, food.plural ?? '']),
   ...DESCRIPTIONS.values(),
+  ENGLISH_DESCRIPTIONS,
 ]);
 const FRENCH = { isFrench: true, ...vocabularyOf(FRENCH_WORDS, FRENCH_SHORTHAND, FRENCH_NOISE) };
 const ENGLISH = { isFrench: false, ...vocabularyOf(ENGLISH_WORDS, ENGLISH_SHORTHAND, ENGLISH_NOISE) };

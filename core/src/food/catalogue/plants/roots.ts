@@ -14,7 +14,7 @@ export const ROOTS = foodGroup(
       name: 'carrot',
       plural: 'carrots',
       french: 'carotte',
-      synonyms: 'baby carrot, Chantenay, carotte fane',
+      synonyms: 'carotte des sables, baby carrot, Chantenay, carotte fane',
       pieceGrams: 61,
       pack: [1, 'kg'],
       per100g: [30, 0.8, 5.2, 4.8, 0.2, 0.1, 2.9, 0.12],

@@ -23,7 +23,8 @@ export const ICES = foodGroup(
       name: 'choc ice',
       plural: 'choc ices',
       french: 'bâtonnet glacé',
-      synonyms: 'magnum, cornetto, esquimau, ice cream bar, cône glacé, cône vanille, cône chocolat',
+      synonyms:
+        'magnum, cornetto, esquimau, ice cream bar, cône glacé, mini cône, cône vanille, cône chocolat',
       madeWith: ['chocolate', 'almond'],
       pieceGrams: 80,
       pack: [4, 'pcs'],

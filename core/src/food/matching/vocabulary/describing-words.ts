@@ -78,7 +78,8 @@ const QUALITIES = `fresh raw ripe unripe overripe ripened stale old day new youn
   entier entière écrémé écrémée complet complète nature naturel naturelle pur vierge salé salée sucré sucrée
   amer amère maigre gras grasse matière bio biologique fermier fermière sauvage élevage plein plat plate
   commun commune brute supérieur supérieure label saison rayon rouge vert verte jaune blanc blanche noir
-  noire brun brune gris grise violet violette doré dorée`;
+  noire brun brune gris grise violet violette doré dorée brassé brassée fluide étuvé étuvée tradition
+  traditionnel traditionnelle classique couenne découenné dégraissé`;
 
 const ORIGINS = `british english scottish irish welsh cornish french italian spanish greek turkish dutch
   danish german swiss swedish norwegian polish hungarian portuguese european mediterranean sicilian tuscan

@@ -3,7 +3,7 @@ import type { DishKind, Ingredient } from '../contract/recipe';
 import { inSmallestUnit, roundTo, type Amount } from '../food/units';
 import type { Day } from '../fridge/days';
 import { completeItem } from '../fridge/items';
-import { findConflicts, type Restrictions } from '../safety';
+import { findConflicts, findUnrecognised, hasAllergy, type Restrictions } from '../safety';
 import { linkToFridge, type Kitchen } from './linking';
 import { relink, type RecipeText } from './recipes';
 import type { FoodAtHome, ScreenedRequest } from './request';
@@ -26,9 +26,11 @@ export interface RecipeDraft {
 
 /** Fails closed: for someone with an allergy, a food that we do not recognise fails the draft. */
 export function passesCheck({ title, ingredients, steps }: RecipeDraft, restrictions: Restrictions): boolean {
+  const recipe = { title, addIngredients: ingredients, steps };
   return (
     !ingredients.some(({ name }) => objectionToName(name, restrictions)) &&
-    findConflicts({ title, addIngredients: ingredients, steps }, restrictions).length === 0
+    findConflicts(recipe, restrictions).length === 0 &&
+    !(hasAllergy(restrictions) && findUnrecognised(recipe).length > 0)
   );
 }
 

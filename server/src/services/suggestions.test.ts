@@ -50,6 +50,7 @@ describe('from a model', () => {
     ['a step', { steps: ['Boil the rice.', 'Finish with a little huile d’arachide.'] }],
     ['the title', { title: 'Satay rice' }],
     ['a food that we cannot check', { ingredients: [grams('rice'), grams('zorblax')] }],
+    ['an unknown brand in a step only', { steps: ['Boil the rice.', 'Sprinkle with Crunchy Zorbas.'] }],
   ])('peanut in %s is retried once, and never shown or stored', async (_where, unsafe) => {
     const sam = await allergicCook();
     model.replyWith(replies.recipes({ title: 'Plain rice' }, unsafe), replies.recipes(unsafe));

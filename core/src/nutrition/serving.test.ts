@@ -45,3 +45,7 @@ test('a food that the catalogue lacks is named and not guessed at', () => {
   const carrots = of(200, 'g', 'carrots');
   expect(forOne(carrots, of(300, 'g', 'zorblax'))).toEqual({ ...forOne(carrots), uncounted: ['zorblax'] });
 });
+
+test('someone who roasts a chicken alone eats a helping of it', () => {
+  expect(forOne(of(1, 'pcs', 'whole chicken'))).toEqual(forOne(of(250, 'g', 'whole chicken')));
+});

@@ -2,6 +2,10 @@ import { findFood } from '../food/matching';
 import { weigh, type Amount } from '../food/units';
 import { asWeighed, eatenShare, macrosOf, type Helping } from './nutrients';
 
+/** These are roasted whole however few sit down to them, and the rest is kept. */
+const JOINTS = ['whole-chicken', 'beef-joint', 'leg-of-lamb', 'lamb-shoulder'];
+const MOST_CARVED_GRAMS = 250;
+
 interface MeasuredRecipe {
   servings: number;
   haveIngredients: readonly (Amount & { name: string })[];
@@ -16,7 +20,8 @@ export function nutritionPerServing({ servings, haveIngredients, addIngredients 
     const food = findFood(name);
     if (food) {
       const grams = weigh(amount, food.pieceGrams) * eatenShare(food, name);
-      helpings.push({ grams, per100g: asWeighed(food, name) });
+      const most = JOINTS.includes(food.id) ? MOST_CARVED_GRAMS * servings : Infinity;
+      helpings.push({ grams: Math.min(grams, most), per100g: asWeighed(food, name) });
     } else uncounted.add(name);
   }
   return { ...macrosOf(helpings, servings), uncounted: [...uncounted] };

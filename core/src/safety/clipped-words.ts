@@ -29,11 +29,12 @@ export const CLIPPED_NAMES: readonly ClippedName[] = [
   {
     words: 'double single heavy soured whipping épaisse',
     means: 'cream',
-    after: `with ${POURED} ${SPOONED}`,
+    after: `with and for par ${POURED} ${SPOONED}`,
   },
   { words: 'skim skimmed evaporated condensed écrémé', means: 'milk', after: `the de with ${POURED}` },
   { words: 'greek', means: 'greek-yogurt' },
   { words: 'jaunes', means: 'egg', after: 'les des et deux trois quatre 2 3 4 5 6' },
+  { words: 'whites', means: 'egg', after: 'until two three four 2 3 4 5 6' },
   { words: 'whites blancs jaune', means: 'egg', after: WHISKED },
 
   {
@@ -51,12 +52,14 @@ export const CLIPPED_NAMES: readonly ClippedName[] = [
 
   { words: 'white brown wholegrain seeded complet campagne', means: 'bread', after: SLICED },
   { words: 'puff brisée feuilletée sablée', means: 'puff-pastry', after: 'the of with rolled la une de' },
+  { words: 'plain strong', means: 'flour', after: 'g oz sift' },
   { words: 'bourbons', means: 'biscuit' },
   { words: 'madeira', means: 'cake', after: `${SLICED} crumble crumbled stale` },
   { words: 'truffles', means: 'chocolate-truffle', notAfter: 'shave shaved grate grated sliced fresh' },
 
   { words: 'parma parme bayonne', means: 'ham' },
   { words: 'streaky', means: 'bacon' },
+  { words: 'allumettes', means: 'bacon', after: 'les des' },
   { words: 'toulouse francfort strasbourg cumberland cumberlands lincolnshires', means: 'sausage' },
   { words: 'english', means: 'mustard' },
   { words: 'wholegrain ancienne', means: 'mustard', after: `and with ${SPOONED}`, notAfter: SLICED },

@@ -155,6 +155,9 @@ describe('what a writer leaves unsaid', () => {
       'Cook until the fish turns white.',
     ],
     ['gluten', 'Serve on two slices of white.', 'Fry on both sides until brown.'],
+    ['gluten', 'Sift the almonds with 100 g of plain.', 'Serve the rice plain.'],
+    ['egg', 'Cook until the whites are set.', 'Keep the greens apart from the whites.'],
+    ['milk', 'Swap the coconut cream for double if you like.', 'Simmer for double the time.'],
   ])('is %s in "%s" but not in "%s"', (restriction, caught, passed) => {
     expect([...list(caught), ...list(passed)].filter(isCaughtInStep(restriction))).toEqual(list(caught));
   });

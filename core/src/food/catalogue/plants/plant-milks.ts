@@ -140,7 +140,7 @@ export const PLANT_MILKS = foodGroup(
 );
 
 export const PLANT_YOGURTS_AND_CHEESES = foodGroup(
-  { category: 'other', aisle: 'dairy', picture: 'bowl-with-spoon', pieceGrams: 400, pack: [400, 'g'] },
+  { category: 'other', aisle: 'dairy', picture: 'bowl-with-spoon', pieceGrams: 125, pack: [400, 'g'] },
   [
     {
       name: 'plant yogurt',

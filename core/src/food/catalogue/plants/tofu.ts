@@ -4,7 +4,7 @@ export const TOFU_AND_SEITAN = foodGroup(
   {
     category: 'other',
     aisle: 'chilled',
-    picture: 'butter',
+    picture: 'oden',
     pieceGrams: 200,
     pack: [200, 'g'],
     allergens: ['soy'],

@@ -146,15 +146,19 @@ test('a name that cannot be checked is mended from the results, and binned food 
   await expect(phone.text(/Left out|salmon/i)).toHaveCount(0);
 });
 
-test('Cooked offers a new date for the rest of a tin', async ({ preview, openPhone }) => {
+test('Cooked redates the rest of a tin, unless the cook unticks it', async ({ preview, openPhone }) => {
   const cook = await preview.signIn();
-  await stock(cook, { name: 'Chickpeas' });
+  const tins = await stock(cook, { name: 'Chickpeas' }, { name: 'Coconut milk' });
   const recipe = await cook.addRecipe({
-    body: { ...PESTO_PASTA, addIngredients: [{ name: 'chickpeas', quantity: 150, unit: 'g' }] },
+    body: { ...PESTO_PASTA, addIngredients: tins.map(({ name, unit }) => ({ name, quantity: 150, unit })) },
   });
   const phone = await openPhone(cook);
   await openRecipe(phone, recipe);
   await phone.tap('Cooked');
-  await phone.tap('Mark as opened');
-  await expect.poll(fridgeOf(cook)).toMatchObject([{ quantity: 250, opened: true, expiresOn: inDays(3) }]);
+  await phone.checkbox(/^Coconut milk/).click();
+  await phone.tap('Close');
+  await expect.poll(fridgeOf(cook)).toMatchObject([
+    { name: 'Chickpeas', quantity: 250, opened: true, expiresOn: inDays(3) },
+    { opened: false, expiresOn: inDays(180) },
+  ]);
 });

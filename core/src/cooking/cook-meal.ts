@@ -5,6 +5,7 @@ import { findFood } from '../food/matching';
 import type { Day } from '../fridge/days';
 import { handlingsFor, type Handling } from '../fridge/handling';
 import { savingsFrom, type Savings } from '../fridge/impact';
+import { weighNamed } from '../fridge/items';
 import { takeFromItem } from '../fridge/portions';
 
 /** Marks what a meal used as eaten. Whatever has left the fridge in the meantime is passed over. */
@@ -38,12 +39,25 @@ function spoilsOnceOpen({ name }: FridgeItem): boolean {
   return food.openedDays !== undefined || (SEALED_AISLES.includes(food.aisle) && food.pack.unit !== 'pcs');
 }
 
+/** One row may stand for six cartons, of which five are still sealed. */
+function isLastPack({ name, quantity, unit, weightGrams }: FridgeItem): boolean {
+  const pack = findFood(name)?.pack;
+  return unit === 'pcs' || !pack ? quantity < 1 : weightGrams < weighNamed({ name, ...pack });
+}
+
+export interface OpenPack {
+  item: FridgeItem;
+  change: Handling['change'];
+  /** Whether all that is left of the item is open. */
+  isLast: boolean;
+}
+
 /** The packs that a meal left part-used and that keep less long once open, each with the date to propose. */
 export function packsLeftOpen(
   itemsAfter: readonly FridgeItem[],
   uses: readonly StockUse[],
   today: Day,
-): { item: FridgeItem; change: Handling['change'] }[] {
+): OpenPack[] {
   return itemsAfter
     .filter(
       ({ id, status }) => status === 'active' && uses.some((use) => use.fridgeItemId === id && use.grams > 0),
@@ -52,6 +66,6 @@ export function packsLeftOpen(
     .flatMap((item) =>
       handlingsFor(item, today)
         .filter(({ action, change }) => action === 'opened' && change.expiresOn < item.expiresOn)
-        .map(({ change }) => ({ item, change })),
+        .map(({ change }) => ({ item, change, isLast: isLastPack(item) })),
     );
 }

@@ -16,6 +16,7 @@ const SHELF_LIFE_DAYS: Record<Category, number> = {
 
 const RED_WITHIN_DAYS = 1;
 const URGENT_WITHIN_DAYS = 3;
+const LONGEST_REPRIEVE_DAYS = 30;
 
 /** Anyone can see or smell when these have gone off. */
 const JUDGED_BY_EYE: readonly Category[] = ['fruit', 'vegetables', 'bread', 'dry-goods'];
@@ -39,6 +40,12 @@ export function isHeldBack(item: FridgeItem, today: Day): boolean {
   if (!isPastDate(item, today)) return false;
   if (item.expirySource === 'user' || item.leftoverOf) return true;
   return !JUDGED_BY_EYE.includes(item.category) && !findFood(item.name)?.traits.includes('condiment');
+}
+
+/** The date to propose for an item that is past its date but still good. */
+export function stillGoodUntil({ category, opened, freezer, leftoverOf }: FridgeItem, today: Day): Day {
+  const keeps = JUDGED_BY_EYE.includes(category) && !opened && freezer !== 'thawed' && !leftoverOf;
+  return addDays(today, keeps ? Math.min(SHELF_LIFE_DAYS[category], LONGEST_REPRIEVE_DAYS) : 1);
 }
 
 export const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);

@@ -7,6 +7,7 @@ import {
   linkToFridge,
   newItemSchema,
   objectionToItem,
+  stillGoodUntil,
 } from '..';
 
 const TODAY = '2027-04-06';
@@ -27,6 +28,23 @@ test('an unknown food keeps three days opened and 90 frozen, and is opened only 
 
 test('frozen food can only be thawed, and is then due tomorrow', () => {
   expect(proposals('Chicken', '2027-07-05', { freezer: 'frozen' })).toEqual({ thawed: '2027-04-07' });
+});
+
+test('a bag of rice has no opened life, and what was bought frozen can only be thawed', () => {
+  expect(proposals('Basmati rice', '2027-10-03')).not.toHaveProperty('opened');
+  expect(proposals('Fish fingers', '2027-10-03')).toEqual({ thawed: '2027-04-07' });
+  expect(Object.keys(proposals('Chicken nuggets', '2027-04-16'))).toEqual(['opened', 'frozen']);
+});
+
+test('onions that are still good get their shelf life again, and anything riskier gets a day', () => {
+  const until = (name, more) => stillGoodUntil(completeItem({ id: 'a', name, ...more }, '2026-01-01'), TODAY);
+  expect([until('Onions'), until('Rice')]).toEqual(['2027-04-11', '2027-05-06']);
+  for (const day of [
+    until('Salmon'),
+    until('Oat milk', { opened: true }),
+    until('Peas', { freezer: 'thawed' }),
+  ])
+    expect(day).toBe('2027-04-07');
 });
 
 test('freezing is offered up to the date, and not past it or after thawing', () => {

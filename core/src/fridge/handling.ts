@@ -3,7 +3,7 @@ import { LIMITS } from '../contract/limits';
 import type { Recipe } from '../contract/recipe';
 import { findFood, findFoodsInProse } from '../food/matching';
 import { findConflicts, type Restrictions } from '../safety';
-import { addDays, type Day } from './days';
+import { addDays, daysBetween, type Day } from './days';
 import { isPastDate } from './expiry';
 import { weighNamed } from './items';
 
@@ -11,19 +11,32 @@ const OPENED_DAYS = 3;
 const FROZEN_DAYS = 90;
 const THAWED_DAYS = 1;
 const LEFTOVER_DAYS = 3;
+const LONGEST_CHILLED_DAYS = 30;
 
 export interface Handling {
   action: 'opened' | 'frozen' | 'thawed';
   change: ItemChange & { expiresOn: Day };
 }
 
+/** Nuggets are also sold chilled, and then have a near date. */
+function isInFreezer({ name, freezer, expiresOn, leftoverOf }: FridgeItem, today: Day): boolean {
+  if (freezer || leftoverOf) return freezer === 'frozen';
+  return findFood(name)?.aisle === 'frozen' && daysBetween(today, expiresOn) > LONGEST_CHILLED_DAYS;
+}
+
+/** True of rice, flour or oil. */
+function keepsOnceOpen({ name }: FridgeItem): boolean {
+  const food = findFood(name);
+  return food?.category === 'dry-goods' && food.openedDays === undefined;
+}
+
 /** What can be done to an item today, each with the date that it proposes. */
 export function handlingsFor(item: FridgeItem, today: Day): Handling[] {
-  if (item.freezer === 'frozen') {
+  if (isInFreezer(item, today)) {
     return [{ action: 'thawed', change: { freezer: 'thawed', expiresOn: addDays(today, THAWED_DAYS) } }];
   }
   const handlings: Handling[] = [];
-  if (!item.opened && !item.leftoverOf) {
+  if (!item.opened && !item.leftoverOf && !keepsOnceOpen(item)) {
     const openedUntil = addDays(today, findFood(item.name)?.openedDays ?? OPENED_DAYS);
     const expiresOn = openedUntil < item.expiresOn ? openedUntil : item.expiresOn;
     handlings.push({ action: 'opened', change: { opened: true, expiresOn } });

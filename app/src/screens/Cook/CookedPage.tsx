@@ -1,14 +1,14 @@
-import { leftoversOf, packsLeftOpen, type Recipe, type Savings, type StockUse } from '@zestover/core';
+import { leftoversOf, LIMITS, type Recipe, type Savings } from '@zestover/core';
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { SheetPage } from '../../components/Sheet';
+import { Column, Row } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { useAccount } from '../../hooks/contexts';
-import { useKnown, useUser } from '../../hooks/use-resource';
+import { Tickbox } from '../../components/Tickbox';
+import { useUser } from '../../hooks/use-resource';
 import { commonWords } from '../../i18n/common';
 import { cookedWords, recipeWords } from '../../i18n/cook';
 import { itemWords } from '../../i18n/fridge';
@@ -16,16 +16,17 @@ import { useRoutes, type TabRoutes } from '../../navigation/routes';
 import { useToday } from '../../store/clock';
 import { useFridgeActions } from '../Fridge/use-fridge-actions';
 import { SavingsFigures } from '../Impact/SavingsFigures';
+import type { OpenPacks } from './use-open-packs';
 
 export function CookedPage({
   recipe,
   savings,
-  uses,
+  openPacks,
   onDone,
 }: {
   recipe: Recipe;
   savings: Savings;
-  uses: StockUse[];
+  openPacks: OpenPacks;
   onDone(): void;
 }) {
   const routes = useRoutes();
@@ -61,11 +62,23 @@ export function CookedPage({
           <Text>{cookedWords.savedNothing}</Text>
         )}
       </Card>
-      <OpenPacks uses={uses} />
+      {openPacks.length > 0 && (
+        <Section title={cookedWords.openPacks}>
+          <Column>
+            {openPacks.map(({ item, change, isTicked, toggle }) => (
+              <Row key={item.id}>
+                <Tickbox checked={isTicked} onPress={toggle}>
+                  <Text>{itemWords.redated(item.name, change.expiresOn)}</Text>
+                </Tickbox>
+              </Row>
+            ))}
+          </Column>
+        </Section>
+      )}
       <Section title={cookedWords.leftovers}>
         <Stepper
           label={cookedWords.leftoverServings}
-          max={recipe.servings}
+          max={Math.max(recipe.servings, LIMITS.servings)}
           textOf={recipeWords.servings}
           value={servings}
           onChange={setServings}
@@ -73,21 +86,5 @@ export function CookedPage({
         <Button look="plain" icon="file-tray" label={cookedWords.saveLeftovers} onPress={saveLeftovers} />
       </Section>
     </SheetPage>
-  );
-}
-
-function OpenPacks({ uses }: { uses: StockUse[] }) {
-  const { edit } = useAccount();
-  const packs = packsLeftOpen(useKnown('fridge') ?? [], uses, useToday());
-  if (packs.length === 0) return null;
-  const markOpened = () => packs.forEach((pack) => edit('changeItem', pack));
-  return (
-    <Banner
-      tone="caution"
-      title={cookedWords.openPacks}
-      actions={[{ label: cookedWords.markOpened, onPress: markOpened }]}
-    >
-      {packs.map(({ item, change }) => itemWords.redated(item.name, change.expiresOn)).join('\n')}
-    </Banner>
   );
 }

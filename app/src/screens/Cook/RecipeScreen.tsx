@@ -15,6 +15,7 @@ import { CookedPage } from './CookedPage';
 import { RecipeImage } from './RecipeImage';
 import { RecipeText } from './RecipeText';
 import { useWarningFirst } from './RecipeWarnings';
+import { useOpenPacks } from './use-open-packs';
 import { useLinkedRecipe, type Draw } from './use-recipe';
 
 /** The phone's own copy, which shows Favourite and Cooked at once. */
@@ -33,7 +34,12 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
   const { linked, draws, toRename } = useLinkedRecipe(recipe);
   const { afterWarning, ask, dialog } = useWarningFirst(recipe, cookedWords.anyway);
   const [sheet, setSheet] = useState<{ cooked?: { savings: Savings; uses: StockUse[] } }>();
-  const closeSheet = () => setSheet(undefined);
+  const { packs, acceptTicked } = useOpenPacks(sheet?.cooked?.uses);
+
+  function closeSheet() {
+    acceptTicked();
+    setSheet(undefined);
+  }
 
   const sharing = useRequest(
     async () =>
@@ -107,7 +113,12 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
       {sheet && (
         <Sheet label={cookedWords.cooked} onClose={closeSheet}>
           {sheet.cooked ? (
-            <CookedPage recipe={recipe} {...sheet.cooked} onDone={closeSheet} />
+            <CookedPage
+              recipe={recipe}
+              savings={sheet.cooked.savings}
+              openPacks={packs}
+              onDone={closeSheet}
+            />
           ) : (
             <AmountsUsedPage draws={draws} onCook={cook} />
           )}

@@ -1,4 +1,4 @@
-import { addDays, isHeldBack, isPastDate, type FridgeItem } from '@zestover/core';
+import { isHeldBack, isPastDate, stillGoodUntil, type FridgeItem } from '@zestover/core';
 import { useState } from 'react';
 import { SectionList } from 'react-native';
 import { Button } from '../../components/Button';
@@ -106,7 +106,7 @@ function PastDateCard({ item }: { item: FridgeItem }) {
             item={item}
             title={urgentWords.stillGood}
             hint={urgentWords.stillGoodHint}
-            change={{ expiresOn: addDays(today, 1) }}
+            change={{ expiresOn: stillGoodUntil(item, today) }}
             onDone={close}
           />
         </Sheet>

@@ -1,4 +1,4 @@
-import type { Allergen, Diet, Goal, Intolerance } from '@zestover/core';
+import { DIETS, type Allergen, type Diet, type Goal, type Intolerance } from '@zestover/core';
 import { capitalised, counted } from './formats';
 
 export const signInWords = {
@@ -51,6 +51,10 @@ const RESTRICTION_NAMES: Record<Allergen | Diet | Intolerance, string> = {
 const restrictionNames = new Map(Object.entries(RESTRICTION_NAMES));
 
 export const restrictionName = (term: string) => restrictionNames.get(term) ?? capitalised(term);
+
+/** Why a food is ruled out. "Pesto (Vegan)" would say the opposite. */
+export const conflictName = (term: string) =>
+  DIETS.some((diet) => diet === term) ? `not ${term}` : restrictionName(term);
 
 export const preferenceWords = {
   title: 'Diet and allergies',

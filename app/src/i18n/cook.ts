@@ -1,5 +1,5 @@
 import { foldText, type LeftOut } from '@zestover/core';
-import { restrictionName } from './account';
+import { conflictName } from './account';
 import { capitalised, counted, listed, shortened } from './formats';
 
 export const cookWords = {
@@ -48,7 +48,7 @@ export const resultWords = {
   eatAsTheyAre: 'Leftovers to eat as they are',
   reasons(foods: LeftOut[]) {
     const reasonFor = ({ reason, restriction }: LeftOut) =>
-      LEFT_OUT_REASONS[reason] + (restriction ? ` (${restrictionName(restriction)})` : '');
+      LEFT_OUT_REASONS[reason] + (restriction ? ` (${conflictName(restriction)})` : '');
     const namesUnder = (reason: string) =>
       foods.filter((food) => reasonFor(food) === reason).map(({ name }) => name);
     return [...new Set(foods.map(reasonFor))]
@@ -83,7 +83,7 @@ export const recipeWords = {
   conflict: 'Conflicts with your diet or allergies',
   conflictLines: (conflicts: { restriction: string; text: string }[]) =>
     conflicts
-      .map(({ restriction, text }) => `${capitalised(text)} (${restrictionName(restriction)})`)
+      .map(({ restriction, text }) => `${capitalised(text)} (${conflictName(restriction)})`)
       .join(', '),
   unchecked: 'Not checked for allergens',
   uncheckedLines: (names: string[]) => `We don't recognise ${listed(names)}.`,
@@ -107,8 +107,7 @@ export const cookedWords = {
   },
   title: 'Enjoy your meal!',
   savedNothing: 'Nothing came out of your fridge list, so your impact stays as it is.',
-  openPacks: 'Open packs keep for less time',
-  markOpened: 'Mark as opened',
+  openPacks: 'Mark as opened',
   leftovers: 'Any leftovers?',
   leftoverServings: 'Leftover servings',
   saveLeftovers: 'Save leftovers',

@@ -10,7 +10,7 @@ test('the item form fills itself from the name, reads decimal commas and says wh
   await phone.tap('Add manually');
   await phone.field('Name').fill('lait');
   await expect(phone.radio('Dairy')).toBeChecked();
-  await expect(phone.radio('l')).toBeChecked();
+  await expect(phone.radio('L')).toBeChecked();
   await expect(phone.button('Use by: Tue 13 Apr 2027')).toBeVisible();
 
   for (const [typed, cause] of [

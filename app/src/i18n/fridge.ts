@@ -1,4 +1,11 @@
-import { daysBetween, LIMITS, type Category, type FridgeItem, type MorningAlert } from '@zestover/core';
+import {
+  daysBetween,
+  inKitchenUnit,
+  LIMITS,
+  type Category,
+  type FridgeItem,
+  type MorningAlert,
+} from '@zestover/core';
 import { amountText, counted, listed, shortDayText, shortened } from './formats';
 
 const MONTH_DAYS = 30;
@@ -43,7 +50,9 @@ export const fridgeWords = {
   itemFacts(item: FridgeItem) {
     const state = item.freezer ?? (item.leftoverOf ? 'leftovers' : item.opened && 'opened');
     const amount =
-      item.leftoverOf && item.unit === 'pcs' ? counted(item.quantity, 'serving') : amountText(item);
+      item.leftoverOf && item.unit === 'pcs'
+        ? counted(item.quantity, 'serving')
+        : amountText(inKitchenUnit(item));
     const date = `${item.expirySource === 'user' ? 'by' : 'est.'} ${shortDayText(item.expiresOn)}`;
     return [amount, state && STATES[state], date].filter(Boolean).join(' · ');
   },
@@ -68,9 +77,11 @@ export const itemWords = {
   addToFridge: 'Add to fridge',
   addAnother: 'Add another',
   name: 'Name',
-  nameExample: 'Tomatoes, or 500 g chicken',
+  nameExample: '500 g tomatoes',
   quantity: 'Quantity',
   unit: 'Unit',
+  /** In our typeface a lone "l" is a bare stroke. */
+  unitName: (unit: string) => (unit === 'l' ? 'L' : unit),
   category: 'Category',
   expiry: 'Use by',
   price: 'Price (€)',
@@ -80,13 +91,15 @@ export const itemWords = {
   packDateHint: 'This date is an estimate. Please enter the one on the pack.',
   usePart: 'Use part',
   partTitle: 'How much?',
-  amountOf: ({ name, unit }: FridgeItem) => `${name} (${unit})`,
+  amountOf: ({ name, unit, leftoverOf }: FridgeItem) =>
+    `${name} (${leftoverOf && unit === 'pcs' ? 'servings' : unit})`,
   partOf: (amount: string, name: string) => `${amount} of ${name}`,
   inFridge: (amount: string) => `${amount} in your fridge`,
   onlyHave: (amount: string) => `You only have ${amount}.`,
+  one: 'One',
   shares: [
-    { label: 'A quarter', share: 0.25 },
     { label: 'Half', share: 0.5 },
+    { label: 'A quarter', share: 0.25 },
     { label: 'Three quarters', share: 0.75 },
   ],
   proposals: {

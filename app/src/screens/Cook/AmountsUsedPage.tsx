@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { gramsOfItem, roundTo, typedNumber } from '@zestover/core';
+import { gramsOfItem, inKitchenUnit, roundTo, typedNumber } from '@zestover/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -13,7 +13,9 @@ import type { Draw } from './use-recipe';
 
 export function AmountsUsedPage(props: { draws: Draw[]; onCook(used: Draw[]): void }) {
   // A sync must not move the fields while the cook types.
-  const [draws] = useState(props.draws);
+  const [draws] = useState(() =>
+    props.draws.map(({ item, grams }) => ({ item: inKitchenUnit(item, grams), grams })),
+  );
   const forEachItem = <Value,>(valueOf: (draw: Draw) => Value) =>
     Object.fromEntries(draws.map((draw) => [draw.item.id, valueOf(draw)]));
 
@@ -26,7 +28,7 @@ export function AmountsUsedPage(props: { draws: Draw[]; onCook(used: Draw[]): vo
       ),
     ),
     defaultValues: forEachItem(({ item, grams }) =>
-      String(roundTo((item.quantity * grams) / item.weightGrams, 3)),
+      String(Math.min(item.quantity, roundTo((item.quantity * grams) / item.weightGrams, 2))),
     ),
   });
   const cook = form.handleSubmit((used) =>

@@ -65,7 +65,7 @@ export function AmountFields({ form: { control, values, follow, choose } }: { fo
       <ChipChoice
         label={itemWords.unit}
         options={UNITS}
-        nameOf={String}
+        nameOf={itemWords.unitName}
         value={values.unit}
         onChange={(unit) => choose('unit', unit)}
       />

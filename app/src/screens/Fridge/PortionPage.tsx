@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  findFood,
   gramsOfItem,
+  inKitchenUnit,
   quantityField,
   roundTo,
   typedNumber,
@@ -19,18 +21,34 @@ import { fridgeWords, itemWords } from '../../i18n/fridge';
 import { showToast } from '../../store/toast';
 import { useFridgeActions } from './use-fridge-actions';
 
-export function PortionPage({ item, onDone }: { item: FridgeItem; onDone(): void }) {
+/** Nobody takes out one almond. */
+const LIGHTEST_HELPING_GRAMS = 50;
+
+/** One pot of four, or one banana of a weighed bunch, comes before the fractions. */
+function sharesOf({ name, quantity, unit, weightGrams, leftoverOf }: FridgeItem) {
+  const food = leftoverOf ? undefined : findFood(name);
+  const isCounted = food?.plural && food.aisle === 'produce' && food.pieceGrams >= LIGHTEST_HELPING_GRAMS;
+  const one =
+    unit === 'pcs'
+      ? { label: itemWords.one, share: 1 / quantity }
+      : isCounted && { label: `${itemWords.one} ${food.name}`, share: food.pieceGrams / weightGrams };
+  return one && one.share < 1 ? [one, ...itemWords.shares] : itemWords.shares;
+}
+
+export function PortionPage({ item: stored, onDone }: { item: FridgeItem; onDone(): void }) {
+  const item = inKitchenUnit(stored);
+  const shares = sharesOf(item);
   const { takePortion } = useFridgeActions();
-  const shareText = (share: number) => String(roundTo(item.quantity * share, 3));
+  const shareText = (share: number) => String(roundTo(item.quantity * share, 2));
   const atMostAll = quantityField.max(item.quantity, itemWords.onlyHave(amountText(item)));
   const form = useForm({
     resolver: zodResolver(z.object({ quantity: typedNumber(atMostAll) })),
-    defaultValues: { quantity: shareText(0.5) },
+    defaultValues: { quantity: shareText(shares[0]!.share) },
   });
 
   const take = (status: Portion['status']) =>
     form.handleSubmit(({ quantity }) => {
-      takePortion(item, { status, grams: gramsOfItem(item, quantity) });
+      takePortion(stored, { status, grams: gramsOfItem(item, quantity) });
       showToast(fridgeWords.removed[status](itemWords.partOf(amountText({ ...item, quantity }), item.name)));
       onDone();
     });
@@ -54,7 +72,7 @@ export function PortionPage({ item, onDone }: { item: FridgeItem; onDone(): void
         selectTextOnFocus
       />
       <Row wrap>
-        {itemWords.shares.map(({ label, share }) => (
+        {shares.map(({ label, share }) => (
           <Chip
             key={label}
             label={label}

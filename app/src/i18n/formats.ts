@@ -1,4 +1,12 @@
-import { inHandiestUnit, roundTo, weigh, type Amount, type Day, type Food } from '@zestover/core';
+import {
+  capitalised,
+  inHandiestUnit,
+  roundTo,
+  weigh,
+  type Amount,
+  type Day,
+  type Food,
+} from '@zestover/core';
 
 // Written out, since Hermes lacks parts of Intl and is slow at the rest.
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -6,7 +14,7 @@ const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', '
 const CURRENCY_SIGNS: Record<string, string> = { EUR: '€', GBP: '£', USD: '$' };
 const FRACTIONS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
-export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+export { capitalised };
 
 /** Leaves a toast room for what happened to the food. */
 export const shortened = (name: string) => name.replace(/^(.{40}).{4,}$/u, '$1…');

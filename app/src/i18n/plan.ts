@@ -25,6 +25,7 @@ export const weekWords = {
   earlier: 'Earlier this week',
   rescues: (items: FridgeItem[]) => `Rescues ${listed([...new Set(items.map(inSentence))], 3)}`,
   gone: (names: string[]) => `You are now short of ${listed(names, 3)}`,
+  thawForTomorrow: (names: string[]) => `Thaw for tomorrow: ${listed(names)}.`,
   cooked: 'Cooked',
   unplanned: 'Not planned yet',
   redo: (weekday: string) => `Another dinner for ${weekday}`,
@@ -48,7 +49,8 @@ export const shoppingWords = {
   locked: 'With Pro, your weekly menu writes this list for you, aisle by aisle.',
   amount(row: ShoppingItem) {
     if (!packToBuy(row)) return amountText(amountBought(row));
-    return isCupboardBasic(row.name) ? "if you're out" : `1 pack, for ${amountText(row)}`;
+    if (isCupboardBasic(row.name)) return "if you're out";
+    return row.aisle === 'spices' ? '1 pack' : `1 pack, for ${amountText(row)}`;
   },
   deleteRow: (name: string) => `Delete ${name}`,
   deleted: (name: string) => `${shortened(name)} deleted`,

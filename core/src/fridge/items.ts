@@ -8,6 +8,8 @@ const ONE_PIECE = { quantity: 1, unit: 'pcs' } as const;
 /** A bare number above this is a weight or a volume, not a count. */
 const LARGEST_COUNT = 36;
 
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 export function weighNamed(food: Amount & { name: string }): number {
   return weigh(food, findFood(food.name)?.pieceGrams);
 }

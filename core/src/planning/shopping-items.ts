@@ -7,7 +7,7 @@ import { findFood, isHouseholdGood } from '../food/matching';
 import { inHandiestUnit, UNITS, type Amount, type Unit } from '../food/units';
 import type { Day } from '../fridge/days';
 import { compareText } from '../fridge/expiry';
-import { completeItem, fillAmount, weighNamed } from '../fridge/items';
+import { capitalised, completeItem, fillAmount, weighNamed } from '../fridge/items';
 
 const LOOSE_AISLES: readonly Aisle[] = ['produce', 'meat', 'fish'];
 const LEAST_WEIGHED_GRAMS = 50;
@@ -47,7 +47,8 @@ export function packToBuy(row: ShoppingItem): Amount<Unit> | undefined {
   if (!pack) return undefined;
   const grams = weighNamed(row);
   const share = grams / weighNamed({ ...row, ...pack });
-  if (isCupboardBasic(row.name)) return share < 1 ? pack : undefined;
+  if (isCupboardBasic(row.name) || (row.aisle === 'tins' && row.unit !== 'pcs'))
+    return share < 1 ? pack : undefined;
   const isSoldLoose =
     row.unit === 'pcs' || (LOOSE_AISLES.includes(row.aisle) && grams >= LEAST_WEIGHED_GRAMS);
   return !isSoldLoose && share <= SMALL_SHARE_OF_PACK ? pack : undefined;
@@ -59,9 +60,17 @@ export function amountBought(row: ShoppingItem): Amount<Unit> {
   return packToBuy(row) ?? { quantity: fromPlanId && unit === 'pcs' ? Math.ceil(quantity) : quantity, unit };
 }
 
+/** A plan's row is named as in a recipe: "potato". */
+function nameInFridge(row: ShoppingItem): string {
+  if (!row.fromPlanId) return row.name;
+  const food = findFood(row.name);
+  const isSeveral = food?.name === row.name && weighNamed({ ...row, ...amountBought(row) }) > food.pieceGrams;
+  return capitalised((isSeveral && food.plural) || row.name);
+}
+
 /** The fridge items that rows become, under the same ids. Household goods become none. */
 export function unpackedItems(rows: readonly ShoppingItem[], addedOn: Day): FridgeItem[] {
   return rows
     .filter((row) => row.aisle !== 'household')
-    .map((row) => completeItem({ id: row.id, name: row.name, ...amountBought(row) }, addedOn));
+    .map((row) => completeItem({ id: row.id, name: nameInFridge(row), ...amountBought(row) }, addedOn));
 }

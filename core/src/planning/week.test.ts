@@ -93,6 +93,15 @@ test('half a lemon and a pinch of salt come home as a lemon and a packet', () =>
   expect(salt.weightGrams).toBeGreaterThan(100);
 });
 
+test('part of a tin comes home as the tin, and each food under a name fit for the fridge', () => {
+  const rows = listFor(planOf([['0.5 pcs lemon', '375 g potato', '150 g tinned tomatoes']]));
+  expect(unpackedItems(rows, TODAY)).toMatchObject([
+    { name: 'Lemon' },
+    { name: 'Potatoes' },
+    { name: 'Tinned tomatoes', weightGrams: 400 },
+  ]);
+});
+
 test('a spoonful of mustard comes home as a jar, but loose food and typed rows as they are listed', () => {
   const rows = listFor(planOf([['200 g potato', '300 g pasta', '10 g mustard']]));
   const grams = (rows) => unpackedItems(rows, TODAY).map((item) => item.weightGrams);

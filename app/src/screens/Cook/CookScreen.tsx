@@ -22,6 +22,7 @@ import { useToday } from '../../store/clock';
 import { space, TARGET } from '../../styles/theme';
 import { useFinishSoon } from '../Fridge/use-finish-soon';
 import { RecipeRow } from './RecipeRow';
+import { Tonight } from './Tonight';
 
 const RECENT_RECIPES = 8;
 const BASKET = ['tomato', 'broccoli', 'cheese-wedge', 'carrot'] as const;
@@ -31,10 +32,11 @@ export function CookScreen() {
   const { data: recipes, ...loading } = useResource('recipes');
   const { urgent, finishSoon } = useFinishSoon();
   const toBuy = useKnown('shopping')?.filter((row) => !row.bought);
+  const week = useKnown('week');
   const today = useToday();
-  const tonight = useKnown('week')?.days.find(
-    (day) => day.date === today && isStillToCook(day, today),
-  )?.recipe;
+  // Seven planned dinners would push out everything that the cook asked for.
+  const planned = week?.days.filter((day) => isStillToCook(day, today)).map((day) => day.recipeId);
+  const recent = recipes?.filter(({ id }) => !planned?.includes(id)).slice(0, RECENT_RECIPES);
   const favourites = recipes?.filter((recipe) => recipe.favourite);
 
   return (
@@ -42,16 +44,7 @@ export function CookScreen() {
       <Body>
         <TabTitle overline={cookWords.overline} title={cookWords.title} />
         <SyncStatus />
-        {tonight && (
-          <RecipeRow
-            recipe={tonight}
-            above={
-              <Text preset="overline" colour="mintText">
-                {cookWords.tonight}
-              </Text>
-            }
-          />
-        )}
+        {week && <Tonight week={week} />}
         <WeekHero />
         <MenuRow
           dark
@@ -94,8 +87,8 @@ export function CookScreen() {
         </Section>
         <Section title={cookWords.recent}>
           {!recipes && <NotLoaded {...loading} />}
-          {recipes?.length === 0 && <Text colour="body">{cookWords.noRecent}</Text>}
-          {recipes?.slice(0, RECENT_RECIPES).map((recipe) => (
+          {recent?.length === 0 && <Text colour="body">{cookWords.noRecent}</Text>}
+          {recent?.map((recipe) => (
             <RecipeRow key={recipe.id} recipe={recipe} />
           ))}
         </Section>

@@ -21,7 +21,7 @@ interface Props {
 
 export function DayCard({ day, isRedoing, isLocked, onRedo }: Props) {
   const today = useToday();
-  const { date, recipe, rescues, toThaw, gone } = day;
+  const { date, recipe, rescues } = day;
   const isAhead = isStillToCook(day, today);
 
   const heading = (
@@ -57,10 +57,7 @@ export function DayCard({ day, isRedoing, isLocked, onRedo }: Props) {
   }
   return (
     <RecipeRow recipe={recipe} above={heading}>
-      {gone.length > 0 && <Banner tone="caution" title={weekWords.gone(gone)} />}
-      {toThaw.length > 0 && (
-        <Banner tone="note" title={recipeWords.thawFirst(toThaw.map(({ name }) => name))} />
-      )}
+      <DinnerNotes day={day} />
       {rescues.length > 0 && (
         <Row>
           <Icon name="leaf" size={16} colour="mintText" />
@@ -70,5 +67,17 @@ export function DayCard({ day, isRedoing, isLocked, onRedo }: Props) {
         </Row>
       )}
     </RecipeRow>
+  );
+}
+
+/** What the cook should know before starting on a dinner. */
+export function DinnerNotes({ day: { gone, toThaw } }: { day: LinkedDay }) {
+  return (
+    <>
+      {gone.length > 0 && <Banner tone="caution" title={weekWords.gone(gone)} />}
+      {toThaw.length > 0 && (
+        <Banner tone="note" title={recipeWords.thawFirst(toThaw.map(({ name }) => name))} />
+      )}
+    </>
   );
 }

@@ -1,5 +1,5 @@
-import { datesToPlan, hasEnded, linkWeek, type LinkedDay } from '@zestover/core';
-import { useEffect, useMemo } from 'react';
+import { datesToPlan, type LinkedDay } from '@zestover/core';
+import { useEffect } from 'react';
 import { Banner } from '../../components/Banner';
 import { Bar } from '../../components/Bar';
 import { Button } from '../../components/Button';
@@ -21,23 +21,17 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useToday } from '../../store/clock';
 import { SubscriptionBanner } from '../Profile/SubscriptionBanner';
 import { DayCard } from './DayCard';
-import { usePlanning } from './use-planning';
+import { useLinkedWeek, usePlanning } from './use-planning';
 
 export function WeekScreen({ navigation }: ScreenProps<'Week'>) {
-  const { isPro, preferences } = useUser();
+  const { isPro } = useUser();
   const today = useToday();
   const { data: items, ...fridgeLoading } = useResource('fridge');
   const { data: week, ...weekLoading } = useResource('week');
   const { filling, redoing } = usePlanning();
   const { ask, dialog } = useConfirmation();
 
-  const days = useMemo(
-    () =>
-      week && items && !hasEnded(week, today)
-        ? linkWeek(week.days, { items, restrictions: preferences, today })
-        : [],
-    [week, items, preferences, today],
-  );
+  const days = useLinkedWeek(week, items);
   const isKnown = week !== undefined && items !== undefined;
   const hasNoPlan = isKnown && days.length === 0;
   const pastDays = days.filter(({ date, recipe }) => recipe && date < today);

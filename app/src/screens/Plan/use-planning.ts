@@ -1,12 +1,26 @@
-import { datesToPlan, type Day, type WeekPlan } from '@zestover/core';
-import { useEffect } from 'react';
+import { datesToPlan, hasEnded, linkWeek, type Day, type FridgeItem, type WeekPlan } from '@zestover/core';
+import { useEffect, useMemo } from 'react';
 import type { Problem } from '../../api/problem';
 import { useAccount } from '../../hooks/contexts';
 import { toastProblem, useRequest } from '../../hooks/use-request';
+import { useUser } from '../../hooks/use-resource';
 import { useRoutes } from '../../navigation/routes';
 import { useToday } from '../../store/clock';
 
 const PROGRESS_POLL_MS = 2000;
+
+/** The days of a plan that is still running, each with its share of the fridge. */
+export function useLinkedWeek(week: WeekPlan | null | undefined, items: FridgeItem[] | undefined) {
+  const { preferences } = useUser();
+  const today = useToday();
+  return useMemo(
+    () =>
+      week && items && !hasEnded(week, today)
+        ? linkWeek(week.days, { items, restrictions: preferences, today })
+        : [],
+    [week, items, preferences, today],
+  );
+}
 
 export function usePlanning() {
   const account = useAccount();

@@ -52,7 +52,9 @@ test('adjusted amounts leave the rest of the pack, and leftovers keep for three 
   await cook.addRecipe({ body: PAN_FRIED_CHICKEN });
   const phone = await openPhone(cook);
   await openRecipe(phone, PAN_FRIED_CHICKEN);
+  await phone.tap('Servings: less');
   await phone.tap('Adjust amounts');
+  await expect(phone.field('Chicken breast (g)')).toHaveValue('250');
   await phone.field('Chicken breast (g)').fill('100');
   await phone.tap('Cooked');
   await expect(phone.part(/^saved/)).toHaveText([/^0.1 kg/, /^€1.20/, /^0.25 kg/]);

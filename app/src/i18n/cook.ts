@@ -61,6 +61,8 @@ export const recipeWords = {
   title: 'Recipe',
   minutes: (minutes: number) => `${minutes} min`,
   servings: (count: number) => counted(count, 'serving'),
+  cookingFor: (count: number) => `Cook for ${count}`,
+  rescaled: (count: number) => `Written for ${count}, so check the times and amounts in the steps.`,
   kcal: (kcal: number) => `${kcal} kcal`,
   proImage: 'Pictures with PRO',
   have: 'You have',
@@ -81,10 +83,13 @@ export const recipeWords = {
   uncounted: (names: string[]) => `Not counted: ${listed(names)}.`,
   checkLabels: 'We check ingredient names, not brands or traces. Always read the labels on what you use.',
   conflict: 'Conflicts with your diet or allergies',
-  conflictLines: (conflicts: { restriction: string; text: string }[]) =>
-    conflicts
-      .map(({ restriction, text }) => `${capitalised(text)} (${conflictName(restriction)})`)
-      .join(', '),
+  conflictLines(conflicts: { restriction: string; text: string }[]) {
+    const reasonsFor = (food: string) =>
+      conflicts.filter(({ text }) => text === food).map(({ restriction }) => conflictName(restriction));
+    return [...new Set(conflicts.map(({ text }) => text))]
+      .map((food) => `${capitalised(food)} (${reasonsFor(food).join(', ')})`)
+      .join('\n');
+  },
   unchecked: 'Not checked for allergens',
   uncheckedLines: (names: string[]) => `We don't recognise ${listed(names)}.`,
   thawFirst: (names: string[]) => `Thaw first: ${listed(names)}.`,

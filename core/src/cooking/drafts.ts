@@ -1,6 +1,6 @@
 import { LIMITS } from '../contract/limits';
 import type { DishKind, Ingredient } from '../contract/recipe';
-import { inSmallestUnit, roundTo, type Amount } from '../food/units';
+import { inSmallestUnit, type Amount } from '../food/units';
 import type { Day } from '../fridge/days';
 import { completeItem } from '../fridge/items';
 import { findConflicts, findUnrecognised, hasAllergy, type Restrictions } from '../safety';
@@ -10,7 +10,6 @@ import type { FoodAtHome, ScreenedRequest } from './request';
 import { objectionToName } from './screening';
 
 const PLENTY = { quantity: LIMITS.quantity, unit: 'kg' } as const;
-const SMALLEST_SCALED_QUANTITY = 0.01;
 
 /** A writer only proposes. The caller checks the draft, scales it and links it to the fridge. */
 export interface RecipeDraft {
@@ -32,18 +31,6 @@ export function passesCheck({ title, ingredients, steps }: RecipeDraft, restrict
     findConflicts(recipe, restrictions).length === 0 &&
     !(hasAllergy(restrictions) && findUnrecognised(recipe).length > 0)
   );
-}
-
-export function scaleDraft(draft: RecipeDraft, servings: number): RecipeDraft {
-  if (draft.servings === servings) return draft;
-  const ingredients = draft.ingredients.map((ingredient) => {
-    const scaled = Math.min((ingredient.quantity * servings) / draft.servings, LIMITS.quantity);
-    return {
-      ...ingredient,
-      quantity: Math.max(roundTo(scaled, scaled < 10 ? 2 : 0), SMALLEST_SCALED_QUANTITY),
-    };
-  });
-  return { ...draft, servings, ingredients };
 }
 
 /** Puts what the cook named, but keeps no record of, under "You have" without a link. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { completeItem } from '../fridge';
-import { linkDraft, scaleDraft, screenRequest } from '.';
+import { linkDraft, scaleDraft, scaleRecipe, screenRequest } from '.';
 
 const TODAY = '2027-04-06';
 const stocked = (name, rest = {}) => completeItem({ id: name, name, ...rest }, TODAY);
@@ -63,5 +63,19 @@ test('scaling gives amounts that can be measured', () => {
   expect(scaleDraft(draft, 3)).toMatchObject({
     servings: 3,
     ingredients: [{ quantity: 188 }, { quantity: 0.38 }],
+  });
+});
+
+test("a recipe for four, cooked for one, takes a quarter of the food and of its steps' water", () => {
+  const recipe = {
+    servings: 4,
+    haveIngredients: [{ name: 'rice', quantity: 280, unit: 'g' }],
+    addIngredients: [{ name: 'onion', quantity: 2, unit: 'pcs' }],
+    steps: ['Pour in 600 ml of water and simmer for 12 minutes.'],
+  };
+  expect(scaleRecipe(recipe, 1)).toMatchObject({
+    haveIngredients: [{ quantity: 70 }],
+    addIngredients: [{ quantity: 0.5 }],
+    steps: ['Pour in 150 ml of water and simmer for 12 minutes.'],
   });
 });

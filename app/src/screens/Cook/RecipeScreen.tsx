@@ -1,5 +1,5 @@
-import { cookMeal, localDay, type Recipe, type Savings, type StockUse } from '@zestover/core';
-import { useState } from 'react';
+import { cookMeal, localDay, scaleRecipe, type Recipe, type Savings, type StockUse } from '@zestover/core';
+import { useMemo, useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Body, Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -15,6 +15,7 @@ import { CookedPage } from './CookedPage';
 import { RecipeImage } from './RecipeImage';
 import { RecipeText } from './RecipeText';
 import { useWarningFirst } from './RecipeWarnings';
+import { ServingsCard } from './ServingsCard';
 import { useOpenPacks } from './use-open-packs';
 import { useLinkedRecipe, type Draw } from './use-recipe';
 
@@ -31,7 +32,9 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
   const today = useToday();
   const recipe = useLatest(route.params.recipe);
   const { id, title, favourite, lastCookedAt } = recipe;
-  const { linked, draws, toRename } = useLinkedRecipe(recipe);
+  const [servings, setServings] = useState(recipe.servings);
+  const scaled = useMemo(() => scaleRecipe(recipe, servings), [recipe, servings]);
+  const { linked, draws, toRename } = useLinkedRecipe(scaled);
   const { afterWarning, ask, dialog } = useWarningFirst(recipe, cookedWords.anyway);
   const [sheet, setSheet] = useState<{ cooked?: { savings: Savings; uses: StockUse[] } }>();
   const { packs, acceptTicked } = useOpenPacks(sheet?.cooked?.uses);
@@ -100,7 +103,14 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
     >
       <Body>
         <RecipeImage recipe={recipe} size="hero" />
-        <RecipeText linked={linked} draws={draws} toRename={toRename} />
+        <RecipeText
+          linked={linked}
+          draws={draws}
+          toRename={toRename}
+          aboveIngredients={
+            <ServingsCard writtenFor={recipe.servings} value={servings} onChange={setServings} />
+          }
+        />
         {draws.length > 0 && (
           <Button
             look="plain"
@@ -114,7 +124,7 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
         <Sheet label={cookedWords.cooked} onClose={closeSheet}>
           {sheet.cooked ? (
             <CookedPage
-              recipe={recipe}
+              recipe={scaled}
               savings={sheet.cooked.savings}
               openPacks={packs}
               onDone={closeSheet}

@@ -6,6 +6,7 @@ import {
   type Ingredient,
   type Recipe,
 } from '@zestover/core';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -23,8 +24,10 @@ import { NamesToCheck } from './NamesToCheck';
 import { RecipeWarnings } from './RecipeWarnings';
 import type { useLinkedRecipe } from './use-recipe';
 
+type Props = ReturnType<typeof useLinkedRecipe> & { aboveIngredients?: ReactNode };
+
 /** A whole recipe as its reader's fridge sees it, from the title to the last step. */
-export function RecipeText({ linked: recipe, draws, toRename }: ReturnType<typeof useLinkedRecipe>) {
+export function RecipeText({ linked: recipe, draws, toRename, aboveIngredients }: Props) {
   const today = useToday();
   const { uncounted, ...nutrition } = nutritionPerServing(recipe);
   const items = draws.map(({ item }) => item);
@@ -48,6 +51,7 @@ export function RecipeText({ linked: recipe, draws, toRename }: ReturnType<typeo
           </Text>
         )}
       </Section>
+      {aboveIngredients}
       <IngredientList title={recipeWords.have} ingredients={recipe.haveIngredients} items={items} />
       <IngredientList
         title={recipeWords.toAdd}

@@ -114,7 +114,7 @@ test('Acceptance check 5: a receipt of five lines, one unticked, adds four dated
   await expect(phone.text('5 of 5 ticked')).toBeVisible();
   await phone.checkbox(/rice|riz/i).click();
   await phone.tap('Add ticked to fridge');
-  await expect(phone.rows).toHaveText([/chicken.*9 Apr/i, /courgette.*11 Apr/i, /13 Apr/, /13 Apr/]);
+  await expect(phone.rows).toHaveText([/chicken.*9\sApr/i, /courgette.*11\sApr/i, /13\sApr/, /13\sApr/]);
   await expect
     .poll(fridgeOf(cook))
     .toMatchObject([3, 5, 7, 7].map((days) => ({ expiresOn: inDays(days), expirySource: 'receipt' })));

@@ -34,7 +34,7 @@ export function Banner({ tone, title, actions = [], children }: Props) {
     >
       <Row style={styles.message}>
         <Icon name={icon} colour={colour} />
-        <Column grow>
+        <Column grow style={styles.words}>
           <Text preset="label" colour={colour}>
             {title}
           </Text>
@@ -55,5 +55,6 @@ export function Banner({ tone, title, actions = [], children }: Props) {
 const styles = StyleSheet.create({
   banner: { borderRadius: corners.row, padding: space.md, justifyContent: 'flex-end' },
   message: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
+  words: { alignSelf: 'center' },
   actions: { flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDevice } from '../hooks/contexts';
 import { commonWords } from '../i18n/common';
 import { dayText } from '../i18n/formats';
+import { useToday } from '../store/clock';
 import { Button, IconButton } from './Button';
 import { Labelled } from './Field';
 import { Row } from './Stack';
@@ -16,6 +17,7 @@ interface Props {
 
 export function DateField({ label, hint, day, onChange }: Props) {
   const { DatePicker } = useDevice();
+  const thisYear = useToday().slice(0, 4);
   const [isPicking, setPicking] = useState(false);
 
   function pick(picked: Day) {
@@ -31,7 +33,7 @@ export function DateField({ label, hint, day, onChange }: Props) {
           grow
           look="plain"
           icon="calendar-outline"
-          label={dayText(day)}
+          label={dayText(day).replace(` ${thisYear}`, '')}
           aria-label={`${label}: ${dayText(day)}`}
           aria-expanded={isPicking}
           onPress={() => setPicking(!isPicking)}

@@ -1,19 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Problem } from '../api/problem';
 import { commonWords } from '../i18n/common';
+import { colours, corners, disc, layout, space, TARGET } from '../styles/theme';
 import { EmptyState } from './EmptyState';
-import { Spinner } from './Spinner';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 
 /** Stands in for data that the phone has never had, which is not the same as having none. */
 export function NotLoaded({ problem, reload }: { problem?: Problem; reload(): unknown }) {
-  if (!problem) {
-    return (
-      <Column centred style={styles.loading}>
-        <Spinner size="large" />
-      </Column>
-    );
-  }
+  if (!problem) return <GhostRows />;
   const isOffline = problem.code === 'offline';
   return (
     <EmptyState
@@ -25,4 +19,23 @@ export function NotLoaded({ problem, reload }: { problem?: Problem; reload(): un
   );
 }
 
-const styles = StyleSheet.create({ loading: { flexGrow: 1, minHeight: 160 } });
+function GhostRows() {
+  return (
+    <Column accessible role="progressbar" aria-label={commonWords.loading} gap="md">
+      {[1, 0.6, 0.3].map((opacity) => (
+        <Row key={opacity} gap="md" style={[styles.row, { opacity }]}>
+          <View style={disc(TARGET, 'mintWash')} />
+          <Column grow gap="sm">
+            <View style={[styles.line, { width: '70%' }]} />
+            <View style={[styles.line, { width: '40%' }]} />
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: space.md, borderRadius: corners.row, backgroundColor: colours.white },
+  line: { ...layout.slanted, height: 12, borderRadius: 4, backgroundColor: colours.hairline },
+});

@@ -3,7 +3,7 @@ import { recipeWords } from '../i18n/cook';
 import { colours, corners, space } from '../styles/theme';
 import { Bar } from './Bar';
 import { Card } from './Card';
-import { Column, Row } from './Stack';
+import { Column, Spread } from './Stack';
 import { Text } from './Text';
 
 const MACROS = [
@@ -29,12 +29,12 @@ export function NutritionPanel({
       <Column grow gap="sm">
         {MACROS.map(([macro, colour]) => (
           <Column key={macro} gap="xs">
-            <Row>
-              <Text preset="small" colour="body" grow>
+            <Spread>
+              <Text preset="small" colour="body">
                 {recipeWords.macros[macro]}
               </Text>
               <Text preset="label">{Math.round(figures[macro])} g</Text>
-            </Row>
+            </Spread>
             <Bar share={figures[macro] / allGrams} colour={colour} />
           </Column>
         ))}

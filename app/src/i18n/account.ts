@@ -81,7 +81,7 @@ export const preferenceWords = {
     intolerances: 'Another intolerance',
     dislikes: 'A food you dislike',
   },
-  examples: { allergies: 'Such as kiwi', intolerances: 'Such as onion', dislikes: 'Such as coriander' },
+  examples: { allergies: 'Such as kiwi', intolerances: 'Such as onion', dislikes: 'Such as olives' },
   addTerm: (field: string) => `Add ${field.toLowerCase()}`,
   goal: 'Nutrition goal',
   goals: {

@@ -6,7 +6,7 @@ import {
   type FridgeItem,
   type MorningAlert,
 } from '@zestover/core';
-import { amountText, counted, listed, shortDayText, shortened } from './formats';
+import { amountText, counted, factsText, listed, shortDayText, shortened } from './formats';
 
 const MONTH_DAYS = 30;
 /** More names than this would not fit an opened notification. */
@@ -54,7 +54,7 @@ export const fridgeWords = {
         ? counted(item.quantity, 'serving')
         : amountText(inKitchenUnit(item));
     const date = `${item.expirySource === 'user' ? 'by' : 'est.'} ${shortDayText(item.expiresOn)}`;
-    return [amount, state && STATES[state], date].filter(Boolean).join(' · ');
+    return [amount, state && STATES[state], factsText(date)].filter(Boolean).join(' · ');
   },
 
   timeLeft(days: number) {
@@ -98,8 +98,8 @@ export const itemWords = {
   onlyHave: (amount: string) => `You only have ${amount}.`,
   one: 'One',
   shares: [
-    { label: 'Half', share: 0.5 },
     { label: 'A quarter', share: 0.25 },
+    { label: 'Half', share: 0.5 },
     { label: 'Three quarters', share: 0.75 },
   ],
   proposals: {
@@ -108,7 +108,7 @@ export const itemWords = {
     thawed: 'Use thawed food by tomorrow, and do not freeze it again.',
   },
   acceptDate: 'Use this date',
-  redated: (name: string, day: string) => `${shortened(name)}: use by ${shortDayText(day)}`,
+  redated: (name: string, day: string) => `${shortened(name)}: use by ${factsText(shortDayText(day))}`,
 };
 
 export const nameCheckWords = {
@@ -153,7 +153,7 @@ export const alertWords = {
   offDetail: 'Allow notifications to hear from us at 09:00 when food is due.',
   dueSoon: (items: FridgeItem[]) =>
     `Due soon: ${listed(
-      items.map((item) => item.name),
+      items.map((item) => shortened(item.name)),
       3,
     )}.`,
 

@@ -64,7 +64,7 @@ export function CookedPage({
       </Card>
       {openPacks.length > 0 && (
         <Section title={cookedWords.openPacks}>
-          <Column>
+          <Column gap="xs">
             {openPacks.map(({ item, change, isTicked, toggle }) => (
               <Row key={item.id}>
                 <Tickbox checked={isTicked} onPress={toggle}>

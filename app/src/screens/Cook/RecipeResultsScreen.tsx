@@ -61,6 +61,8 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
 
   const foundNone = problem?.code === 'no-safe-recipe';
   const hasAnswer = result !== undefined || foundNone;
+  const unused =
+    result?.leftOut.filter(({ name, reason }) => reason === 'unused' && usable.includes(name)) ?? [];
   const letIn = usable.filter((name) => !cookedFrom.includes(name));
   const cookWithLetIn = () => start({ around: ingredients.filter(({ name }) => letIn.includes(name)) });
 
@@ -79,29 +81,6 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
     >
       <Body>
         {!result && !problem && <WaitingCard message={resultWords.writing} onCancel={navigation.goBack} />}
-        {hasAnswer && (
-          <>
-            <LeftOutBanner foods={ruledOut} />
-            <NamesToCheck title={nameCheckWords.leftOut} items={toRename} />
-            {leftovers.length > 0 && (
-              <Banner tone="note" title={resultWords.eatAsTheyAre}>
-                {leftovers.map(({ name }) => name).join('\n')}
-              </Banner>
-            )}
-          </>
-        )}
-        {result && (
-          <>
-            {result.items.map((recipe) => (
-              <RecipeCard key={recipe.id} recipe={recipe} />
-            ))}
-            <LeftOutBanner
-              foods={result.leftOut.filter(
-                ({ name, reason }) => reason === 'unused' && usable.includes(name),
-              )}
-            />
-          </>
-        )}
         {problem && (
           <EmptyState
             picture={foundNone ? 'cook' : 'satellite-antenna'}
@@ -112,6 +91,21 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
                 : { label: commonWords.retry, onPress: retry }
             }
           />
+        )}
+        {hasAnswer && (
+          <>
+            <LeftOutBanner foods={ruledOut} />
+            {result?.items.map((recipe) => (
+              <RecipeCard key={recipe.id} recipe={recipe} />
+            ))}
+            <NamesToCheck title={nameCheckWords.leftOut} items={toRename} />
+            {leftovers.length > 0 && (
+              <Banner tone="note" title={resultWords.eatAsTheyAre}>
+                {leftovers.map(({ name }) => name).join('\n')}
+              </Banner>
+            )}
+            <LeftOutBanner foods={unused} />
+          </>
         )}
       </Body>
     </Screen>

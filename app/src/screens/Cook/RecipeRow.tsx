@@ -27,9 +27,7 @@ export const RecipeRow = memo(function RecipeRow({ recipe, above, children }: Pr
       <Touchable style={styles.link} onPress={() => routes.navigate('Recipe', { recipe })}>
         <RecipeImage recipe={recipe} size="thumbnail" />
         <Column grow>
-          <Text preset="name" numberOfLines={3}>
-            {recipe.title}
-          </Text>
+          <Text preset="name">{recipe.title}</Text>
           <Text preset="small" colour="body">
             {factsText(recipeWords.minutes(recipe.minutes), recipeWords.kcal(recipe.kcalPerServing))}
           </Text>

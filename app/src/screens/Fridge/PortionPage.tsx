@@ -24,26 +24,27 @@ import { useFridgeActions } from './use-fridge-actions';
 /** Nobody takes out one almond. */
 const LIGHTEST_HELPING_GRAMS = 50;
 
-/** One pot of four, or one banana of a weighed bunch, comes before the fractions. */
-function sharesOf({ name, quantity, unit, weightGrams, leftoverOf }: FridgeItem) {
+/** One pot of four, or one banana of a weighed bunch. */
+function onePieceOf({ name, quantity, unit, weightGrams, leftoverOf }: FridgeItem) {
   const food = leftoverOf ? undefined : findFood(name);
   const isCounted = food?.plural && food.aisle === 'produce' && food.pieceGrams >= LIGHTEST_HELPING_GRAMS;
   const one =
     unit === 'pcs'
       ? { label: itemWords.one, share: 1 / quantity }
       : isCounted && { label: `${itemWords.one} ${food.name}`, share: food.pieceGrams / weightGrams };
-  return one && one.share < 1 ? [one, ...itemWords.shares] : itemWords.shares;
+  return one && one.share < 1 ? one : undefined;
 }
 
 export function PortionPage({ item: stored, onDone }: { item: FridgeItem; onDone(): void }) {
   const item = inKitchenUnit(stored);
-  const shares = sharesOf(item);
+  const one = onePieceOf(item);
+  const shares = one ? [one, ...itemWords.shares] : itemWords.shares;
   const { takePortion } = useFridgeActions();
   const shareText = (share: number) => String(roundTo(item.quantity * share, 2));
   const atMostAll = quantityField.max(item.quantity, itemWords.onlyHave(amountText(item)));
   const form = useForm({
     resolver: zodResolver(z.object({ quantity: typedNumber(atMostAll) })),
-    defaultValues: { quantity: shareText(shares[0]!.share) },
+    defaultValues: { quantity: shareText(one?.share ?? 0.5) },
   });
 
   const take = (status: Portion['status']) =>

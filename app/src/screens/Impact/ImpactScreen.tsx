@@ -12,13 +12,15 @@ import { TabTitle } from '../../components/TabTitle';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useResource } from '../../hooks/use-resource';
-import { capitalised, factsText, kgText, moneyText } from '../../i18n/formats';
+import { amountText, capitalised, factsText, moneyText } from '../../i18n/formats';
 import { impactWords } from '../../i18n/impact';
 import { useRoutes } from '../../navigation/routes';
 import { MonthlyChart } from './MonthlyChart';
 import { SavingsFigures } from './SavingsFigures';
 
 const MOST_WASTED_SHOWN = 5;
+
+const weightText = (kg: number) => amountText({ quantity: kg, unit: 'kg' });
 
 export function ImpactScreen() {
   const routes = useRoutes();
@@ -70,7 +72,7 @@ function Wasted({ wastedKg, wastedEur, mostWasted }: Impact) {
       <Card>
         <Text preset="strong">
           {mostWasted.length > 0
-            ? impactWords.wastedTotal(kgText(wastedKg), moneyText(wastedEur))
+            ? impactWords.wastedTotal(weightText(wastedKg), moneyText(wastedEur))
             : impactWords.nothingWasted}
         </Text>
         {mostWasted.slice(0, MOST_WASTED_SHOWN).map((food) => (
@@ -79,7 +81,7 @@ function Wasted({ wastedKg, wastedEur, mostWasted }: Impact) {
             <Spread grow>
               <Text numberOfLines={2}>{capitalised(food.name)}</Text>
               <Text preset="small" colour="body">
-                {factsText(kgText(food.kg), impactWords.times(food.times))}
+                {factsText(weightText(food.kg), impactWords.times(food.times))}
               </Text>
             </Spread>
           </Row>

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Body, Screen } from '../../components/Screen';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row, Spread } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAccount, useDevice } from '../../hooks/contexts';
@@ -69,6 +69,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
         <Text preset="headline">{paywallWords.headline}</Text>
         <Text colour="body">{paywallWords.reasons[route.params.reason]}</Text>
         <SubscriptionBanner />
+        {offers ? (
+          <PlanCards offers={offers} chosen={offer?.plan} onChoose={setPlan} />
+        ) : (
+          <NotLoaded problem={error ? asProblem(error) : undefined} reload={refetch} />
+        )}
         <Card look="dark" watermark="pot-of-food">
           {Object.values(paywallWords.benefits).map((benefit) => (
             <Row key={benefit}>
@@ -79,11 +84,6 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
             </Row>
           ))}
         </Card>
-        {offers ? (
-          <PlanCards offers={offers} chosen={offer?.plan} onChoose={setPlan} />
-        ) : (
-          <NotLoaded problem={error ? asProblem(error) : undefined} reload={refetch} />
-        )}
       </Body>
     </Screen>
   );
@@ -111,15 +111,17 @@ function PlanCards({
       {offers.map(({ plan, price, currency }) => (
         <Card key={plan} row role="radio" aria-checked={plan === chosen} onPress={() => onChoose(plan)}>
           <Icon name={plan === chosen ? 'radio-button-on' : 'radio-button-off'} size={24} colour="mintText" />
-          <Column grow>
-            <Text preset="name">{paywallWords.plans[plan]}</Text>
-            <Text preset="small" colour="body">
-              {paywallWords.price({ plan, price, currency })}
-            </Text>
-          </Column>
-          {plan === 'yearly' && price < yearOfMonths && (
-            <Tag look="zest" label={paywallWords.saving(Math.floor(100 * (1 - price / yearOfMonths)))} />
-          )}
+          <Spread grow>
+            <Column>
+              <Text preset="name">{paywallWords.plans[plan]}</Text>
+              <Text preset="small" colour="body">
+                {paywallWords.price({ plan, price, currency })}
+              </Text>
+            </Column>
+            {plan === 'yearly' && price < yearOfMonths && (
+              <Tag look="zest" label={paywallWords.saving(Math.floor(100 * (1 - price / yearOfMonths)))} />
+            )}
+          </Spread>
         </Card>
       ))}
     </Column>

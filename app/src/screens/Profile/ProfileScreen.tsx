@@ -39,20 +39,18 @@ export function ProfileScreen() {
       <MintBody
         header={
           <>
-            <TabTitle onMint overline={profileWords.overline} title={profileWords.title} />
-            <Row gap="lg">
-              <FoodDisc picture="cook" size={72} colour="white" />
-              <Column grow gap="sm">
-                <Text preset="strong" numberOfLines={3}>
-                  {email}
-                </Text>
-                <Row wrap>
-                  {tags.length === 0 && <Tag look="white" label={profileWords.eatsEverything} />}
-                  {tags.map((tag) => (
-                    <Tag key={tag} look="white" label={tag} />
-                  ))}
-                </Row>
+            <Row>
+              <Column grow>
+                <TabTitle onMint overline={profileWords.overline} title={profileWords.title} />
               </Column>
+              <FoodDisc picture="cook" size={72} colour="white" />
+            </Row>
+            <Text preset="label">{email}</Text>
+            <Row wrap>
+              {tags.length === 0 && <Tag look="white" label={profileWords.eatsEverything} />}
+              {tags.map((tag) => (
+                <Tag key={tag} look="white" label={tag} />
+              ))}
             </Row>
           </>
         }

@@ -60,7 +60,9 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>) {
           {camera.preview}
           {scan.input && <Image aria-hidden source={{ uri: scan.input }} style={StyleSheet.absoluteFill} />}
           <ScrollView contentContainerStyle={[styles.overlay, Boolean(scan.input) && styles.dimmed]}>
-            {scansLeft !== undefined && <Tag look="zest" label={cameraWords.left(scansLeft)} />}
+            {scansLeft !== undefined && (block || !camera.obstacle) && (
+              <Tag look="zest" label={cameraWords.left(scansLeft)} />
+            )}
             {scan.isRunning && <WaitingCard message={cameraWords.reading[kind]} onCancel={scan.cancel} />}
             {obstacle && (
               <Card style={styles.obstacle}>
@@ -119,6 +121,6 @@ const styles = StyleSheet.create({
   preview: { flex: 1, overflow: 'hidden', borderRadius: corners.hero, backgroundColor: colours.panelRaised },
   overlay: { flexGrow: 1, alignItems: 'center', gap: space.md, padding: space.lg },
   dimmed: { backgroundColor: colours.scrim },
-  obstacle: { alignSelf: 'stretch', marginVertical: 'auto', padding: space.xs },
+  obstacle: { width: '100%', maxWidth: 400, marginVertical: 'auto', padding: space.xs },
   controls: { justifyContent: 'space-evenly' },
 });

@@ -74,7 +74,7 @@ export function DishResultScreen({ route, navigation }: ScreenProps<'DishResult'
               {dishWords.outOf}
             </Text>
           </Text>
-          <Column centred>
+          <Column centred gap="xs">
             <Text preset="overline" colour="quiet">
               {dishWords.nutriScore}
             </Text>

@@ -21,9 +21,7 @@ export function DishScanRow({ scan }: { scan: DishScan }) {
     <Card row style={{ padding: space.md }} onPress={() => routes.push('DishResult', { scan })}>
       <DishPhoto scan={scan} size="thumbnail" />
       <Column grow>
-        <Text preset="name" numberOfLines={2}>
-          {capitalised(scan.title)}
-        </Text>
+        <Text preset="name">{capitalised(scan.title)}</Text>
         <Text preset="small" colour="body">
           {factsText(...facts)}
         </Text>

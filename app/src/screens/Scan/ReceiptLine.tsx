@@ -42,14 +42,14 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line, currency, onC
         <FoodPicture picture={pictureOf(line)} size={30} />
         <Column grow>
           <Spread>
-            <Text preset="name" numberOfLines={2} grow>
+            <Text preset="name" style={styles.name}>
               {line.name}
             </Text>
             {price !== null && (
               <Text preset="label">{moneyText(price, line.priceEur === null ? currency : 'EUR')}</Text>
             )}
           </Spread>
-          <Text preset="caption" colour="quiet" numberOfLines={1}>
+          <Text preset="caption" colour="quiet">
             {line.printed}
           </Text>
           <Spread>
@@ -112,5 +112,7 @@ export function ReceiptLineSheet({ line, purchasedOn, onSave, onClose }: SheetPr
 
 const styles = StyleSheet.create({
   row: { gap: 0, borderRadius: corners.row, paddingVertical: 10, paddingLeft: space.xs },
+  // A long name leaves the price in its place. Only large text sends it below.
+  name: { flexGrow: 1, flexBasis: '68%' },
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

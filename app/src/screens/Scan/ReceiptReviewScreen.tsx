@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { Screen, useScrollingBody } from '../../components/Screen';
-import { Column, Row } from '../../components/Stack';
+import { Column, Spread } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/contexts';
 import { moneyText } from '../../i18n/formats';
@@ -89,19 +89,17 @@ function ReceiptSummary({ receipt, tickedCount }: { receipt: Receipt; tickedCoun
   return (
     <Column gap="md">
       <Card>
-        <Row>
-          <Column grow>
-            <Text preset="section" numberOfLines={2}>
-              {receipt.store ?? receiptWords.unknownStore}
-            </Text>
-            <Text preset="small" colour="body">
-              {receiptWords.ticked(tickedCount, receipt.lines.length)}
-            </Text>
-          </Column>
-          {receipt.total !== null && (
-            <Text preset="figure">{moneyText(receipt.total, receipt.currency)}</Text>
-          )}
-        </Row>
+        <Column>
+          <Spread>
+            <Text preset="section">{receipt.store ?? receiptWords.unknownStore}</Text>
+            {receipt.total !== null && (
+              <Text preset="figure">{moneyText(receipt.total, receipt.currency)}</Text>
+            )}
+          </Spread>
+          <Text preset="small" colour="body">
+            {receiptWords.ticked(tickedCount, receipt.lines.length)}
+          </Text>
+        </Column>
         <DateField
           label={receiptWords.boughtOn}
           hint={receiptWords.datesAreEstimates}

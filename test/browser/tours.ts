@@ -1,13 +1,23 @@
+import type { BrowserContextOptions } from '@playwright/test';
 import { samplePhotoReader } from '../../dev/server/sample-photo-reader';
 import { readPaper } from '../photos/receipt-rows';
 import type { Cook, Opening, Preview } from '../preview/start-preview';
 import { expect } from './fixtures';
-import { allergicTo, anyPhoto, CHICKEN, due, openDishCamera, PESTO_PASTA, stock } from './kitchen';
+import {
+  allergicTo,
+  anyPhoto,
+  CHICKEN,
+  due,
+  openDishCamera,
+  openRecipe,
+  PESTO_PASTA,
+  stock,
+} from './kitchen';
 import type { Phone } from '../preview/phone';
 
 interface Guide {
   preview: Preview;
-  openPhone(cook?: Cook, opening?: Opening): Promise<Phone>;
+  openPhone(cook?: Cook, opening?: Opening & BrowserContextOptions): Promise<Phone>;
   /** Waits for a text, then inspects the screen that shows it. */
   stopAt(text: string | RegExp): Promise<void>;
 }
@@ -147,7 +157,7 @@ export const TOURS: Record<string, (guide: Guide) => Promise<void>> = {
 
   async 'the week and its list'({ preview, openPhone, stopAt }) {
     const cook = await preview.signIn({ subscribed: true });
-    await stock(cook, ...FOODS);
+    const items = await stock(cook, ...FOODS);
     const phone = await openPhone(cook);
     await phone.openTab('Cook');
     await phone.tap(/^Weekly menu/);
@@ -156,6 +166,52 @@ export const TOURS: Record<string, (guide: Guide) => Promise<void>> = {
     await phone.tap('Shopping list');
     await phone.checkbox(/./).first().click();
     await stopAt('Move 1 item to the fridge');
+
+    const chicken = items.find(({ name }) => name === CHICKEN.name)!;
+    await cook.changeItem({ params: { id: chicken.id }, body: { freezer: 'frozen', quantity: 100 } });
+    await preview.billingFor(cook.id).setState('grace');
+    await phone.restart();
+    await phone.openTab('Cook');
+    await expect(phone.text('You are now short of chicken')).toBeVisible();
+    await stopAt('Thaw first: Chicken breast.');
+    await phone.tap(/^Weekly menu/);
+    await stopAt('Your payment did not go through');
+  },
+
+  async 'names to check and open packs'({ preview, openPhone, stopAt }) {
+    const cook = await preview.signIn(allergicTo('tree-nut'));
+    await stock(cook, due('Zorblax saucisse', 1), due('Leeks', 2), due('Salmon', -1), { name: 'Chickpeas' });
+    const recipe = await cook.addRecipe({
+      body: { ...PESTO_PASTA, addIngredients: [{ name: 'chickpeas', quantity: 150, unit: 'g' }] },
+    });
+    const phone = await openPhone(cook);
+    await expect(phone.row('Leeks')).toBeVisible();
+    await phone.tap('Finish soon');
+    await stopAt('Left out until you check the name');
+    await phone.tap('Rename Zorblax saucisse');
+    await stopAt("We can't check this name for allergens");
+    await phone.tap('Close');
+    await phone.tap('Back');
+    await openRecipe(phone, recipe);
+    await phone.tap('Cooked');
+    await stopAt('Cooked anyway');
+    await phone.tap('Cooked anyway');
+    await stopAt('Chickpeas: use by');
+  },
+
+  async 'loading, no camera and no signal'({ preview, openPhone, stopAt }) {
+    const phone = await openPhone(await preview.signIn(), { permissions: [] });
+    await phone.tap('Scan receipt');
+    await stopAt('The camera is off');
+    await phone.page.route(`${preview.url}/shared/*`, () => {});
+    await phone.restart(`/r/${'a'.repeat(24)}`);
+    await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await stopAt('Shared recipe');
+    await phone.loseSignal();
+    await phone.restart(`/r/${'a'.repeat(24)}`);
+    await stopAt('This has not reached your phone yet');
+    await phone.tap('Back');
+    await stopAt('Offline');
   },
 
   async 'the profile, sharing and the share page'({ preview, openPhone, stopAt }) {

@@ -2,6 +2,7 @@ import { ROUTES } from '@zestover/core';
 import { describe, expect, test } from 'vitest';
 import { accountContract } from './account';
 import { fridgeContract } from './fridge';
+import { lateChangeContract } from './late-changes';
 import { planContract } from './plan';
 import { recipeContract } from './recipes';
 import { scanContract } from './scans';
@@ -13,6 +14,7 @@ describe.each(await useBothServers())('$name', (server) => {
   scanContract(server);
   recipeContract(server);
   planContract(server);
+  lateChangeContract(server);
 
   test('the tests above have reached every route', () => {
     expect([...server.reached].sort()).toEqual(Object.keys(ROUTES).sort());

@@ -1,11 +1,11 @@
-import { Refusal, REFUSAL_STATUS, ROUTES, type Route, type RouteName } from '@zestover/core';
+import { identityOf, Refusal, REFUSAL_STATUS, ROUTES, type Route, type RouteName } from '@zestover/core';
 import type * as z from 'zod';
 import { accountRoutes } from './account-routes';
 import type { Handlers, Parts } from './call';
 import { fridgeRoutes } from './fridge-routes';
 import { planRoutes } from './plan-routes';
 import { recipeRoutes } from './recipe-routes';
-import { describeUser, refuseAsMissing, type Records } from './records';
+import { refuseAsMissing, type Records } from './records';
 import { scanRoutes } from './scan-routes';
 import { sharingRoutes } from './sharing-routes';
 
@@ -75,10 +75,10 @@ async function handle(parts: Parts, records: Records, request: PlainRequest): Pr
     photo: request.photo,
   };
 
-  const isDoneOnce = !route.open && (route.method === 'post' || name === 'changeUser');
-  const replayKey = isDoneOnce && request.idempotencyKey && `${request.path} ${request.idempotencyKey}`;
+  const { path, idempotencyKey: key } = request;
+  const replayKey = key && identityOf(route, { path, key, body: input.body });
   const first = replayKey && home?.replies.get(replayKey);
-  if (first) return name === 'changeUser' ? json(200, describeUser(home!)) : first;
+  if (first) return route.method === 'patch' ? handle(parts, records, { ...request, method: 'get' }) : first;
 
   // Each handler's own input type comes from the same schemas that are applied here.
   const result = await (HANDLERS[name] as (call: object) => unknown)({

@@ -33,12 +33,20 @@ export const EVENTS = {
   editAnswered: ({ network }) => network.finish(network.editInFlight()),
   editAnsweredLate: ({ network }) => network.reachServer(network.editInFlight()),
   editDropped: ({ network }) => network.finish(network.editInFlight(), 'unreachable'),
+  editArrivesLate: ({ network }, roll) => network.arriveLate(roll),
+  editFails: ({ network }) => network.finish(network.editInFlight(), 'internal'),
   replyLost: ({ network }) => network.finish(network.editInFlight(), 'lost-reply'),
   readsAnsweredLate: ({ phone, network }) => phone.catchUp().then(network.readsReachServer),
   async readsOvertakeEdit({ phone, network }) {
     await phone.catchUp();
     await network.reachServer(network.editInFlight());
     await network.finishReads();
+  },
+  async readsPassFailingEdit({ phone, network }) {
+    await phone.catchUp();
+    await network.finish(network.editInFlight(), 'internal');
+    await wait();
+    await network.finishAll();
   },
   timePasses: (_, roll) => wait(roll % 2 ? 3000 : 45_000),
   appReturns: ({ phone }) => phone.catchUp(),
@@ -141,6 +149,8 @@ export async function play(steps: Step[]): Promise<{ edits: EditName[]; setAside
   for (const step of [...steps, ...calm]) {
     if (step.what in TAPS) TAPS[step.what as EditName](handOf(step));
     else await EVENTS[step.what as keyof typeof EVENTS](scenes[step.by]!, step.roll);
+    // No request is under way for as long as the server remembers.
+    if (step.what === 'serverForgetsReplies') for (const { network } of scenes) network.dropDelayed();
     await lookAtPhones();
   }
 

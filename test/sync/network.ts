@@ -15,6 +15,7 @@ interface Flight {
 /** One phone's connection, on which nothing moves until it is told to. `pick` chooses among what is under way. */
 export function createNetwork(server: MemoryServer) {
   let flights: Flight[] = [];
+  let editsSent: PlainRequest[] = [];
 
   /** A request that the phone has given up on is gone. */
   const underWay = () => (flights = flights.filter(({ sentAt }) => Date.now() - sentAt < APP_TIMEOUT_MS));
@@ -29,10 +30,18 @@ export function createNetwork(server: MemoryServer) {
   }
 
   return {
-    adapter: adapterFor(
-      (request) => new Promise((end) => flights.push({ request, end, sentAt: Date.now() })),
-    ),
+    adapter: adapterFor((request) => {
+      if (request.idempotencyKey) editsSent.push(request);
+      return new Promise((end) => flights.push({ request, end, sentAt: Date.now() }));
+    }),
     finish,
+
+    /** A try that was delayed on its way arrives after all, and nobody hears the reply. */
+    async arriveLate(pick: number) {
+      const request = editsSent[pick % editsSent.length];
+      if (request) await server.carryOut(request);
+    },
+    dropDelayed: () => void (editsSent = []),
 
     /** The server does the work, and its reply is still on the way. */
     async reachServer(pick: number) {

@@ -35,3 +35,14 @@ export function route<Shape extends RouteShape>(
 export function fillPath(path: string, params: Record<string, string> = {}): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
 }
+
+export function takesKey({ method, path }: Route): boolean {
+  return method === 'patch' || (method === 'post' && !path.startsWith('/auth/'));
+}
+
+/** Equal for a request with an Idempotency-Key and each of its repeats. */
+export function identityOf(route: Route, { path, key, body }: { path: string; key: string; body: unknown }) {
+  if (!takesKey(route)) return undefined;
+  const changesRecord = route.method === 'patch' && route.params;
+  return changesRecord ? `${path} ${key} ${JSON.stringify(body)}` : `${path} ${key}`;
+}

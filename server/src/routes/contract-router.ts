@@ -1,4 +1,4 @@
-import { ROUTES, type Route, type RouteName } from '@zestover/core';
+import { identityOf, ROUTES, type Route, type RouteName } from '@zestover/core';
 import express, { type Request, type RequestHandler, type Response, type Router } from 'express';
 import type { ServerParts } from '../parts/server-parts';
 import { visitorOf } from '../services/caller';
@@ -8,11 +8,10 @@ import { HANDLERS } from './handlers';
 import { bodyOf, validated } from './input';
 import { refuseUnknownPath } from './refusals';
 
-async function callerOf(parts: ServerParts, route: Route, request: Request) {
-  if (route.open) return visitorOf(parts);
-  const caller = await requireCaller(visitorOf(parts), request.headers.authorization);
+function replayKeyOf(route: Route, request: Request, body: unknown): string | undefined {
   const key = request.get('Idempotency-Key');
-  return key ? { ...caller, replayKey: hashOf(`${request.path} ${key}`) } : caller;
+  const identity = key && identityOf(route, { path: request.path, key, body });
+  return identity ? hashOf(identity) : undefined;
 }
 
 function send(response: Response, route: Route, reply: unknown): void {
@@ -31,10 +30,12 @@ function serveRoute(parts: ServerParts, name: RouteName): RequestHandler {
   // Each handler's own input type comes from the same schemas that are applied here.
   const handle = HANDLERS[name] as (call: object) => Promise<unknown>;
   return async (request, response) => {
-    const caller = await callerOf(parts, route, request);
+    const visitor = visitorOf(parts);
+    const sender = route.open ? visitor : await requireCaller(visitor, request.headers.authorization);
     const params = route.params && (route.params.safeParse(request.params).data ?? refuseUnknownPath());
     const query = route.query && validated(route.query, request.query);
     const body = route.body && validated(route.body, await bodyOf(request, response));
+    const caller = { ...sender, replayKey: replayKeyOf(route, request, body) };
     send(response, route, await handle({ caller, params, query, body, request, response }));
   };
 }

@@ -1,5 +1,5 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { refusalSchema, ROUTES, type Route } from '@zestover/core';
+import { refusalSchema, ROUTES, takesKey, type Route } from '@zestover/core';
 import * as z from 'zod';
 
 const BYTES = { type: 'string', format: 'binary' } as const;
@@ -9,7 +9,7 @@ const PHOTO_FORM = {
   },
 };
 const REPLAY_HEADER = z.object({
-  'Idempotency-Key': z.string().optional().describe('A repeat with the same key returns the first success.'),
+  'Idempotency-Key': z.string().optional().describe('A repeat with the same key changes nothing more.'),
 });
 
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
@@ -21,8 +21,6 @@ function successOf({ image, reply, creates }: Route): RouteConfig['responses'] {
 }
 
 function describeRoute(operationId: string, route: Route): RouteConfig {
-  const takesKey =
-    route === ROUTES.changeUser || (route.method === 'post' && !route.path.startsWith('/auth/'));
   const content = route.photo ? PHOTO_FORM : route.body && json(route.body);
   return {
     operationId,
@@ -33,7 +31,7 @@ function describeRoute(operationId: string, route: Route): RouteConfig {
     request: {
       params: route.params,
       query: route.query,
-      headers: takesKey ? REPLAY_HEADER : undefined,
+      headers: takesKey(route) ? REPLAY_HEADER : undefined,
       body: content && { content },
     },
     responses: { ...successOf(route), default: { description: 'Refused.', content: json(refusalSchema) } },

@@ -13,7 +13,7 @@ import { refuseAsMissing, type Caller } from './caller';
 import { DAY } from './durations';
 import { forgetCounters } from './rate-limits';
 import { hashOf } from './secrets';
-import { commitOnce, inTurn } from './transactions';
+import { changeOnce, inTurn } from './transactions';
 
 /** A removal that arrives again must not erase an allergy added back since, however long the phone was away. */
 const CHANGES_REMEMBERED = 3650 * DAY;
@@ -38,7 +38,7 @@ export async function changeUser(caller: Caller, change: UserChange): Promise<Us
     }
     await caller.db.update(Users, { id }, { alertLeadDays, timeZone, onboarded, preferences });
   }
-  await commitOnce(caller, apply, CHANGES_REMEMBERED);
+  await changeOnce(caller, apply, CHANGES_REMEMBERED);
   return describeUser({ ...caller, user: await storedUser(caller) });
 }
 

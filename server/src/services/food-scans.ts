@@ -8,7 +8,7 @@ import { readPage, type PageQuery } from './history';
 import { deleteWithPhoto, photoPath, type Upload } from './photos';
 import { countAgainst } from './rate-limits';
 import { withScanSlot } from './scan-quota';
-import { commitOnce } from './transactions';
+import { changeOnce, commitOnce } from './transactions';
 
 const KEPT_PIXELS = 600_000;
 
@@ -76,12 +76,11 @@ export async function correctDishScan(
   id: string,
   components: DishComponent[],
 ): Promise<DishScan> {
-  const { db, user } = caller;
-  await db.update(
-    DishScans,
-    { userId: user.id, id },
-    { components, ...scoreDish(components, user.preferences) },
-  );
+  await changeOnce(caller, async ({ db, user }) => {
+    const scored = { components, ...scoreDish(components, user.preferences) };
+    const { affected } = await db.update(DishScans, { userId: user.id, id }, scored);
+    if (!affected) refuseAsMissing('dish scan');
+  });
   return getDishScan(caller, id);
 }
 

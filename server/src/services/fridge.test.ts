@@ -64,6 +64,17 @@ test('edits of different fields, made at once through two servers, all hold', as
   }
 });
 
+test('tries of one change that race with the next change never undo it', async () => {
+  const sam = await server.signIn();
+  const params = await sam.addItem({ body: { name: 'eggs' } });
+  for (let round = 0; round < 10; round++) {
+    const tries = times(8, () => sam.changeItem({ params, body: { quantity: 1 }, key: `first ${round}` }));
+    await Promise.race(tries);
+    await Promise.all([sam.changeItem({ params, body: { quantity: 2 }, key: `next ${round}` }), ...tries]);
+    expect((await sam.getItem({ params })).quantity).toBe(2);
+  }
+});
+
 test('a deleted item takes no edit, can be deleted again, and comes back with Undo', async () => {
   const sam = await server.signIn();
   const params = await sam.addItem({ body: { name: 'milk' } });

@@ -18,7 +18,7 @@ import { deleteWithPhoto, photoPath, type Upload } from './photos';
 import { countAgainst, giveBack } from './rate-limits';
 import { hashOf } from './secrets';
 import { stockFridge } from './stock';
-import { commitOnce, inTurn } from './transactions';
+import { changeOnce, commitOnce } from './transactions';
 
 /** Enough to check a line against the print. */
 const KEPT_PIXELS = 2_000_000;
@@ -76,11 +76,12 @@ async function saveReview({ db, user }: Caller, receipt: Receipt): Promise<Recei
 }
 
 /** A confirmed receipt is the record of what went into the fridge, and changes no more. */
-export function correctReceipt(caller: Caller, id: string, change: ReceiptChange): Promise<Receipt> {
-  return inTurn(caller, async (caller) => {
+export async function correctReceipt(caller: Caller, id: string, change: ReceiptChange): Promise<Receipt> {
+  await changeOnce(caller, async (caller) => {
     const receipt = await getReceipt(caller, id);
-    return receipt.confirmedAt ? receipt : saveReview(caller, changeReceipt(receipt, change));
+    if (!receipt.confirmedAt) await saveReview(caller, changeReceipt(receipt, change));
   });
+  return getReceipt(caller, id);
 }
 
 export function confirmReceipt(

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { completeRecipe, relink, type NewRecipe, type Recipe } from '@zestover/core';
 import { RecipeImages, Recipes } from '../entities';
-import type { Caller } from './caller';
+import { refuseAsMissing, type Caller } from './caller';
 import { readPage, type PageQuery } from './history';
 import { fileRecipes, ownRecipe, toRecipe } from './recipe-box';
 import { kitchenOf } from './stock';
-import { commitOnce, inTurn } from './transactions';
+import { changeOnce, commitOnce, inTurn } from './transactions';
 import { dropDinner } from './week-plans';
 
 export function listRecipes({ db, user }: Caller, query: PageQuery & { favourite?: 'true' }) {
@@ -32,7 +32,10 @@ export function addRecipe(
 }
 
 export async function setFavourite(caller: Caller, id: string, favourite: boolean): Promise<Recipe> {
-  await caller.db.update(Recipes, { userId: caller.user.id, id, deleted: false }, { favourite });
+  await changeOnce(caller, async ({ db, user }) => {
+    const { affected } = await db.update(Recipes, { userId: user.id, id, deleted: false }, { favourite });
+    if (!affected) refuseAsMissing('recipe');
+  });
   return getRecipe(caller, id);
 }
 

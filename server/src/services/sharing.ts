@@ -13,7 +13,7 @@ import { IsNull, Not } from 'typeorm';
 import { Adoptions, Recipes, Users, type RecipeRow } from '../entities';
 import type { Caller, Visitor } from './caller';
 import { fileRecipes, ownRecipe, toRecipe } from './recipe-box';
-import { setFavourite } from './recipes';
+import { getRecipe } from './recipes';
 import { newSecret } from './secrets';
 import { findCaller } from './sessions';
 import { kitchenOf } from './stock';
@@ -84,7 +84,10 @@ export function adoptRecipe(caller: Caller, code: string): Promise<Recipe> {
       { ...held, ...lineage },
       ...(original.userId === user.id ? [{ ...held, id: original.id }] : []),
     ]);
-    if (own) return setFavourite(caller, own.id, true);
+    if (own) {
+      await db.update(Recipes, { userId: user.id, id: own.id }, { favourite: true });
+      return getRecipe(caller, own.id);
+    }
 
     const text = relink(sharedSnapshot(toRecipe(shared)), await kitchenOf(caller));
     const copy: Recipe = { ...completeRecipe(text, randomUUID(), now), source: 'shared', favourite: true };

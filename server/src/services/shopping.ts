@@ -16,7 +16,7 @@ import { In } from 'typeorm';
 import { ShoppingItems, type ShoppingRow } from '../entities';
 import { refuseAsMissing, todayOf, type Caller } from './caller';
 import { stockFridge } from './stock';
-import { commitOnce } from './transactions';
+import { changeOnce, commitOnce } from './transactions';
 
 const LOCKED = { mode: 'pessimistic_write' } as const;
 
@@ -53,13 +53,12 @@ export async function changeShoppingItem(caller: Caller, id: string, change: Sho
   const fields = Object.keys(change);
   if (fields.length === 0) return getShoppingItem(caller, id);
   const edited = fields.some((field) => field !== 'bought');
-  const { raw } = await caller.db
-    .createQueryBuilder()
-    .update(ShoppingItems, { ...change, ...(edited && { edited }) })
-    .where({ ...onListOf(caller), id })
-    .returning('*')
-    .execute();
-  return toShoppingItem((raw as ShoppingRow[])[0] ?? refuseAsMissing('row'));
+  await changeOnce(caller, async ({ db }) => {
+    const row = { ...onListOf(caller), id };
+    const { affected } = await db.update(ShoppingItems, row, { ...change, ...(edited && { edited }) });
+    if (!affected) refuseAsMissing('row');
+  });
+  return getShoppingItem(caller, id);
 }
 
 export async function deleteShoppingItem(caller: Caller, id: string): Promise<undefined> {

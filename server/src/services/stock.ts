@@ -2,6 +2,8 @@ import { fridgeItemSchema, inFridge, LIMITS, Refusal, type FridgeItem, type Kitc
 import type { EntityManager } from 'typeorm';
 import { FridgeItems } from '../entities';
 import { todayOf, type Caller } from './caller';
+import { instantAfter } from './durations';
+import { REPLAYS_KEPT } from './transactions';
 
 // Items are read and edited far more than anything else, so those two skip the query builder.
 const FIELDS = fridgeItemSchema.keyof().options;
@@ -59,28 +61,38 @@ export async function stockFridge(caller: Caller, items: readonly FridgeItem[]):
 /**
  * Reads an item and writes its revision, in two round trips. If another write came between them, which the
  * row's `xmin` shows, it starts again under a lock. Resolves to undefined when there is no such item.
+ * The same two statements do the work of `changeOnce`.
  */
 export async function reviseItem(caller: Caller, id: string, revise: (item: FridgeItem) => FridgeItem) {
-  async function attempt(db: EntityManager, lock: '' | 'FOR UPDATE'): Promise<FridgeItem | undefined> {
-    const key = [caller.user.id, id];
-    const [row] = await db.query<(FridgeItem & { xmin: string })[]>(
-      `SELECT xmin, ${OWN_ITEMS} AND id = $2 ${lock}`,
-      key,
+  const keys = [caller.user.id, id, caller.replayKey];
+
+  async function attempt(db: EntityManager): Promise<FridgeItem | undefined> {
+    const [row] = await db.query<(FridgeItem & { xmin: string; isRepeat: boolean })[]>(
+      `SELECT xmin, EXISTS (SELECT FROM replays WHERE "userId" = $1 AND "keyHash" = $3) AS "isRepeat",
+              ${OWN_ITEMS} AND id = $2`,
+      keys,
     );
     if (!row) return undefined;
 
-    const { xmin, ...item } = row;
+    const { xmin, isRepeat, ...item } = row;
+    if (isRepeat) return item;
     const revised = revise(item);
     const changed = FIELDS.filter((field) => revised[field] !== item[field]);
-    if (changed.length === 0) return revised;
+    if (changed.length === 0 && !caller.replayKey) return revised;
     if (item.status !== 'active' && revised.status === 'active') await requireRoom({ ...caller, db }, 1);
 
-    const assignments = changed.map((field, index) => `"${field}" = $${index + 4}`).join(', ');
-    const [, written] = await db.query<[unknown, number]>(
-      `UPDATE fridge_items SET ${assignments} WHERE "userId" = $1 AND id = $2 AND xmin = $3`,
-      [...key, xmin, ...changed.map((field) => revised[field])],
+    const assignments = changed.map((field, index) => `"${field}" = $${index + 6}`).join(', ') || 'id = id';
+    const [written] = await db.query<object[]>(
+      `WITH written AS (
+         UPDATE fridge_items SET ${assignments} WHERE "userId" = $1 AND id = $2 AND xmin = $4 RETURNING 1
+       ), remembered AS (
+         INSERT INTO replays ("userId", "keyHash", "expiresAt")
+         SELECT $1, $3::text, $5 FROM written WHERE $3 IS NOT NULL
+       ) TABLE written`,
+      [...keys, xmin, instantAfter(caller.now, REPLAYS_KEPT), ...changed.map((field) => revised[field])],
     );
-    return written ? revised : db.transaction((db) => attempt(db, 'FOR UPDATE'));
+    if (written) return revised;
+    return db.transaction((db) => lockItems({ ...caller, db }, [id]).then(() => attempt(db)));
   }
-  return attempt(caller.db, '');
+  return attempt(caller.db);
 }

@@ -2,7 +2,7 @@ import { Replays } from '../entities';
 import type { Caller } from './caller';
 import { DAY, instantAfter } from './durations';
 
-const REPLAYS_KEPT = 2 * DAY;
+export const REPLAYS_KEPT = 2 * DAY;
 
 type Work<Result> = (caller: Caller) => Promise<Result>;
 
@@ -38,4 +38,9 @@ export function commitOnce<Reply>(caller: Caller, work: Work<Reply>, keptFor = R
     return reply;
   }
   return inTurn(caller, (caller) => unlessRepeated(caller, workAndRemember));
+}
+
+/** A try that was delayed on its way changes nothing, so it cannot undo what came after its retry. */
+export function changeOnce(caller: Caller, change: Work<unknown>, keptFor?: number): Promise<void> {
+  return commitOnce(caller, async (caller) => void (await change(caller)), keptFor);
 }

@@ -12,12 +12,14 @@ export const dishScanEdits = {
   correctDishScan: editKind<DishScan>({
     send: (api, { id, components }) => api('changeDishScan', { params: { id }, body: { components } }),
     about: (scan) => scan.title,
+    records: (scan) => [scan.id],
     shows: { dishScans: (scans, corrected) => withRowChanged(scans, corrected.id, () => corrected) },
   }),
 
   deleteDishScan: editKind<DishScan>({
     send: (api, { id }) => api('deleteDishScan', { params: { id } }),
     about: (scan) => scan.title,
+    records: (scan) => [scan.id],
     shows: { dishScans: (scans, { id }) => scans.filter((scan) => scan.id !== id) },
   }),
 };

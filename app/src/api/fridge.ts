@@ -25,17 +25,20 @@ export const fridgeReads = {
 };
 
 const itemName = ({ item }: { item: FridgeItem }) => item.name;
+const itemId = ({ item }: { item: FridgeItem }) => [item.id];
 
 export const fridgeEdits = {
   addItem: editKind<{ item: FridgeItem }>({
     send: (api, { item }) => api('addItem', { body: item }),
     about: itemName,
+    records: itemId,
     shows: { fridge: (items, { item }) => inFridge(withRows(items, [item])) },
   }),
 
   changeItem: editKind<{ item: FridgeItem; change: Omit<ItemChange, 'status' | 'statusAt'> }>({
     send: (api, { item, change }) => api('changeItem', { params: { id: item.id }, body: change }),
     about: itemName,
+    records: itemId,
     shows: {
       fridge: (items, { item, change }) =>
         inFridge(withRowChanged(items, item.id, (row) => changeItem(row, change, new Date()))),
@@ -45,6 +48,7 @@ export const fridgeEdits = {
   removeItem: editKind<Removal>({
     send: (api, { item, ...body }) => api('changeItem', { params: { id: item.id }, body }),
     about: itemName,
+    records: itemId,
     shows: {
       fridge: (items, { item }) => items.filter((row) => row.id !== item.id),
       impact: (impact, { item, status }) =>
@@ -56,6 +60,7 @@ export const fridgeEdits = {
     send: (api, { item, statusAt }) =>
       api('changeItem', { params: { id: item.id }, body: { status: 'active', statusAt } }),
     about: itemName,
+    records: itemId,
     shows: {
       fridge: (items, { item }) => inFridge(withRows(items, [item])),
       impact: (impact, { item, status }) =>
@@ -66,6 +71,7 @@ export const fridgeEdits = {
   takePortion: editKind<{ item: FridgeItem; portion: Required<Portion> }>({
     send: (api, { item, portion }) => api('takePortion', { params: { id: item.id }, body: portion }),
     about: itemName,
+    records: itemId,
     shows: {
       fridge: (items, { item, portion }) =>
         inFridge(withRowChanged(items, item.id, (row) => split(row, portion))),
@@ -78,6 +84,7 @@ export const fridgeEdits = {
     send: (api, { id, purchasedOn, lines }) =>
       api('confirmReceipt', { params: { id }, body: { purchasedOn, lines } }),
     about: () => commonWords.yourReceipt,
+    records: ({ id, lines }) => [id, ...lines.map((line) => line.id)],
     shows: { fridge: (items, receipt) => inFridge(withRows(items, tickedItems(receipt))) },
   }),
 };

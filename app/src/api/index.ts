@@ -1,3 +1,4 @@
+import { inFridge, type FridgeItem } from '@zestover/core';
 import type { Api } from './client';
 import { dishScanEdits, dishScanReads } from './dish-scans';
 import { fridgeEdits, fridgeReads } from './fridge';
@@ -33,6 +34,8 @@ export const kindOf = (edit: Edit) => EDITS[edit.name] as EditKind<unknown>;
 
 export const touchedBy = (edit: Edit) => Object.keys(kindOf(edit).shows) as ResourceName[];
 
+export const recordsOf = (edit: Edit) => kindOf(edit).records(edit.details);
+
 export function layOver<Name extends ResourceName>(
   name: Name,
   data: Resources[Name],
@@ -40,3 +43,18 @@ export function layOver<Name extends ResourceName>(
 ): Resources[Name] {
   return edits.reduce((shown, edit) => kindOf(edit).shows[name]?.(shown, edit.details) ?? shown, data);
 }
+
+type Rewind<Data> = (read: Data, cached: Data, edits: Edit[]) => Data;
+
+/**
+ * An earlier try of a failing edit may have been carried out. So that it cannot show twice, the amounts that it
+ * changes are taken from the cache. Elsewhere an edit only sets fields.
+ */
+export const AS_BEFORE: { [Name in ResourceName]?: Rewind<Resources[Name]> } = {
+  fridge(read, cached, edits) {
+    const edited = new Set(edits.flatMap(recordsOf));
+    const isEdited = ({ id }: FridgeItem) => edited.has(id);
+    return inFridge([...read.filter((item) => !isEdited(item)), ...cached.filter(isEdited)]);
+  },
+  impact: (read, cached, edits) => (layOver('impact', cached, edits) === cached ? read : cached),
+};

@@ -36,6 +36,7 @@ export const recipeEdits = {
     send: (api, { recipe, favourite }) =>
       api('changeRecipe', { params: { id: recipe.id }, body: { favourite } }),
     about: ({ recipe }) => recipe.title,
+    records: ({ recipe }) => [recipe.id],
     shows: {
       recipes: (recipes, { recipe, favourite }) =>
         withRowChanged(withRows(recipes, [recipe]), recipe.id, (row) => ({ ...row, favourite })),
@@ -46,6 +47,9 @@ export const recipeEdits = {
   cookRecipe: editKind<{ id: string; title: string; meal: Required<Meal>; savings: Savings }>({
     send: (api, { id, meal }) => api('cookRecipe', { params: { id }, body: meal }),
     about: ({ title }) => title,
+    records: ({ id, meal }) => [id, ...meal.uses.map((use) => use.fridgeItemId)],
+    // The server takes a cooked dinner's rows off the list, unless it knows that they were ticked.
+    follows: 'shopping',
     shows: {
       // The eaten parts drop out of the list, so their ids do not matter here.
       fridge: (items, { meal }) => inFridge(withRows(cookMeal(items, meal, () => meal.id).changed, items)),

@@ -30,6 +30,10 @@ export interface EditKind<Details> {
   send(api: Api, details: Details): Promise<unknown>;
   /** Names the edit in a notice, should the server refuse it. */
   about(details: Details): string;
+  /** The ids of what it changes. It never overtakes an edit that names one of them. */
+  records(details: Details): string[];
+  /** Nor does it overtake any edit of this resource. */
+  follows?: ResourceName;
   /** How the edit shows in each resource until the server has it. */
   shows: { [Name in ResourceName]?: (data: Resources[Name], details: Details) => Resources[Name] };
 }

@@ -14,6 +14,7 @@ export const userEdits = {
   changeUser: editKind<UserChange>({
     send: (api, body) => api('changeUser', { body }),
     about: () => commonWords.yourPreferences,
+    records: () => ['me'],
     shows: { user: changeSettings },
   }),
 };

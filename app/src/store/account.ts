@@ -1,6 +1,7 @@
 import type { DetectedIngredient, Receipt } from '@zestover/core';
 import { createStore } from 'zustand/vanilla';
 import {
+  AS_BEFORE,
   layOver,
   READS,
   RESOURCE_NAMES,
@@ -10,7 +11,7 @@ import {
   type EditName,
 } from '../api';
 import type { Api } from '../api/client';
-import { needsInternet } from '../api/problem';
+import { needsInternet, type Problem } from '../api/problem';
 import type { ResourceName, Resources } from '../api/resource';
 import { openCache } from './cache';
 import { createEditQueue, type QueuedEdits } from './edit-queue';
@@ -73,25 +74,36 @@ export async function openAccount(
     shelf,
     onAnswered(edit, accepted) {
       if (accepted) moveIntoCache(edit);
+      touchedBy(edit).forEach(noteChange);
       touchedBy(edit).forEach((name) => outdated.add(name));
     },
-    onEmpty() {
+    onSent() {
       outdated.forEach((name) => void renew(name));
       outdated.clear();
     },
   });
 
-  async function sendEdits() {
+  const editsOf = (name: ResourceName) =>
+    queue.store.getState().waiting.filter((edit) => touchedBy(edit).includes(name));
+
+  /** Rejects if an edit of one of these resources is left waiting. */
+  async function sendEdits(needed: readonly ResourceName[] = RESOURCE_NAMES) {
     const problem = await queue.send();
-    if (problem || queue.store.getState().waiting.length > 0) throw problem ?? needsInternet();
+    if (needed.some((name) => editsOf(name).length > 0)) throw problem ?? needsInternet();
   }
 
   /** An answer that a change overtook may or may not hold that change, so it is asked for again. */
   async function read<Name extends ResourceName>(name: Name): Promise<Resources[Name]> {
-    while (queue.store.getState().waiting.some((edit) => touchedBy(edit).includes(name))) await sendEdits();
+    if (editsOf(name).length > 0) {
+      await sendEdits([name]).catch((problem: Problem) => {
+        if (problem.code !== 'internal') throw problem;
+      });
+    }
     const changesBefore = changesMade.get(name);
     const data = await READS[name](api);
-    return changesMade.get(name) === changesBefore ? data : read(name);
+    if (changesMade.get(name) !== changesBefore) return read(name);
+    const [cached, failing] = [cache.get(name), editsOf(name)];
+    return cached && failing.length > 0 ? (AS_BEFORE[name]?.(data, cached, failing) ?? data) : data;
   }
 
   const queryFor = <Name extends ResourceName>(name: Name) => ({

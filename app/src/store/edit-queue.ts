@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { kindOf, type Edit } from '../api';
+import { kindOf, recordsOf, touchedBy, type Edit } from '../api';
 import type { Api } from '../api/client';
 import { asProblem, mayPass, type Problem } from '../api/problem';
 import type { Shelf } from './shelf';
@@ -17,11 +17,22 @@ interface QueueParts {
   shelf: Shelf<{ queue: QueuedEdits }>;
   /** Called just before the edit leaves the queue, in the same tick. */
   onAnswered(edit: Edit, accepted: boolean): void;
-  onEmpty(): void;
+  /** Called once every edit has been sent that can be. */
+  onSent(): void;
+}
+
+/** The first edit that has not failed, and need not wait for one that has. */
+function nextToSend(waiting: Edit[], failed: Set<Edit>): Edit | undefined {
+  const heldUp = new Set<string | undefined>();
+  for (const edit of waiting) {
+    const mustWait = [...recordsOf(edit), kindOf(edit).follows].some((needed) => heldUp.has(needed));
+    if (!mustWait && !failed.has(edit)) return edit;
+    for (const changed of [...recordsOf(edit), ...touchedBy(edit)]) heldUp.add(changed);
+  }
 }
 
 /** Sends edits one at a time, in the order in which they were made, until the server has answered each. */
-export function createEditQueue({ api, shelf, onAnswered, onEmpty }: QueueParts) {
+export function createEditQueue({ api, shelf, onAnswered, onSent }: QueueParts) {
   const store = createStore<QueuedEdits>(() => shelf.get('queue') ?? { waiting: [], setAside: [] });
   store.subscribe((queue) => shelf.save('queue', queue));
 
@@ -43,7 +54,7 @@ export function createEditQueue({ api, shelf, onAnswered, onEmpty }: QueueParts)
       : [];
     onAnswered(edit, !refusal);
     store.setState(({ waiting, setAside }) => ({
-      waiting: waiting.slice(1),
+      waiting: waiting.filter((other) => other !== edit),
       setAside: [...setAside, ...notices],
     }));
     retryMs = FIRST_RETRY_MS;
@@ -55,22 +66,29 @@ export function createEditQueue({ api, shelf, onAnswered, onEmpty }: QueueParts)
     retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
   }
 
-  async function sendFrom(edit: Edit): Promise<Problem | undefined> {
-    await shelf.written();
-    const problem = isOpen ? await deliver(edit) : undefined;
-    if (!isOpen || (problem && mayPass(problem))) {
-      sending = undefined;
-      retryLater();
-      return problem;
+  /** A 500 may be the fault of one edit, so the others are tried. Any other problem would meet them all. */
+  async function sendFrom(first: Edit): Promise<Problem | undefined> {
+    const failed = new Set<Edit>();
+    let edit: Edit | undefined = first;
+    let holdUp: Problem | undefined;
+    while (edit) {
+      await shelf.written();
+      const problem = isOpen ? await deliver(edit) : undefined;
+      if (isOpen && !(problem && mayPass(problem))) settle(edit, problem);
+      else {
+        holdUp = problem;
+        if (!isOpen || problem?.code !== 'internal') break;
+        failed.add(edit);
+      }
+      edit = nextToSend(store.getState().waiting, failed);
     }
-    settle(edit, problem);
-    const [next] = store.getState().waiting;
-    if (next) return sendFrom(next);
     sending = undefined;
-    onEmpty();
+    if (holdUp) retryLater();
+    if (!edit) onSent();
+    return holdUp;
   }
 
-  /** Resolves once nothing waits, or with the problem that holds the queue up. */
+  /** Resolves once nothing waits, or with the problem that holds the rest up. */
   async function send(): Promise<Problem | undefined> {
     clearTimeout(retry);
     const [first] = store.getState().waiting;

@@ -38,7 +38,10 @@ function start({ isLinked = true, isConfigured = true, fails = false } = {}) {
 const leakyError = () =>
   Object.assign(new TypeError(SECRET, { cause: SECRET }), { config: { data: SECRET } });
 
-beforeEach(() => void jest.resetModules());
+beforeEach(() => {
+  jest.resetModules();
+  Object.assign(globalThis, { __DEV__: true, HermesInternal: undefined });
+});
 
 test('a report holds the user id, the kind of error and where it happened, and nothing else', async () => {
   const { reports, sent } = start();
@@ -64,16 +67,37 @@ test.each([
   expect(JSON.stringify(sent)).not.toMatch(/peanut|abc123/);
 });
 
-test("Crashlytics watches for unhandled rejections only on a Promise that the app doesn't use", () => {
-  const enginePromise = Promise;
-  const enablePromiseRejectionTracker = jest.fn();
-  globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker };
-  start();
-  delete globalThis.HermesInternal;
-  expect(Promise).toBe(enginePromise);
-  expect(require('promise/setimmediate/core')).not.toBe(Promise);
-  expect(enablePromiseRejectionTracker).not.toHaveBeenCalled();
-});
+/** Hermes builds its Promise and its tracker from a copy of the `promise` package, apart from Crashlytics' own. */
+function hermesRelease() {
+  let HermesPromise;
+  jest.isolateModules(() => {
+    HermesPromise = require('promise/setimmediate');
+    const { enable } = require('promise/setimmediate/rejection-tracking');
+    globalThis.HermesInternal = { enablePromiseRejectionTracker: enable };
+  });
+  globalThis.__DEV__ = false;
+  return HermesPromise;
+}
+
+test.each([
+  ['an error', leakyError(), 'TypeError'],
+  ['a text', SECRET, 'string'],
+  ['a record', { allergies: [SECRET] }, 'object'],
+])(
+  'an unhandled rejection with %s is reported once, scrubbed, and is no crash',
+  async (_, reason, message) => {
+    const HermesPromise = hermesRelease();
+    const { sent } = start();
+    jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+    HermesPromise.reject(reason);
+    HermesPromise.reject(reason).catch(() => undefined);
+    jest.runAllTimers();
+    jest.useRealTimers();
+    await settle();
+    expect(sent).toMatchObject([['recordErrorPromise', { message }]]);
+    expect(JSON.stringify(sent)).not.toMatch(/peanut|abc123/);
+  },
+);
 
 test.each([{ isLinked: false }, { isConfigured: false }, { fails: true }])(
   'with %o the app carries on',

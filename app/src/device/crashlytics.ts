@@ -2,6 +2,13 @@ import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import type { CrashReports } from './device';
 import { scrubError } from './scrub-error';
 
+interface Hermes {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: true;
+    onUnhandled(id: number, reason: unknown): void;
+  }): void;
+}
+
 async function quietly(action: () => unknown) {
   try {
     await action();
@@ -22,8 +29,19 @@ export function startCrashlytics(): CrashReports {
   const sendAndCrash = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => sendAndCrash(scrubError(error), isFatal));
 
+  const report = (error: unknown) =>
+    void quietly(() => library?.recordError(library.getCrashlytics(), scrubError(error)));
+  // Crashlytics watches only a Promise polyfill that Hermes does not use. In development, React Native shows them.
+  const { HermesInternal } = globalThis as { HermesInternal?: Hermes };
+  if (!__DEV__) {
+    HermesInternal?.enablePromiseRejectionTracker?.({
+      allRejections: true,
+      onUnhandled: (_id, reason) => report(reason),
+    });
+  }
+
   return {
     identify: (userId) => void quietly(() => library?.setUserId(library.getCrashlytics(), userId ?? '')),
-    report: (error) => void quietly(() => library?.recordError(library.getCrashlytics(), scrubError(error))),
+    report,
   };
 }

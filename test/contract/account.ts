@@ -80,4 +80,14 @@ export function accountContract({ visitor, signIn, codeSentTo }: ServerUnderTest
     expect(await refusalOf(otherPhone.getUser())).toBe('signed-out');
     expect(await (await signIn(cook)).listItems()).toEqual({ items: [] });
   });
+
+  test('only a phone that was still signed in is told that the account was deleted', async () => {
+    const cook = await signIn();
+    const [signedIn, signedOut] = [await signIn(cook), await signIn(cook)];
+    await signedOut.signOut();
+    await cook.deleteUser();
+    await signIn(cook);
+    expect(await (await signedIn.send('listItems')).json()).toMatchObject({ accountDeleted: true });
+    expect(await (await signedOut.send('listItems')).json()).not.toHaveProperty('accountDeleted');
+  });
 }

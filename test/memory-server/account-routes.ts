@@ -60,6 +60,7 @@ export const accountRoutes = {
   },
   deleteUser({ records, home }) {
     records.households.delete(home.user.email);
+    for (const [token, owner] of records.sessions) if (owner === home) records.orphanedSessions.add(token);
     return void endSessions(records, home.user.id);
   },
 

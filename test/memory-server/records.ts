@@ -51,6 +51,7 @@ export function newRecords() {
     households: new Map<string, Household>(),
     codes: new Map<string, string>(),
     sessions: new Map<string, Household>(),
+    orphanedSessions: new Set<string>(),
     socialSecrets: new Map<string, string>(),
     exportLinks: new Map<string, Household>(),
     recipeImages: new Map<string, Buffer>(),

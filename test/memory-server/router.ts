@@ -1,4 +1,12 @@
-import { identityOf, Refusal, REFUSAL_STATUS, ROUTES, type Route, type RouteName } from '@zestover/core';
+import {
+  accountDeleted,
+  identityOf,
+  Refusal,
+  REFUSAL_STATUS,
+  ROUTES,
+  type Route,
+  type RouteName,
+} from '@zestover/core';
 import type * as z from 'zod';
 import { accountRoutes } from './account-routes';
 import type { Handlers, Parts } from './call';
@@ -51,8 +59,8 @@ const json = (status: number, value: unknown) => ({
   body: JSON.stringify(value),
 });
 
-export const refusalReply = ({ code, message }: Refusal): PlainReply =>
-  json(REFUSAL_STATUS[code], { code, message });
+export const refusalReply = ({ code, message, accountDeleted }: Refusal): PlainReply =>
+  json(REFUSAL_STATUS[code], { code, message, accountDeleted });
 
 function validated(schema: z.ZodType | undefined, input: unknown) {
   const result = schema?.safeParse(input ?? {});
@@ -66,6 +74,7 @@ async function handle(parts: Parts, records: Records, request: PlainRequest): Pr
   const route: Route = ROUTES[name];
   const token = request.authorization?.replace('Bearer ', '') ?? '';
   const home = records.sessions.get(token);
+  if (!route.open && records.orphanedSessions.has(token)) throw accountDeleted();
   if (!route.open && !home) throw new Refusal('signed-out', 'Sign in to go on.');
   if (route.photo && !request.photo) throw new Refusal('invalid', 'Send one photo.');
   const input = {

@@ -10,7 +10,7 @@ import {
 import type { AxiosAdapter } from 'axios';
 import { afterEach, beforeEach, vi } from 'vitest';
 import type { Removal } from '../../app/src/api/fridge';
-import type { TokenStore } from '../../app/src/device/device';
+import type { Alerts, PendingAlert, TokenStore } from '../../app/src/device/device';
 import type { Account } from '../../app/src/store/account';
 import { createSession } from '../../app/src/store/session';
 import type { MemoryServer } from '../memory-server';
@@ -38,6 +38,15 @@ export function createPhone(
 ) {
   const keychain = { token: null as string | null };
   const storageFailures: unknown[] = [];
+  const pendingAlerts = new Map<string, PendingAlert>();
+  const alerts: Alerts = {
+    permission: async () => 'granted',
+    askPermission: async () => 'granted',
+    pending: async () => [...pendingAlerts.values()],
+    schedule: async (alert) => void pendingAlerts.set(alert.at, alert),
+    cancel: async (at) => void pendingAlerts.delete(at),
+    onTap: () => undefined,
+  };
 
   function launch() {
     const power = { isOn: true, writesLeft: Infinity };
@@ -54,6 +63,7 @@ export function createPhone(
       adapter: (config) => (power.isOn ? adapter(config) : never()),
       storage: disk.storageFor(mayWrite),
       tokenStore,
+      alerts,
       newId,
       onStorageFailure: (error) => storageFailures.push(error),
     });
@@ -74,6 +84,7 @@ export function createPhone(
   return {
     disk,
     keychain,
+    alerts,
     storageFailures,
     account,
     edit,

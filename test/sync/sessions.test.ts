@@ -105,6 +105,24 @@ test('a sign-out that is cut off at any point is either not begun or finished at
   }
 });
 
+test('an account deleted elsewhere leaves the phone with its edits and alerts, wherever that is cut off', async () => {
+  for (let writes = 0, wasCutOff = true; wasCutOff; writes++) {
+    const { server, onServer, phone } = await samsKitchen();
+    await phone.alerts.schedule({ at: '2027-04-08T09:00:00.000Z', title: 'Finish soon', body: 'Chicken' });
+    server.fail('unreachable');
+    phone.edit('changeUser', { addTerms: { allergies: ['peanut'] } });
+    await wait();
+    await onServer('deleteUser', {});
+    server.recover();
+    phone.losePowerAfter(writes);
+    await phone.catchUp();
+    wasCutOff = !phone.isOn();
+    if (wasCutOff) await phone.restart();
+    expect([phone.status(), phone.keychain.token]).toEqual(['signed-out', null]);
+    expect([phone.disk.rows.size, await phone.alerts.pending()]).toEqual([0, []]);
+  }
+});
+
 test('a token that outlived a reinstall signs nobody in', async () => {
   const { phone } = await samsKitchen();
   phone.disk.rows.clear();

@@ -9,7 +9,7 @@ import {
 } from '@zestover/core';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 import { z } from 'zod';
-import { asProblem, needsInternet } from './problem';
+import { asProblem, needsInternet, type Problem } from './problem';
 
 interface Extras {
   signal?: AbortSignal;
@@ -49,11 +49,11 @@ export function createClient(baseURL: string, adapter?: AxiosAdapter) {
   }
 
   /** The API as one session sees it, so that a late request never travels under another account's token. */
-  return function apiFor(session?: { token: string; onRefused(): void }): Api {
+  return function apiFor(session?: { token: string; onRefused(problem: Problem): void }): Api {
     return (name, request) =>
       send(ROUTES[name], request as AnyRequest, session?.token).catch((error: unknown) => {
         const problem = asProblem(error);
-        if (problem.code === 'signed-out') session?.onRefused();
+        if (problem.code === 'signed-out') session?.onRefused(problem);
         throw problem;
       });
   };

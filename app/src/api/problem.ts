@@ -7,6 +7,7 @@ export class Problem extends Error {
   constructor(
     readonly code: RefusalCode | 'offline' | 'cancelled',
     message: string,
+    readonly accountDeleted?: true,
   ) {
     super(message);
   }
@@ -21,8 +22,8 @@ export function asProblem(error: unknown): Problem {
   if (error.code === 'ETIMEDOUT') return new Problem('timeout', commonWords.tookTooLong);
   if (!error.response) return needsInternet();
 
-  const refusal = refusalSchema.safeParse(error.response.data);
-  if (refusal.success) return new Problem(refusal.data.code, refusal.data.message);
+  const refusal = refusalSchema.safeParse(error.response.data).data;
+  if (refusal) return new Problem(refusal.code, refusal.message, refusal.accountDeleted);
   if (error.response.status === 401) return new Problem('signed-out', commonWords.signedOut);
   if (error.response.status === 422) return new Problem('no-food-found', NO_FOOD_FOUND);
   return new Problem('unavailable', commonWords.wentWrong);

@@ -2,10 +2,13 @@ import type { Session } from '@zestover/core';
 import type { AxiosAdapter } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import { createClient } from '../api/client';
-import type { TokenStore } from '../device/device';
+import type { Problem } from '../api/problem';
+import { scheduleAlerts } from '../device/alert-schedule';
+import type { Alerts, TokenStore } from '../device/device';
 import { openAccount, type Account, type AccountParts } from './account';
 import { clearOthersCaches } from './shelf';
 import { STORAGE_PREFIX } from './stored-rows';
+import { showToast } from './toast';
 
 const USER_ID_KEY = `${STORAGE_PREFIX}user-id`;
 
@@ -16,19 +19,22 @@ type SessionState =
 interface SessionParts extends AccountParts {
   apiUrl: string;
   tokenStore: TokenStore;
+  alerts?: Alerts;
   adapter?: AxiosAdapter;
 }
 
 export type PhoneSession = ReturnType<typeof createSession>;
 
 export function createSession(parts: SessionParts) {
-  const { storage, tokenStore } = parts;
+  const { storage, tokenStore, alerts } = parts;
   const apiFor = createClient(parts.apiUrl, parts.adapter);
   const store = createStore<SessionState>(() => ({ status: 'opening' }));
 
   async function open(userId: string, token: string): Promise<Account> {
-    const onRefused = () => {
-      if (store.getState().account === account) leave('expired').catch(parts.onStorageFailure);
+    const onRefused = ({ accountDeleted, message }: Problem) => {
+      if (store.getState().account !== account) return;
+      leave(accountDeleted ? 'signed-out' : 'expired').catch(parts.onStorageFailure);
+      if (accountDeleted) showToast(message);
     };
     const account = await openAccount(userId, apiFor({ token, onRefused }), parts);
     return account;
@@ -49,14 +55,14 @@ export function createSession(parts: SessionParts) {
   function leave(status: 'signed-out' | 'expired') {
     const { account } = store.getState();
     store.setState({ status }, true);
-    return inTurn(async () => {
-      try {
-        // The data goes first: were the app stopped in between, nobody would be left to erase it.
-        await account?.close({ erase: status === 'signed-out' });
-      } finally {
-        await forgetToken();
-      }
-    });
+    const erase = status === 'signed-out';
+    const cancelAlerts = async () => (erase && alerts ? scheduleAlerts(alerts, []) : undefined);
+    // The token goes last: were the app stopped in between, nobody would be left to erase the rest.
+    return inTurn(() =>
+      cancelAlerts()
+        .finally(() => account?.close({ erase }))
+        .finally(forgetToken),
+    );
   }
 
   return {

@@ -29,6 +29,10 @@ export const refusalSchema = z
   .object({
     code: z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]),
     message: z.string().describe('A sentence fit to show to the user.'),
+    accountDeleted: z
+      .literal(true)
+      .optional()
+      .describe('With `signed-out`: erase what is kept of the account.'),
   })
   .meta({ id: 'Refusal' });
 
@@ -37,7 +41,10 @@ export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
     message: string,
+    readonly accountDeleted?: true,
   ) {
     super(message);
   }
 }
+
+export const accountDeleted = () => new Refusal('signed-out', 'This account has been deleted.', true);

@@ -28,6 +28,12 @@ export const Sessions = new EntitySchema<Owned & { tokenHash: string; expiresAt:
   ],
 });
 
+/** The sessions of deleted accounts. With no owner and no date, a row says nothing about anyone. */
+export const OrphanedSessions = new EntitySchema<{ tokenHash: string }>({
+  name: 'orphaned_sessions',
+  columns: { tokenHash: key(text) },
+});
+
 interface SignInCodeRow {
   addressHash: string;
   codeHash: string;

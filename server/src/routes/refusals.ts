@@ -28,10 +28,10 @@ async function discardUpload(request: Request): Promise<void> {
 
 export function answerWithRefusal(log: Logger): ErrorRequestHandler {
   return async (err: unknown, request, response, _next) => {
-    const { code, message } = asRefusal(err);
+    const { code, message, accountDeleted } = asRefusal(err);
     const wasCancelled = code === 'timeout' && response.closed;
     if (REFUSAL_STATUS[code] >= 500 && !wasCancelled) log.error({ err }, message);
     await discardUpload(request);
-    response.status(REFUSAL_STATUS[code]).json({ code, message });
+    response.status(REFUSAL_STATUS[code]).json({ code, message, accountDeleted });
   };
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { recipeWith, tally, times, useServer } from '../../../test/server/harness';
 import { fixedReceiptReader, liveIn } from '../../../test/server/lived-in-account';
 import { visitorOf } from './caller';
+import { hashOf } from './secrets';
 import { sweepExpired } from './upkeep';
 
 const server = await useServer({ parts: { receiptReader: fixedReceiptReader } });
@@ -17,7 +18,7 @@ async function tablesWithRows(hasRows: boolean) {
   return matching;
 }
 
-test('deleting accounts leaves no row in any table of the schema', async () => {
+test('deleting accounts leaves nothing in any table but the bare hashes of their tokens', async () => {
   await server.query('TRUNCATE users, sign_in_codes, rate_counters CASCADE');
   const sam = await server.signIn({ email: 'social@zestover.test', subscribed: true });
   const friend = await server.signIn();
@@ -26,13 +27,18 @@ test('deleting accounts leaves no row in any table of the schema', async () => {
   await server.visitor().requestCode({ body: { email: sam.email } });
   const { url } = await server.visitor().startSocialSignIn({ body: { provider: 'local' } });
   await fetch((await fetch(url, { redirect: 'manual' })).headers.get('location')!, { redirect: 'manual' });
-  expect(await tablesWithRows(false), 'Give liveIn() a row in each new table').toEqual([]);
+  expect(await tablesWithRows(false), 'Give liveIn() a row in each new table').toEqual([
+    'public.orphaned_sessions',
+  ]);
 
   await sam.deleteUser();
   await friend.deleteUser();
 
   await server.query(`DELETE FROM rate_counters WHERE key LIKE 'signInsFromIp:%'`);
-  expect(await tablesWithRows(true)).toEqual([]);
+  expect(await tablesWithRows(true)).toEqual(['public.orphaned_sessions']);
+  expect(await server.query('TABLE orphaned_sessions')).toEqual(
+    [sam, friend].map(({ token }) => ({ tokenHash: hashOf(token) })),
+  );
   expect((await fetch(server.url + recipe.imageUrl)).status).toBe(404);
   await expect(sam.getUser()).rejects.toMatchObject({ code: 'signed-out' });
 });

@@ -45,8 +45,14 @@ export async function changeUser(caller: Caller, change: UserChange): Promise<Us
 /** Every other table follows by its foreign key. */
 export async function deleteUser(caller: Caller): Promise<undefined> {
   await inTurn(caller, async (caller) => {
-    await caller.db.delete(Users, { id: caller.user.id });
-    await caller.db.delete(SignInCodes, { addressHash: hashOf(caller.user.email) });
+    const { db, user } = caller;
+    // Locked first, so that no session begins after these are copied.
+    await db.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [user.id]);
+    await db.query('INSERT INTO orphaned_sessions SELECT "tokenHash" FROM sessions WHERE "userId" = $1', [
+      user.id,
+    ]);
+    await db.delete(Users, { id: user.id });
+    await db.delete(SignInCodes, { addressHash: hashOf(user.email) });
     await forgetCounters(caller);
   });
 }

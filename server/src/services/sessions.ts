@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { FIRST_SETTINGS, Refusal, type Session } from '@zestover/core';
-import { Sessions, Users, type UserRow } from '../entities';
+import { accountDeleted, FIRST_SETTINGS, Refusal, type Session } from '@zestover/core';
+import { OrphanedSessions, Sessions, Users, type UserRow } from '../entities';
 import { describeUser } from './account';
 import type { Caller, Visitor } from './caller';
 import { DAY, instantAfter } from './durations';
@@ -23,12 +23,16 @@ export async function startSession(visitor: Visitor, user: UserRow): Promise<Ses
   return { token, user: await describeUser({ ...visitor, user }) };
 }
 
-/** Runs on every request, so it is one plain query. */
-export async function findCaller(visitor: Visitor, authorization = ''): Promise<Caller | undefined> {
-  const { db, now } = visitor;
+function tokenHashOf(authorization = ''): string | undefined {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
-  if (!token) return undefined;
-  const tokenHash = hashOf(token);
+  return token && hashOf(token);
+}
+
+/** Runs on every request, so it is one plain query. */
+export async function findCaller(visitor: Visitor, authorization?: string): Promise<Caller | undefined> {
+  const { db, now } = visitor;
+  const tokenHash = tokenHashOf(authorization);
+  if (!tokenHash) return undefined;
   const [session] = await db.query<(UserRow & { expiresAt: string })[]>(
     `SELECT users.*, "expiresAt" FROM sessions JOIN users ON users.id = "userId" WHERE "tokenHash" = $1`,
     [tokenHash],
@@ -46,8 +50,10 @@ export async function findCaller(visitor: Visitor, authorization = ''): Promise<
 
 export async function requireCaller(visitor: Visitor, authorization?: string): Promise<Caller> {
   const caller = await findCaller(visitor, authorization);
-  if (!caller) throw new Refusal('signed-out', 'Sign in to go on.');
-  return caller;
+  if (caller) return caller;
+  const tokenHash = tokenHashOf(authorization);
+  const isOrphaned = tokenHash && (await visitor.db.existsBy(OrphanedSessions, { tokenHash }));
+  throw isOrphaned ? accountDeleted() : new Refusal('signed-out', 'Sign in to go on.');
 }
 
 export async function signOut({ db, tokenHash }: Caller): Promise<undefined> {

@@ -1,3 +1,5 @@
+import { pipeline } from 'node:stream/promises';
+import { isGeneratorObject } from 'node:util/types';
 import { identityOf, ROUTES, type Route, type RouteName } from '@zestover/core';
 import express, { type Request, type RequestHandler, type Response, type Router } from 'express';
 import type { ServerParts } from '../parts/server-parts';
@@ -14,14 +16,19 @@ function replayKeyOf(route: Route, request: Request, body: unknown): string | un
   return identity ? hashOf(identity) : undefined;
 }
 
-function send(response: Response, route: Route, reply: unknown): void {
+async function sendJson(response: Response, reply: unknown): Promise<void> {
+  if (!isGeneratorObject(reply)) return void response.json(reply);
+  await pipeline(reply, response.type('json')).catch((error: NodeJS.ErrnoException) => {
+    const hasHungUp = error.code?.startsWith('ERR_STREAM_');
+    if (!hasHungUp) throw error;
+  });
+}
+
+async function send(response: Response, route: Route, reply: unknown): Promise<void> {
   if (route.image)
     response.type('jpeg').set('Cache-Control', 'private, max-age=86400, immutable').send(reply);
   else if (route.reply)
-    response
-      .status(route.creates ? 201 : 200)
-      .set('Cache-Control', 'no-store')
-      .json(reply);
+    await sendJson(response.status(route.creates ? 201 : 200).set('Cache-Control', 'no-store'), reply);
   else response.status(204).end();
 }
 
@@ -36,7 +43,7 @@ function serveRoute(parts: ServerParts, name: RouteName): RequestHandler {
     const query = route.query && validated(route.query, request.query);
     const body = route.body && validated(route.body, await bodyOf(request, response));
     const caller = { ...sender, replayKey: replayKeyOf(route, request, body) };
-    send(response, route, await handle({ caller, params, query, body, request, response }));
+    await send(response, route, await handle({ caller, params, query, body, request, response }));
   };
 }
 

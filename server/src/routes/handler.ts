@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { Refusal, type RouteInput, type RouteName, type RouteReply, type ROUTES } from '@zestover/core';
 import type { Request, Response } from 'express';
 import type { Caller, Visitor } from '../services/caller';
+import type { JsonPieces } from '../services/large-replies';
 import { unlessRepeated } from '../services/transactions';
 
 type Routes = typeof ROUTES;
@@ -16,7 +17,7 @@ type Call<Name extends RouteName> = RouteInput<Name> & {
 export type Handlers = {
   [Name in RouteName]: (
     call: Call<Name>,
-  ) => Promise<Routes[Name] extends { image: true } ? Buffer : RouteReply<Name>>;
+  ) => Promise<Routes[Name] extends { image: true } ? Buffer : RouteReply<Name> | JsonPieces>;
 };
 
 /**

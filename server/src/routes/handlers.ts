@@ -13,7 +13,7 @@ import { signOut } from '../services/sessions';
 import * as sharing from '../services/sharing';
 import * as shopping from '../services/shopping';
 import { finishSocialSignIn, startSocialSignIn } from '../services/social-sign-in';
-import { readFridge } from '../services/stock';
+import { listFridge } from '../services/stock';
 import { suggestRecipes } from '../services/suggestions';
 import { checkHealth } from '../services/upkeep';
 import { planWeek, redoDay } from '../services/week-planning';
@@ -44,7 +44,7 @@ export const HANDLERS: Handlers = {
     return data;
   },
 
-  listItems: async ({ caller }) => ({ items: await readFridge(caller) }),
+  listItems: ({ caller }) => listFridge(caller),
   addItem: ({ caller, body }) => fridge.addItem(caller, body),
   getItem: ({ caller, params }) => fridge.getItem(caller, params.id),
   changeItem: ({ caller, params, body }) => fridge.editItem(caller, params.id, body),

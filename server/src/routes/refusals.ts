@@ -31,6 +31,8 @@ export function answerWithRefusal(log: Logger): ErrorRequestHandler {
     const { code, message, accountDeleted } = asRefusal(err);
     const wasCancelled = code === 'timeout' && response.closed;
     if (REFUSAL_STATUS[code] >= 500 && !wasCancelled) log.error({ err }, message);
+    // A reply that failed halfway has been cut off, so that it cannot pass for a whole one.
+    if (response.headersSent) return;
     await discardUpload(request);
     response.status(REFUSAL_STATUS[code]).json({ code, message, accountDeleted });
   };

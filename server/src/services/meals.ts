@@ -20,6 +20,9 @@ import { kitchenOf, lockItems, writeItems } from './stock';
 import { commitOnce } from './transactions';
 import { stopShoppingFor } from './week-plans';
 
+/** Past the heaviest this many names, waste counts only in the totals. */
+const WASTED_NAMES = 5000;
+
 export function cookRecipe(caller: Caller, recipeId: string, meal: Meal): Promise<CookLog> {
   const { user, now } = caller;
   const { id = randomUUID() } = meal;
@@ -61,11 +64,15 @@ export async function readImpact({ db, user }: Caller): Promise<Impact> {
     [user.id],
   );
   const wastes = await db.query<Waste[]>(
-    `SELECT CASE WHEN "leftoverOf" IS NULL THEN name ELSE 'leftovers' END AS name,
-            count(*) AS times, sum("weightGrams") AS grams,
-            sum(coalesce("pricePaidEur", round("weightGrams"::numeric * $2, 2))) AS eur
-     FROM fridge_items WHERE "userId" = $1 AND status = 'wasted' GROUP BY 1`,
-    [user.id, FALLBACK_EUR_PER_GRAM],
+    `WITH wasted AS (
+       SELECT CASE WHEN "leftoverOf" IS NULL THEN name ELSE 'leftovers' END AS name,
+              count(*) AS times, sum("weightGrams") AS grams,
+              sum(coalesce("pricePaidEur", round("weightGrams"::numeric * $2, 2))) AS eur,
+              row_number() OVER (ORDER BY sum("weightGrams") DESC) AS place
+       FROM fridge_items WHERE "userId" = $1 AND status = 'wasted' GROUP BY 1)
+     SELECT name, times, grams, eur FROM wasted WHERE place <= $3
+     UNION ALL SELECT '', 0, sum(grams), sum(eur) FROM wasted WHERE place > $3 HAVING count(*) > 0`,
+    [user.id, FALLBACK_EUR_PER_GRAM, WASTED_NAMES],
   );
   return addWaste(months.reduce(addMeals, NO_IMPACT), wastes);
 }

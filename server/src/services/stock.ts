@@ -3,6 +3,7 @@ import type { EntityManager } from 'typeorm';
 import { FridgeItems } from '../entities';
 import { todayOf, type Caller } from './caller';
 import { instantAfter } from './durations';
+import { ROWS_AT_ONCE, type JsonPieces } from './large-replies';
 import { REPLAYS_KEPT } from './transactions';
 
 // Items are read and edited far more than anything else, so those two skip the query builder.
@@ -10,14 +11,50 @@ const FIELDS = fridgeItemSchema.keyof().options;
 const COLUMNS = FIELDS.map((field) => `"${field}"`).join(', ');
 const OWN_ITEMS = `${COLUMNS} FROM fridge_items WHERE "userId" = $1`;
 
+/** Only a leftover's list can make an item large. `||` unpacks it, since its stored size is a compressed one. */
+const IS_LARGE = `pg_column_size("leftoverOf" || '[]') > 2000`;
+/** Stands for the list of a large item. No real name is empty. */
+const UNREAD = `CASE WHEN ${IS_LARGE} THEN '[""]' ELSE "leftoverOf" END AS "leftoverOf"`;
+const OWN_ITEMS_IN_BRIEF = OWN_ITEMS.replace('"leftoverOf"', UNREAD);
+const isUnread = (item: FridgeItem) => item.leftoverOf?.[0] === '';
+
 /** The active items, soonest expiry first. */
-export async function readFridge({ db, user }: Caller): Promise<FridgeItem[]> {
+async function readInBrief({ db, user }: Caller): Promise<FridgeItem[]> {
   // As one JSON value, which Node reads much faster than pg reads rows, a field at a time.
   const [{ items }] = await db.query<[{ items: FridgeItem[] | null }]>(
-    `SELECT json_agg(item) AS items FROM (SELECT ${OWN_ITEMS} AND status = 'active') AS item`,
+    `SELECT json_agg(item) AS items FROM (SELECT ${OWN_ITEMS_IN_BRIEF} AND status = 'active') AS item`,
     [user.id],
   );
   return inFridge(items ?? []);
+}
+
+/** Fills in the first few lists that were left unread. */
+async function withLists(caller: Caller, items: FridgeItem[]): Promise<FridgeItem[]> {
+  const ids = items.filter(isUnread).map(({ id }) => id);
+  if (ids.length === 0) return items;
+  const whole = await findItems(caller, ids.slice(0, ROWS_AT_ONCE));
+  return items.map((item) => ({
+    ...item,
+    leftoverOf: (whole.find(({ id }) => id === item.id) ?? item).leftoverOf,
+  }));
+}
+
+export async function listFridge(caller: Caller): Promise<{ items: FridgeItem[] } | JsonPieces> {
+  const items = await readInBrief(caller);
+  async function* inPieces() {
+    for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
+      const some = await withLists(caller, items.slice(first, first + ROWS_AT_ONCE));
+      yield (first === 0 ? '{"items":[' : ',') + JSON.stringify(some).slice(1, -1);
+    }
+    yield ']}';
+  }
+  return items.some(isUnread) ? inPieces() : { items };
+}
+
+/** The items to cook from. Leftovers whose list stays unread cannot be checked, so none of them is on offer. */
+export async function readFridge(caller: Caller): Promise<FridgeItem[]> {
+  const items = await withLists(caller, await readInBrief(caller));
+  return items.map((item) => (isUnread(item) ? { ...item, weightGrams: 0 } : item));
 }
 
 export async function kitchenOf(caller: Caller, day = todayOf(caller)): Promise<Kitchen> {

@@ -53,6 +53,16 @@ export function accountContract({ visitor, signIn, codeSentTo }: ServerUnderTest
     expect(await refusalOf(cook.changeUser({ body: { alertLeadDays: 4 } }))).toBe('invalid');
   });
 
+  test('the user can be sent back as it was read, and that never reopens the wizard', async () => {
+    const cook = await signIn();
+    const asRead = await cook.getUser();
+    await cook.changeUser({ body: { onboarded: true } });
+    expect(await cook.changeUser({ body: { ...asRead, alertLeadDays: 2 } })).toMatchObject({
+      alertLeadDays: 2,
+      onboarded: true,
+    });
+  });
+
   test('a removal that is sent again does not erase an allergy that was added back meanwhile', async () => {
     const cook = await signIn();
     const peanut = { allergies: ['peanut'] };

@@ -50,12 +50,13 @@ export const userChangeSchema = z
   .object({
     alertLeadDays,
     timeZone,
-    onboarded: z.literal(true),
+    onboarded: z.boolean().describe('Only `true` has an effect.'),
     preferences: preferencesSchema.partial().describe('A list given here replaces the stored one.'),
     addTerms: termListsSchema.partial().describe('Added to the stored lists.'),
     removeTerms: termListsSchema.partial().describe('Removed from the stored lists.'),
   })
-  .partial();
+  .partial()
+  .overwrite(({ onboarded, ...change }) => (onboarded ? { ...change, onboarded } : change));
 export type UserChange = z.infer<typeof userChangeSchema>;
 
 const EMAIL_MESSAGE = 'Enter an e-mail address such as sam@example.com.';

@@ -64,6 +64,19 @@ test('the largest leftovers are listed whole and in order, and none is linked pa
   expect(recipe.haveIngredients.filter(({ fridgeItemId }) => fridgeItemId)).toEqual([]);
 }, 60_000);
 
+test('a meal that draws on all of the largest leftovers leaves every part its list', async () => {
+  const sam = await server.signIn();
+  const body = { name: 'Stew', quantity: 500, unit: 'g', leftoverOf: times(300, () => text(300)) };
+  await multiply('fridge_items', await sam.addItem({ body }), `'opened', true`);
+  const own = `FROM fridge_items WHERE "userId" = '${sam.id}'`;
+  const uses = await site.db.query(`SELECT id AS "fridgeItemId", 100 AS grams ${own}`);
+
+  await sam.cookRecipe({ params: await sam.addRecipe({ body: recipeWith([]) }), body: { uses } });
+  expect(await site.db.query(`SELECT count(*) ${own} AND jsonb_array_length("leftoverOf") = 300`)).toEqual([
+    { count: 2 * RECORDS },
+  ]);
+}, 60_000);
+
 test('waste under thousands of names still adds up', async () => {
   const sam = await server.signIn();
   const ham = await sam.addItem({ body: { name: 'ham', quantity: 1, unit: 'kg', pricePaidEur: 1 } });

@@ -8,6 +8,7 @@ import {
   linkToFridge,
   NO_IMPACT,
   type CookLog,
+  type FridgeItem,
   type Impact,
   type Meal,
   type Savings,
@@ -16,7 +17,7 @@ import {
 import { CookLogs, Recipes } from '../entities';
 import type { Caller } from './caller';
 import { ownRecipe } from './recipe-box';
-import { kitchenOf, lockItems, writeItems } from './stock';
+import { kitchenOf, rewriteItems } from './stock';
 import { commitOnce } from './transactions';
 import { stopShoppingFor } from './week-plans';
 
@@ -39,14 +40,11 @@ export function cookRecipe(caller: Caller, recipeId: string, meal: Meal): Promis
 
     const recipe = await ownRecipe(caller, recipeId);
     const uses = meal.uses ?? linkToFridge(recipe, await kitchenOf(caller, cookedOn)).uses;
-    const items = await lockItems(
-      caller,
-      uses.map((use) => use.fridgeItemId),
-    );
-    const { changed, savings } = cookMeal(items, { id, cookedAt, uses }, randomUUID);
-    const log = { id, recipeId, cookedAt, ...savings };
+    const cook = (items: FridgeItem[]) => cookMeal(items, { id, cookedAt, uses }, randomUUID);
+    const usedIds = uses.map((use) => use.fridgeItemId);
+    const used = await rewriteItems(caller, usedIds, (batch) => cook(batch).changed);
+    const log = { id, recipeId, cookedAt, ...cook(used).savings };
 
-    await writeItems(caller, changed);
     await db.insert(CookLogs, { ...log, userId: user.id, cookedOn });
     if (cookedAt > (recipe.lastCookedAt ?? '')) {
       await db.update(Recipes, { userId: user.id, id: recipeId }, { lastCookedAt: cookedAt });

@@ -39,12 +39,20 @@ async function withLists(caller: Caller, items: FridgeItem[]): Promise<FridgeIte
   }));
 }
 
+/** The items a few at a time, each with its whole list. */
+async function* inBatches(caller: Caller, items: FridgeItem[]) {
+  for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
+    yield withLists(caller, items.slice(first, first + ROWS_AT_ONCE));
+  }
+}
+
 export async function listFridge(caller: Caller): Promise<{ items: FridgeItem[] } | JsonPieces> {
   const items = await readInBrief(caller);
   async function* inPieces() {
-    for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
-      const some = await withLists(caller, items.slice(first, first + ROWS_AT_ONCE));
-      yield (first === 0 ? '{"items":[' : ',') + JSON.stringify(some).slice(1, -1);
+    let opening = '{"items":[';
+    for await (const batch of inBatches(caller, items)) {
+      yield opening + JSON.stringify(batch).slice(1, -1);
+      opening = ',';
     }
     yield ']}';
   }
@@ -75,6 +83,25 @@ export async function writeItems({ db, user }: Caller, items: readonly FridgeIte
   if (rows.length > 0) await db.upsert(FridgeItems, rows, ['userId', 'id']);
 }
 
+function findInBrief(
+  { db, user }: Caller,
+  ids: readonly string[],
+  lock: '' | 'FOR UPDATE' = '',
+): Promise<FridgeItem[]> {
+  return db.query(`SELECT ${OWN_ITEMS_IN_BRIEF} AND id = ANY($2) ${lock}`, [user.id, ids]);
+}
+
+/** Locks these items and writes what becomes of them. Gives them as they were, large lists aside. */
+export async function rewriteItems(
+  caller: Caller,
+  ids: readonly string[],
+  rewrite: (batch: FridgeItem[]) => FridgeItem[],
+) {
+  const items = await findInBrief(caller, ids, 'FOR UPDATE');
+  for await (const batch of inBatches(caller, items)) await writeItems(caller, rewrite(batch));
+  return items;
+}
+
 async function requireRoom({ db, user }: Caller, newItems: number): Promise<void> {
   if (
     (await db.countBy(FridgeItems, { userId: user.id, status: 'active' })) + newItems >
@@ -88,11 +115,13 @@ async function requireRoom({ db, user }: Caller, newItems: number): Promise<void
 /** Adds the items whose ids are new, and returns all of them as they are stored. Call it in the user's turn. */
 export async function stockFridge(caller: Caller, items: readonly FridgeItem[]): Promise<FridgeItem[]> {
   const byId = new Map(items.map((item) => [item.id, item]));
-  const known = new Map((await findItems(caller, [...byId.keys()])).map((item) => [item.id, item]));
+  const stored = await withLists(caller, await findInBrief(caller, [...byId.keys()]));
+  const known = new Map(stored.map((item) => [item.id, item]));
   const added = [...byId.values()].filter(({ id }) => !known.has(id));
   if (added.length > 0) await requireRoom(caller, added.length);
   await writeItems(caller, added);
-  return [...byId.values()].map((item) => known.get(item.id) ?? item);
+  // No receipt or list makes leftovers, so one that stays unread only happens to have the same id.
+  return [...byId.values()].map((item) => known.get(item.id) ?? item).filter((item) => !isUnread(item));
 }
 
 /**

@@ -26,10 +26,11 @@ import { colours } from './styles/theme';
 /** Starts the app on the parts that an entry point hands in, and returns its root component. */
 export function createApp(parts: Device) {
   const device = { ...parts, apiUrl: parts.apiUrl.replace(/\/$/, '') };
-  const { apiUrl, tokenStore, crashReports } = device;
+  const { apiUrl, tokenStore, alerts, crashReports } = device;
   const session = createSession({
     apiUrl,
     tokenStore,
+    alerts,
     storage: AsyncStorage,
     newId,
     onStorageFailure(error) {

@@ -1,5 +1,6 @@
 import type { FridgeItem } from '../contract/fridge-item';
 import type { LeftOut, ListedIngredient, Recipe } from '../contract/recipe';
+import { lazy } from '../food/matching/remember';
 import type { Amount } from '../food/units';
 import { daysBetween, type Day } from '../fridge/days';
 import { inFridge, isHeldBack } from '../fridge/expiry';
@@ -51,22 +52,27 @@ export function usableItems(kitchen: Kitchen): FridgeItem[] {
   return inFridge(kitchen.items).filter((item) => !objectionToCooking(item, kitchen));
 }
 
-/** Sorts a request into what a writer may cook with and what must be left out, with the reason. */
-export function screenRequest(
-  { ingredients, without }: { ingredients: readonly ListedIngredient[]; without: readonly string[] },
-  kitchen: Kitchen,
-): ScreenedRequest {
+interface Request {
+  ingredients: readonly ListedIngredient[];
+  without: readonly string[];
+}
+
+/** Checks only the food that a request lists, which is quick however full the fridge is. */
+export function screenListed({ ingredients, without }: Request, kitchen: Kitchen) {
   const isAtHome = ({ name }: { name: string }) => !without.some((removed) => standsInFor(name, removed));
   const items = inFridge(kitchen.items).filter(isAtHome);
-  const usable = usableItems({ ...kitchen, items });
-  const keys = items.map((item) => !item.leftoverOf && foodKey(item.name));
+  const keys = lazy(() => items.map((item) => !item.leftoverOf && foodKey(item.name)));
 
   function itemsMeantBy({ name, fridgeItemId }: ListedIngredient): FridgeItem[] {
     const picked = items.find((item) => item.id === fridgeItemId);
     if (picked) return [picked];
     const key = foodKey(name);
-    const sameFood = items.filter((_, index) => keys[index] === key);
-    return sameFood.length > 0 ? sameFood : usable.filter((item) => standsInFor(item.name, name)).slice(0, 1);
+    const sameFood = items.filter((_, index) => keys()[index] === key);
+    if (sameFood.length > 0) return sameFood;
+    return usableItems({ ...kitchen, items: items.filter((item) => standsInFor(item.name, name)) }).slice(
+      0,
+      1,
+    );
   }
 
   const chosen = new Set<FridgeItem>();
@@ -82,13 +88,19 @@ export function screenRequest(
     else if (meant.length === 0) named.push(namedAtHome(ingredient));
     else meant.forEach((item) => chosen.add(item));
   }
+  return { items, chosen, named, leftOut };
+}
 
+/** Sorts a request into what a writer may cook with and what must be left out, with the reason. */
+export function screenRequest(request: Request, kitchen: Kitchen): ScreenedRequest {
+  const { items, chosen, named, leftOut } = screenListed(request, kitchen);
+  const usable = usableItems({ ...kitchen, items });
   const atHome = (item: FridgeItem) => itemAtHome(item, kitchen.day);
   return {
     listed: [...usable.filter((item) => chosen.has(item)).map(atHome), ...named],
     stock: usable.filter((item) => !chosen.has(item)).map(atHome),
     leftOut,
-    without,
+    without: request.without,
   };
 }
 

@@ -1,4 +1,4 @@
-import { needsPlainerName, screenRequest, type ListedIngredient } from '@zestover/core';
+import { needsPlainerName, screenListed, type ListedIngredient } from '@zestover/core';
 import { useMemo } from 'react';
 import { useKnown, useUser } from '../../hooks/use-resource';
 import type { Routes } from '../../navigation/routes';
@@ -20,7 +20,7 @@ export function useListedFood(request: Routes['RecipeResults']) {
             .map(({ name }) => ({ ...ingredient, name }))
         : [ingredient],
     );
-    const { leftOut } = screenRequest({ ingredients, without }, { items, restrictions, day });
+    const { leftOut } = screenListed({ ingredients, without }, { items, restrictions, day });
     const reasonFor = ({ name }: { name: string }) => leftOut.find((food) => food.name === name)?.reason;
     const leftovers = items.filter((item) => item.leftoverOf && reasonFor(item) === 'unused');
     const toRename = items.filter(

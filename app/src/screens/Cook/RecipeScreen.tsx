@@ -1,5 +1,5 @@
 import { cookMeal, localDay, scaleRecipe, type Recipe, type Savings, type StockUse } from '@zestover/core';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Body, Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -34,7 +34,14 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
   const { id, title, favourite, lastCookedAt } = recipe;
   const [servings, setServings] = useState(recipe.servings);
   const scaled = useMemo(() => scaleRecipe(recipe, servings), [recipe, servings]);
-  const { linked, draws, toRename } = useLinkedRecipe(scaled);
+  const servingsCard = useMemo(
+    () => <ServingsCard writtenFor={recipe.servings} value={servings} onChange={setServings} />,
+    [recipe.servings, servings],
+  );
+  const linking = useLinkedRecipe(scaled);
+  const { draws } = linking;
+  // After Cooked the sheet shows first, and the page behind it catches up.
+  const shownLinking = useDeferredValue(linking);
   const { afterWarning, ask, dialog } = useWarningFirst(recipe, cookedWords.anyway);
   const [sheet, setSheet] = useState<{ cooked?: { savings: Savings; uses: StockUse[] } }>();
   const { packs, acceptTicked } = useOpenPacks(sheet?.cooked?.uses);
@@ -103,14 +110,7 @@ export function RecipeScreen({ route, navigation }: ScreenProps<'Recipe'>) {
     >
       <Body>
         <RecipeImage recipe={recipe} size="hero" />
-        <RecipeText
-          linked={linked}
-          draws={draws}
-          toRename={toRename}
-          aboveIngredients={
-            <ServingsCard writtenFor={recipe.servings} value={servings} onChange={setServings} />
-          }
-        />
+        <RecipeText {...shownLinking} aboveIngredients={servingsCard} />
         {draws.length > 0 && (
           <Button
             look="plain"

@@ -6,7 +6,7 @@ import {
   type Ingredient,
   type Recipe,
 } from '@zestover/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -27,7 +27,12 @@ import type { useLinkedRecipe } from './use-recipe';
 type Props = ReturnType<typeof useLinkedRecipe> & { aboveIngredients?: ReactNode };
 
 /** A whole recipe as its reader's fridge sees it, from the title to the last step. */
-export function RecipeText({ linked: recipe, draws, toRename, aboveIngredients }: Props) {
+export const RecipeText = memo(function RecipeText({
+  linked: recipe,
+  draws,
+  toRename,
+  aboveIngredients,
+}: Props) {
   const today = useToday();
   const { uncounted, ...nutrition } = nutritionPerServing(recipe);
   const items = draws.map(({ item }) => item);
@@ -76,7 +81,7 @@ export function RecipeText({ linked: recipe, draws, toRename, aboveIngredients }
       </Section>
     </>
   );
-}
+});
 
 export function RecipeFacts({ recipe }: { recipe: Recipe }) {
   return (

@@ -37,10 +37,10 @@ export function useLinkedRecipe(recipe: Recipe) {
     );
     const toRename = items.filter(
       (item) =>
-        needsPlainerName(item.name, preferences) &&
         !item.leftoverOf &&
         !isHeldBack(item, today) &&
-        lists.addIngredients.some(({ name }) => standsInFor(item.name, name)),
+        lists.addIngredients.some(({ name }) => standsInFor(item.name, name)) &&
+        needsPlainerName(item.name, preferences),
     );
     return { linked: { ...recipe, ...lists }, draws, toRename };
   }, [recipe, items, preferences, today]);

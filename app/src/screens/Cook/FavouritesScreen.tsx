@@ -4,7 +4,8 @@ import { withRows } from '../../api/resource';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded } from '../../components/NotLoaded';
-import { Screen, useScrollingBody } from '../../components/Screen';
+import { useListBody } from '../../components/list-body';
+import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/contexts';
 import { useOlderPages } from '../../hooks/use-older-pages';
 import { useResource } from '../../hooks/use-resource';
@@ -25,7 +26,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>) {
   return (
     <Screen title={cookWords.favourites}>
       <FlatList
-        {...useScrollingBody()}
+        {...useListBody()}
         data={favourites}
         renderItem={({ item }) => <RecipeRow recipe={item} />}
         ListEmptyComponent={

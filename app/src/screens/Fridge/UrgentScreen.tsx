@@ -5,7 +5,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded } from '../../components/NotLoaded';
-import { Screen, useScrollingBody } from '../../components/Screen';
+import { useListBody } from '../../components/list-body';
+import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
@@ -39,7 +40,7 @@ export function UrgentScreen({ navigation }: ScreenProps<'Urgent'>) {
       actions={canCook && <Button grow icon="flash" label={fridgeWords.finishSoon} onPress={finishSoon} />}
     >
       <SectionList
-        {...useScrollingBody()}
+        {...useListBody()}
         sections={sections.filter((section) => section.data.length > 0)}
         stickySectionHeadersEnabled={false}
         renderSectionHeader={({ section }) => (

@@ -4,7 +4,8 @@ import { withRows } from '../../api/resource';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NotLoaded } from '../../components/NotLoaded';
-import { Screen, useScrollingBody } from '../../components/Screen';
+import { useListBody } from '../../components/list-body';
+import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/contexts';
 import { useOlderPages } from '../../hooks/use-older-pages';
 import { useResource } from '../../hooks/use-resource';
@@ -29,10 +30,9 @@ export function DishHistoryScreen() {
       actions={<IndicativeNotice />}
     >
       <FlatList
-        {...useScrollingBody()}
+        {...useListBody()}
         data={scans}
         renderItem={({ item }) => <DishScanRow scan={item} />}
-        windowSize={3}
         ListEmptyComponent={
           kept ? (
             <EmptyState picture="green-salad" message={dishWords.empty} action={scanDish} />

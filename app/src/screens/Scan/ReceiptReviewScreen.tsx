@@ -7,7 +7,8 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
-import { Screen, useScrollingBody } from '../../components/Screen';
+import { useListBody } from '../../components/list-body';
+import { Screen } from '../../components/Screen';
 import { Column, Spread } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/contexts';
@@ -22,7 +23,7 @@ import { ReceiptLineRow, ReceiptLineSheet } from './ReceiptLine';
 export function ReceiptReviewScreen({ navigation }: ScreenProps<'ReceiptReview'>) {
   const { reviews, edit } = useAccount();
   const receipt = useStore(reviews, (all) => all.receipt);
-  const scrollingBody = useScrollingBody();
+  const listBody = useListBody();
   const [editing, setEditing] = useState<ReceiptLine>();
 
   const saveLine = useCallback(
@@ -57,8 +58,9 @@ export function ReceiptReviewScreen({ navigation }: ScreenProps<'ReceiptReview'>
       }
     >
       <FlatList
-        {...scrollingBody}
+        {...listBody}
         data={lines}
+        windowSize={11}
         renderItem={({ item }) => (
           <ReceiptLineRow line={item} currency={currency} onChange={saveLine} onEdit={setEditing} />
         )}

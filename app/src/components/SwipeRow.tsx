@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import {
   PanGestureHandler,
@@ -74,7 +74,7 @@ export function SwipeRow({ actions, onPress, children }: Props) {
     const aim = pan.state === State.END ? place + pan.velocityX * FLICK_SECONDS : restsAt;
     if (restsAt === 0 && aim > ACTION_WIDTH) {
       slide.placeAt(0);
-      setMoving(false);
+      startTransition(() => setMoving(false));
       return actions[0]?.onPress();
     }
     const uncovers = aim < restsAt + (restsAt === 0 ? -ACTION_WIDTH : ACTION_WIDTH / 2);

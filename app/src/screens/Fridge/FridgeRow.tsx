@@ -1,6 +1,6 @@
 import type { FridgeItem } from '@zestover/core';
-import { memo, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { FoodDisc, pictureOf } from '../../components/FoodPicture';
 import { Column, Spread } from '../../components/Stack';
@@ -20,20 +20,30 @@ function useLatePicture(item: FridgeItem) {
 
 export const FridgeRow = memo(function FridgeRow({ item }: { item: FridgeItem }) {
   const { remove } = useFridgeActions();
-  const isInFridge = useKnownPart('fridge', (items) => items?.some(({ id }) => id === item.id));
   const picture = useLatePicture(item);
-  if (!isInFridge) return null;
   const actions = REMOVALS.map((removal) => ({ ...removal, onPress: () => remove(item, removal.status) }));
   return (
-    <SwipeRow actions={actions} onPress={() => openItemSheet(item)}>
-      {(press) => (
-        <Card row testID="fridge-row" watermark={picture} style={styles.row} onPress={press}>
-          <ItemSummary item={item} />
-        </Card>
-      )}
-    </SwipeRow>
+    <WhileInFridge item={item}>
+      <SwipeRow actions={actions} onPress={() => openItemSheet(item)}>
+        {(press) => (
+          <Card row testID="fridge-row" watermark={picture} style={styles.row} onPress={press}>
+            <ItemSummary item={item} />
+          </Card>
+        )}
+      </SwipeRow>
+    </WhileInFridge>
   );
 });
+
+/** A row goes at once, and keeps its place until the list has time to close the gap. */
+function WhileInFridge({ item, children }: { item: FridgeItem; children: ReactNode }) {
+  const hasGone = useKnownPart('fridge', (items) => !items?.some(({ id }) => id === item.id));
+  return (
+    <View aria-hidden={hasGone} style={hasGone && styles.gone}>
+      {children}
+    </View>
+  );
+}
 
 export function ItemSummary({ item }: { item: FridgeItem }) {
   const picture = useLatePicture(item);
@@ -57,6 +67,7 @@ export function ItemSummary({ item }: { item: FridgeItem }) {
 
 const styles = StyleSheet.create({
   row: { borderRadius: corners.row, padding: space.md, paddingRight: space.lg },
+  gone: { opacity: 0, pointerEvents: 'none' },
   // A long name leaves the badge in its place. Only large text sends it below.
   words: { flexGrow: 1, flexBasis: '52%' },
 });

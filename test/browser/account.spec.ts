@@ -181,3 +181,16 @@ test('a cook exports their data, then deletes the account', async ({ preview, op
   await expectNothingLeftOn(phone);
   expect((await preview.signIn({ email: cook.email })).id).not.toBe(cook.id);
 });
+
+test('an account deleted on another phone leaves nothing on this one', async ({ preview, openPhone }) => {
+  const cook = await preview.signIn(allergicTo('sesame'));
+  await stock(cook, CHICKEN);
+  const phone = await openPhone(cook);
+  await expect.poll(phone.system).toHaveProperty('pendingAlerts.0');
+  await waitForFirstReads(phone);
+  phone.allowRefusal('signed-out');
+  await (await preview.signIn({ email: cook.email })).deleteUser();
+  await phone.page.reload();
+  await expect(phone.text('This account has been deleted.')).toBeVisible();
+  await expectNothingLeftOn(phone);
+});

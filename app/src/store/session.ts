@@ -19,7 +19,7 @@ type SessionState =
 interface SessionParts extends AccountParts {
   apiUrl: string;
   tokenStore: TokenStore;
-  alerts?: Alerts;
+  alerts: Alerts;
   adapter?: AxiosAdapter;
 }
 
@@ -56,7 +56,7 @@ export function createSession(parts: SessionParts) {
     const { account } = store.getState();
     store.setState({ status }, true);
     const erase = status === 'signed-out';
-    const cancelAlerts = async () => (erase && alerts ? scheduleAlerts(alerts, []) : undefined);
+    const cancelAlerts = async () => (erase ? scheduleAlerts(alerts, []) : undefined);
     // The token goes last: were the app stopped in between, nobody would be left to erase the rest.
     return inTurn(() =>
       cancelAlerts()

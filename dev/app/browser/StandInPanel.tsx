@@ -7,7 +7,7 @@ import { useClock } from '../../../app/src/store/clock';
 import { createSession } from '../../../app/src/store/session';
 import type { DevStatus } from '../../server/dev-status';
 import { localBilling } from '../local-billing';
-import { tapAlert, tokenStore, useNotice, usePretendPhone } from './pretend-phone';
+import { alerts, tapAlert, tokenStore, useNotice, usePretendPhone } from './pretend-phone';
 
 const MAIL_CHECK_MS = 1500;
 const SAMPLE_NOTICE =
@@ -19,6 +19,7 @@ async function signInAs(email: string, apiUrl: string) {
   const session = createSession({
     apiUrl,
     tokenStore,
+    alerts,
     newId,
     storage: AsyncStorage,
     onStorageFailure: console.error,

@@ -37,7 +37,7 @@ export function RecipeResultsScreen({ route, navigation }: ScreenProps<'RecipeRe
   } = useRequest(async ({ avoid = [], around = ingredients }: Wish, signal) => {
     setCookedFrom(usable);
     // The server must know of a new allergy, and of new food, before it writes.
-    await account.sendEdits();
+    await account.sendEdits(['user', 'fridge']);
     const suggestions = await account.api('suggestRecipes', {
       body: { ingredients: around, without, avoid },
       signal,

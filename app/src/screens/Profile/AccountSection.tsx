@@ -3,7 +3,6 @@ import { useConfirmation } from '../../components/Dialog';
 import { MenuRow } from '../../components/MenuRow';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
-import { scheduleAlerts } from '../../device/alert-schedule';
 import { useAccount, useDevice, useSession } from '../../hooks/contexts';
 import { toastProblem, useRequest } from '../../hooks/use-request';
 import { profileWords } from '../../i18n/account';
@@ -11,15 +10,11 @@ import { showToast } from '../../store/toast';
 
 export function AccountSection() {
   const { api, queue } = useAccount();
-  const { alerts, links, crashReports } = useDevice();
+  const { links, crashReports } = useDevice();
   const session = useSession();
   const { ask, dialog } = useConfirmation();
 
-  function leaveBy(leave: () => Promise<void>) {
-    leave()
-      .finally(() => scheduleAlerts(alerts, []))
-      .catch(crashReports.report);
-  }
+  const leaveBy = (leave: () => Promise<void>) => void leave().catch(crashReports.report);
 
   const exporting = useRequest(async () => links.openInBrowser((await api('linkToExport', {})).url), {
     onProblem: toastProblem,

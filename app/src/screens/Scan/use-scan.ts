@@ -29,7 +29,7 @@ export function useScan(kind: ScanKind) {
       routes.replace('DetectionReview', { photoUri });
     } else {
       // The tip must respect an allergy that is still waiting to be sent.
-      await account.sendEdits();
+      await account.sendEdits(['user']);
       const scan = await account.api('scanDish', upload);
       account.learn('dishScans', (known = []) => withRows([scan], known));
       routes.replace('DishResult', { scan });

@@ -30,7 +30,7 @@ const BASKET = ['tomato', 'broccoli', 'cheese-wedge', 'carrot'] as const;
 export function CookScreen() {
   const routes = useRoutes();
   const { data: recipes, ...loading } = useResource('recipes');
-  const { urgent, finishSoon } = useFinishSoon();
+  const { urgent, finishSoon } = useFinishSoon(useKnown('fridge'));
   const toBuy = useKnown('shopping')?.filter((row) => !row.bought);
   const week = useKnown('week');
   const today = useToday();

@@ -1,4 +1,4 @@
-import { isPastDate } from '@zestover/core';
+import { isPastDate, type FridgeItem } from '@zestover/core';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useAccount, useDevice } from '../../hooks/contexts';
@@ -9,16 +9,14 @@ import { reviewWords } from '../../i18n/scan';
 import { useRoutes } from '../../navigation/routes';
 import { useToday } from '../../store/clock';
 import { showToast } from '../../store/toast';
-import { useFinishSoon } from './use-finish-soon';
 
 const REVIEW_SCREENS = { fridge: 'DetectionReview', receipt: 'ReceiptReview' } as const;
 
-export function FridgeBanners() {
+export function FridgeBanners({ urgent = [] }: { urgent?: FridgeItem[] }) {
   const routes = useRoutes();
   const { links } = useDevice();
   const today = useToday();
   const permission = useAlertPermission();
-  const { urgent = [] } = useFinishSoon();
   const dueSoon = urgent.filter((item) => !isPastDate(item, today));
   const pastCount = urgent.length - dueSoon.length;
 

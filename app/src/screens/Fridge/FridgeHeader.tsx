@@ -1,3 +1,4 @@
+import type { FridgeItem } from '@zestover/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionTiles } from '../../components/ActionTiles';
@@ -7,29 +8,31 @@ import { Column, Row } from '../../components/Stack';
 import { SyncStatus } from '../../components/SyncStatus';
 import { TabTitle } from '../../components/TabTitle';
 import { Text } from '../../components/Text';
-import { useKnown } from '../../hooks/use-resource';
 import { fridgeWords } from '../../i18n/fridge';
 import { colours, space, type Colour } from '../../styles/theme';
 import { FridgeBanners } from './FridgeBanners';
 import { useFinishSoon } from './use-finish-soon';
 import { useWaysToAdd } from './use-ways-to-add';
 
-export const FridgeHeader = memo(function FridgeHeader() {
-  const { fridge, manual, receipt } = useWaysToAdd();
+export const FridgeHeader = memo(function FridgeHeader({ items }: { items?: FridgeItem[] }) {
+  const finishing = useFinishSoon(items);
   return (
     <>
       <TabTitle overline={fridgeWords.overline} title={fridgeWords.title} />
-      <SummaryPanel />
-      <ActionTiles actions={[fridge, manual, receipt].map((way) => ({ ...way, label: way.title }))} />
+      <SummaryPanel count={items?.length} {...finishing} />
+      <WaysToAdd />
       <SyncStatus />
-      <FridgeBanners />
+      <FridgeBanners urgent={finishing.urgent} />
     </>
   );
 });
 
-function SummaryPanel() {
-  const count = useKnown('fridge')?.length;
-  const { urgent, finishSoon } = useFinishSoon();
+const WaysToAdd = memo(function WaysToAdd() {
+  const { fridge, manual, receipt } = useWaysToAdd();
+  return <ActionTiles actions={[fridge, manual, receipt].map((way) => ({ ...way, label: way.title }))} />;
+});
+
+function SummaryPanel({ count, urgent, finishSoon }: { count?: number } & ReturnType<typeof useFinishSoon>) {
   return (
     <Card row look="dark" style={styles.panel}>
       <Row style={styles.counts}>

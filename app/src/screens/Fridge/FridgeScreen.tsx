@@ -18,7 +18,7 @@ const drawRow = ({ item }: { item: FridgeItem }) => <FridgeRow item={item} />;
 
 export function FridgeScreen() {
   const fridge = useResource('fridge');
-  // A swiped row takes itself away at once, so the list can catch up without holding up the next frame.
+  // A swiped row hides itself at once, so the list and its counts can catch up without holding up the next frame.
   const settled = useDeferredValue(fridge.data) ?? fridge.data;
   return <FridgeList {...fridge} data={settled} />;
 }
@@ -50,7 +50,7 @@ const FridgeList = memo(function FridgeList({ data: items, ...loading }: Loading
         maxToRenderPerBatch={4}
         ListHeaderComponent={
           <Column gap="md">
-            <FridgeHeader />
+            <FridgeHeader items={items} />
             {Boolean(items?.length) && (
               <FridgeFilter filter={filter} categories={stocked} onChange={setFilter} />
             )}

@@ -23,7 +23,7 @@ import { useFridgeActions } from './use-fridge-actions';
 export function UrgentScreen({ navigation }: ScreenProps<'Urgent'>) {
   const today = useToday();
   const fridge = useResource('fridge');
-  const { urgent = [], finishSoon } = useFinishSoon();
+  const { urgent = [], finishSoon } = useFinishSoon(fridge.data);
   const canCook = urgent.some((item) => !item.leftoverOf && !isHeldBack(item, today));
   const sections = [
     {

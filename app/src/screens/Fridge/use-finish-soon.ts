@@ -1,17 +1,15 @@
-import { isHeldBack, LIMITS, toFinishSoon } from '@zestover/core';
+import { isHeldBack, LIMITS, toFinishSoon, type FridgeItem } from '@zestover/core';
 import { useMemo } from 'react';
 import { whenOnline } from '../../hooks/use-online';
-import { useKnown } from '../../hooks/use-resource';
 import { commonWords } from '../../i18n/common';
 import { fridgeWords } from '../../i18n/fridge';
 import { useRoutes } from '../../navigation/routes';
 import { useToday } from '../../store/clock';
 import { showToast } from '../../store/toast';
 
-export function useFinishSoon() {
+export function useFinishSoon(items: FridgeItem[] | undefined) {
   const routes = useRoutes();
   const today = useToday();
-  const items = useKnown('fridge');
   const urgent = useMemo(() => items && toFinishSoon(items, today), [items, today]);
 
   function finishSoon() {

@@ -1,6 +1,6 @@
-import { foldText, searchFoods } from '@zestover/core';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { foldText, searchFoods, type Picture } from '@zestover/core';
+import { memo, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { FoodPicture, pictureOf } from '../../components/FoodPicture';
 import { Icon } from '../../components/Icon';
@@ -12,6 +12,7 @@ import { capitalised, foodLabel } from '../../i18n/formats';
 import { space } from '../../styles/theme';
 
 const SUGGESTIONS = 6;
+const PICTURE_SIZE = 26;
 
 export function FoodSearch({ autoFocus, onPick }: { autoFocus?: boolean; onPick(name: string): void }) {
   const [query, setQuery] = useState('');
@@ -43,7 +44,7 @@ export function FoodSearch({ autoFocus, onPick }: { autoFocus?: boolean; onPick(
           {options.map(({ name, label }, position) => (
             // Keyed by position, so that each key typed reuses the rows.
             <Touchable key={position} style={styles.option} onPress={() => pick(name)}>
-              <FoodPicture picture={pictureOf({ name })} size={26} />
+              <LatePicture picture={pictureOf({ name })} />
               <Text numberOfLines={2} grow>
                 {label}
               </Text>
@@ -56,7 +57,19 @@ export function FoodSearch({ autoFocus, onPick }: { autoFocus?: boolean; onPick(
   );
 }
 
+/** The words answer a key first. A picture that must change is hidden until it has. */
+const LatePicture = memo(function LatePicture({ picture }: { picture: Picture }) {
+  const shown = useDeferredValue<Picture | null>(picture, null);
+  return (
+    <View style={[styles.picture, shown !== picture && styles.hidden]}>
+      {shown && <FoodPicture picture={shown} size={PICTURE_SIZE} />}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   options: { gap: 0, paddingVertical: space.xs },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+  hidden: { opacity: 0 },
   option: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -55,21 +54,19 @@ export function createApp(parts: Device) {
     }, [fontsLoaded]);
     return (
       <ScrubbedCrashes>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colours.page }}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemeProvider theme={paperTheme}>
-              <DeviceContext value={device}>
-                <SessionContext value={session}>
-                  <StatusBar style="dark" />
-                  <ErrorBoundary onError={crashReports.report}>
-                    {(fontsLoaded || fontError) && <RootNavigator />}
-                  </ErrorBoundary>
-                  <ToastHost />
-                </SessionContext>
-              </DeviceContext>
-            </ThemeProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colours.page }}>
+          <ThemeProvider theme={paperTheme}>
+            <DeviceContext value={device}>
+              <SessionContext value={session}>
+                <StatusBar style="dark" />
+                <ErrorBoundary onError={crashReports.report}>
+                  {(fontsLoaded || fontError) && <RootNavigator />}
+                </ErrorBoundary>
+                <ToastHost />
+              </SessionContext>
+            </DeviceContext>
+          </ThemeProvider>
+        </SafeAreaProvider>
       </ScrubbedCrashes>
     );
   };

@@ -1,7 +1,7 @@
 import { NavigationContext, useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { User } from '@zestover/core';
-import { use, useCallback, useState, useSyncExternalStore } from 'react';
+import { use, useCallback, useDeferredValue, useState, useSyncExternalStore } from 'react';
 import { asProblem, type Problem } from '../api/problem';
 import type { ResourceName, Resources } from '../api/resource';
 import { useAccount } from './contexts';
@@ -44,6 +44,12 @@ export function useResource<Name extends ResourceName>(name: Name): Loading<Reso
   const { error, refetch } = useQuery(queryFor(name));
   useFocusEffect(useCallback(() => void queries.prefetchQuery(queryFor(name)), [queries, queryFor, name]));
   return { data: useKnown(name), problem: error ? asProblem(error) : undefined, reload: refetch };
+}
+
+/** The same a moment later, for a list whose rows show an edit by themselves. */
+export function useSettledResource<Name extends ResourceName>(name: Name): Loading<Resources[Name]> {
+  const resource = useResource(name);
+  return { ...resource, data: useDeferredValue(resource.data) ?? resource.data };
 }
 
 export function useUser(): User {

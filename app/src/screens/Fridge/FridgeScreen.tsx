@@ -6,7 +6,7 @@ import { useListBody } from '../../components/list-body';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Page } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { usePullToReload, useResource, type Loading } from '../../hooks/use-resource';
+import { usePullToReload, useSettledResource, type Loading } from '../../hooks/use-resource';
 import { fridgeWords } from '../../i18n/fridge';
 import { FridgeFilter, type Filter } from './FridgeFilter';
 import { FridgeHeader } from './FridgeHeader';
@@ -17,10 +17,7 @@ const EVERYTHING: Filter = { search: '', category: 'all' };
 const drawRow = ({ item }: { item: FridgeItem }) => <FridgeRow item={item} />;
 
 export function FridgeScreen() {
-  const fridge = useResource('fridge');
-  // A swiped row hides itself at once, so the list and its counts can catch up without holding up the next frame.
-  const settled = useDeferredValue(fridge.data) ?? fridge.data;
-  return <FridgeList {...fridge} data={settled} />;
+  return <FridgeList {...useSettledResource('fridge')} />;
 }
 
 const FridgeList = memo(function FridgeList({ data: items, ...loading }: Loading<FridgeItem[]>) {

@@ -1,8 +1,9 @@
 import { unpackedItems, type ShoppingItem } from '@zestover/core';
+import { memo } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useAccount, useDevice } from '../../hooks/contexts';
-import { useResource } from '../../hooks/use-resource';
+import { useSettledResource, type Loading } from '../../hooks/use-resource';
 import { capitalised } from '../../i18n/formats';
 import { fridgeWords } from '../../i18n/fridge';
 import { shoppingWords } from '../../i18n/plan';
@@ -17,15 +18,22 @@ function asText(rows: ShoppingItem[]): string {
     .join('\n\n');
 }
 
+function byTick(rows: ShoppingItem[] = []) {
+  return { bought: rows.filter((row) => row.bought), toBuy: rows.filter((row) => !row.bought) };
+}
+
 export function ShoppingScreen() {
+  return <ShoppingPage {...useSettledResource('shopping')} />;
+}
+
+const ShoppingPage = memo(function ShoppingPage(list: Loading<ShoppingItem[]>) {
   const account = useAccount();
   const { share, crashReports } = useDevice();
   const today = useToday();
-  const list = useResource('shopping');
-  const bought = list.data?.filter((row) => row.bought) ?? [];
-  const toBuy = list.data?.filter((row) => !row.bought) ?? [];
+  const { bought, toBuy } = byTick(list.data);
 
   function unpack() {
+    const { bought } = byTick(account.view('shopping'));
     account.edit('unpackShopping', { bought, addedOn: today });
     showToast(fridgeWords.addedMany(unpackedItems(bought, today).length));
   }
@@ -38,7 +46,7 @@ export function ShoppingScreen() {
           <IconButton
             icon="share-outline"
             label={shoppingWords.share}
-            onPress={() => share(asText(toBuy)).catch(crashReports.report)}
+            onPress={() => share(asText(byTick(account.view('shopping')).toBuy)).catch(crashReports.report)}
           />
         )
       }
@@ -56,4 +64,4 @@ export function ShoppingScreen() {
       <ShoppingList {...list} />
     </Screen>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { startTransition, useState, type ReactNode } from 'react';
+import { startTransition, useRef, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import {
   PanGestureHandler,
@@ -56,15 +56,28 @@ export function SwipeRow({ actions, onPress, children }: Props) {
   const [restsAt, setRestsAt] = useState(0);
   const [isMoving, setMoving] = useState(false);
   const isShut = restsAt === 0 && !isMoving;
+  // A browser reports the end of a drag as a press too.
+  const wasDragged = useRef(false);
 
   function settleAt(place: number) {
     setRestsAt(place);
     setMoving(true);
-    slide.glideTo(place, () => setMoving(false));
+    slide.glideTo(place, () => {
+      wasDragged.current = false;
+      setMoving(false);
+    });
+  }
+
+  function press() {
+    if (wasDragged.current) return;
+    if (restsAt === 0) onPress();
+    else settleAt(0);
   }
 
   function onStateChange({ nativeEvent: pan }: PanGestureHandlerStateChangeEvent) {
+    if (pan.state === State.BEGAN) wasDragged.current = false;
     if (pan.state === State.ACTIVE) {
+      wasDragged.current = true;
       slide.placeAt(restsAt);
       setMoving(true);
     }
@@ -95,9 +108,7 @@ export function SwipeRow({ actions, onPress, children }: Props) {
         onGestureEvent={slide.follow}
         onHandlerStateChange={onStateChange}
       >
-        <Animated.View style={slide.style}>
-          {children(isShut ? onPress : () => isMoving || settleAt(0))}
-        </Animated.View>
+        <Animated.View style={slide.style}>{children(press)}</Animated.View>
       </PanGestureHandler>
     </View>
   );
